@@ -1,0 +1,18 @@
+import type { Decoder, Microphone, Speaker } from './audio';
+import type { Clock } from './clock';
+import type { DatabaseFile } from './database';
+import type { Files } from './files';
+import type { Shell } from './shell';
+
+/** All that differs between the phone, the browser and Node. */
+export interface Platform {
+  files: Files;
+  database: DatabaseFile;
+  microphone: Microphone;
+  speaker: Speaker;
+  decoder: Decoder;
+  clock: Clock;
+  shell: Shell;
+  /** A random UUID. */
+  newId(): string;
+}

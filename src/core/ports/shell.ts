@@ -1,0 +1,25 @@
+import type { FileReader } from './files';
+
+/** A file in the app's folder, with the name and type under which it leaves. */
+export interface NamedFile {
+  path: string;
+  name: string;
+  mimeType: string;
+}
+
+/** A file from outside the app. Closing it removes any copy that the system made. */
+export interface PickedFile extends FileReader {
+  readonly name: string;
+}
+
+/** The system's own sheets and pickers. */
+export interface Shell {
+  /** Opens the share sheet; a browser that cannot share files downloads instead. */
+  share(file: NamedFile): Promise<void>;
+  /** Saves a copy where the user chooses. False if they cancel. */
+  save(file: NamedFile): Promise<boolean>;
+  /** Null if the user cancels. */
+  pick(kind: 'audio' | 'backup' | 'key'): Promise<PickedFile | null>;
+  /** Absent where a page cannot open the system's settings. */
+  openSystemSettings?: () => Promise<void>;
+}
