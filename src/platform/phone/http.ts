@@ -1,0 +1,46 @@
+import { File, Paths } from 'expo-file-system';
+import { createHash, randomUUID } from 'react-native-quick-crypto';
+import type { Http, HttpRequest, HttpResponse } from '@/core/ports/http';
+import { carriesBytes, lowerCased, noAnswer, sendWithAxios } from '../shared/axios-http';
+
+/** `fileAt` finds a path of the `Files` port on the phone. */
+export function createHttp(fileAt: (path: string) => File): Http {
+  return {
+    send(request) {
+      // Expo's fetch can decline a redirect, which React Native's XMLHttpRequest cannot.
+      if (!carriesBytes(request)) return sendWithAxios(request, { adapter: 'fetch', data: request.body });
+      const { body } = request;
+      return body instanceof Uint8Array ? uploadBytes(request, body) : upload(request, fileAt(body.path));
+    },
+    sha256: async (bytes) => createHash('sha256').update(bytes).digest(),
+  };
+}
+
+/** Through a file, because fetch reports no progress and XMLHttpRequest turns bytes into base64 in JavaScript. */
+async function uploadBytes(request: HttpRequest, bytes: Uint8Array): Promise<HttpResponse> {
+  const part = new File(Paths.cache, `upload-${randomUUID()}`);
+  try {
+    part.create();
+    await part.write(bytes);
+    return await upload(request, part);
+  } finally {
+    if (part.exists) part.delete();
+  }
+}
+
+async function upload({ method, url, headers, signal, onProgress }: HttpRequest, file: File): Promise<HttpResponse> {
+  try {
+    const result = await file.upload(url, {
+      httpMethod: method === 'POST' ? 'POST' : 'PUT',
+      // A background session would go on after the app is killed, unseen by the queue.
+      sessionType: 'foreground',
+      headers,
+      signal,
+      onProgress: ({ bytesSent }) => onProgress?.(bytesSent),
+    });
+    return { status: result.status, headers: lowerCased(result.headers), text: result.body };
+  } catch {
+    // The system's message may quote a header or an address that holds a token.
+    throw noAnswer(url);
+  }
+}
