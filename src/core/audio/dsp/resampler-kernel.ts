@@ -1,0 +1,56 @@
+import { SAMPLE_RATE } from '../grid';
+
+/** Filters are a multiple of this long. */
+export const TAP_GROUP = 16;
+
+/** Odd rates would need tens of thousands of phases; the nearest of these is within -60 dB across the speech band. */
+const MAX_PHASES = 1024;
+/** Flat up to here, which is all that the encoder keeps; aliases land above it. */
+const PASS_HZ = 16_000;
+/** Rates too low for that keep this share of their band flat. */
+const PASS_SHARE = 0.87;
+/** The window's shape (about 65 dB of rejection) and the transition width that it needs, in input rates × taps. */
+const BETA = 6.2;
+const TRANSITION = 4;
+
+/** A windowed-sinc low-pass for the ratio up / down. Row r of n + 1 interpolates r / n of a sample past its middle. */
+export interface Kernel {
+  up: number;
+  down: number;
+  taps: number;
+  rows: number[][];
+}
+
+const gcd = (a: number, b: number): number => (b === 0 ? a : gcd(b, a % b));
+
+export function designKernel(inputRate: number): Kernel {
+  const divisor = gcd(inputRate, SAMPLE_RATE);
+  const up = SAMPLE_RATE / divisor;
+  const cutoffHz = Math.min(inputRate, SAMPLE_RATE) / 2;
+  const transitionHz = 2 * (cutoffHz - Math.min(PASS_HZ, PASS_SHARE * cutoffHz));
+  const taps = TAP_GROUP * Math.ceil((TRANSITION * inputRate) / transitionHz / TAP_GROUP);
+  const phases = Math.min(up, MAX_PHASES);
+  const rows: number[][] = [];
+  for (let phase = 0; phase <= phases; phase++) {
+    const mirrored = rows[phases - phase];
+    rows.push(mirrored ? mirrored.slice().reverse() : designRow(taps, phase / phases, cutoffHz / inputRate));
+  }
+  return { up, down: inputRate / divisor, taps, rows };
+}
+
+function designRow(taps: number, offset: number, cutoff: number): number[] {
+  const { PI, exp, sin, sqrt } = Math;
+  const half = taps / 2;
+  const row: number[] = [];
+  let sum = 0;
+  for (let tap = 0; tap < taps; tap++) {
+    const distance = tap - half + 1 - offset;
+    const angle = 2 * PI * cutoff * distance;
+    // The exponential window is within a decibel of Kaiser's and needs no Bessel function.
+    const weight = exp(BETA * sqrt(1 - (distance * distance) / (half * half))) * (angle === 0 ? 1 : sin(angle) / angle);
+    row.push(weight);
+    sum += weight;
+  }
+  for (let tap = 0; tap < taps; tap++) row[tap]! /= sum;
+  return row;
+}
