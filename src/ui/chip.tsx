@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { type Glyph, Icon } from './icon';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { RADIUS, space } from './tokens';
+import { tones, Touchable, type TouchableProps } from './touchable';
+
+interface ChipProps extends Omit<TouchableProps, 'children' | 'tone'> {
+  label: string;
+  icon?: Glyph;
+  /** Stands after the label, such as a cross on a chip that removes itself. */
+  endIcon?: Glyph;
+  /** Given as true or false, the chip is a check box. */
+  selected?: boolean;
+}
+
+export function Chip({ label, icon, endIcon, selected, style, ...props }: ChipProps) {
+  const styles = useStyles();
+  const tone = selected ? 'primary' : 'neutral';
+  return (
+    <Touchable
+      tone={tone}
+      {...(selected !== undefined && { role: 'checkbox', 'aria-checked': selected })}
+      style={[styles.chip, style]}
+      {...props}
+    >
+      {icon && <Icon glyph={icon} color={tones[tone].ink} size={16} />}
+      <Text variant="label" color={tones[tone].ink} numberOfLines={1} maxScale={1.6}>
+        {label}
+      </Text>
+      {endIcon && <Icon glyph={endIcon} color={tones[tone].ink} size={16} />}
+    </Touchable>
+  );
+}
+
+/** A small label that cannot be tapped. */
+export function Badge({ label, tone }: { label: string; tone?: 'primary' | 'record' | 'inverse' }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.badge, tone && styles[tone]]}>
+      <Text variant="caption" color={tone ? tones[tone].ink : 'ink'} numberOfLines={1} maxScale={1.6}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+  },
+  badge: {
+    flexShrink: 1,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.faint,
+  },
+  primary: { backgroundColor: colors.signal, borderColor: colors.signal },
+  record: { backgroundColor: colors.record, borderColor: colors.record },
+  inverse: { backgroundColor: colors.ink, borderColor: colors.ink },
+}));

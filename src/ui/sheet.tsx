@@ -1,0 +1,112 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { common, useMessages } from '@/i18n';
+import type { Action } from './banner';
+import { Button, IconButton } from './button';
+import type { Glyph } from './icon';
+import { Column, Line } from './stack';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { GUTTER, HEAVY_RULE, space } from './tokens';
+import type { Tone } from './touchable';
+
+const SHEET_WIDTH = 480;
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** Stays in view below the content, which scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/**
+ * Covers the screen for as long as it is rendered: at the bottom on a phone, centred in a wide window.
+ * iOS shows one at a time, so change a sheet's content instead of opening a second one.
+ */
+export function Sheet({ title, onClose, footer, children }: SheetProps) {
+  const styles = useStyles();
+  const t = useMessages(common);
+  const insets = useSafeAreaInsets();
+  const centred = useWindowDimensions().width > SHEET_WIDTH + 2 * space.huge;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.place, centred && styles.centred, { paddingTop: insets.top + space.xl }]}>
+          <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, centred ? styles.framed : { paddingBottom: insets.bottom }]}
+          >
+            <Line style={styles.header}>
+              <Text variant="heading" level={2} numberOfLines={3} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton label={t.close} icon={X} onPress={onClose} style={styles.close} />
+            </Line>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {footer && (
+              <Column gap="xs" style={styles.footer}>
+                {footer}
+              </Column>
+            )}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  /** Cancel is added after these. */
+  actions: readonly (Action & { tone?: Tone; icon?: Glyph })[];
+  onClose(): void;
+}
+
+/** A question with its answers. */
+export function Dialog({ title, message, actions, onClose }: DialogProps) {
+  const t = useMessages(common);
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {!!message && <Text>{message}</Text>}
+      <Column gap="xs">
+        {actions.map((action) => (
+          <Button key={action.label} {...action} />
+        ))}
+        <Button label={t.cancel} onPress={onClose} />
+      </Column>
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  place: { flex: 1, justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center', alignItems: 'center', paddingBottom: space.xl },
+  sheet: { flexShrink: 1, backgroundColor: colors.ground, borderTopWidth: 1, borderColor: colors.rule },
+  framed: { width: SHEET_WIDTH, borderWidth: 1 },
+  header: {
+    marginHorizontal: GUTTER,
+    paddingVertical: space.sm,
+    borderBottomWidth: HEAVY_RULE,
+    borderColor: colors.ink,
+  },
+  title: { flex: 1 },
+  close: { marginRight: -space.sm },
+  content: { padding: GUTTER, gap: space.lg },
+  footer: { paddingHorizontal: GUTTER, paddingBottom: GUTTER, paddingTop: space.xs },
+}));

@@ -1,0 +1,30 @@
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { useColors } from './theme';
+import type { ColorName } from './tokens';
+import { type TextVariant, typography } from './typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Figures of one width, for times and sizes. */
+  tabular?: boolean;
+  /** Makes this a heading for screen readers. The screen's title is level 1. */
+  level?: 1 | 2 | 3;
+  /** Limits enlargement where the space is fixed. */
+  maxScale?: number;
+}
+
+export function Text({ variant = 'body', color = 'ink', tabular, level, maxScale, style, ...props }: TextProps) {
+  const colors = useColors();
+  const type = typography(variant, maxScale);
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={type.maxFontSizeMultiplier}
+      style={[styles.text, type.style, { color: colors[color] }, tabular && styles.tabular, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ text: { flexShrink: 1 }, tabular: { fontVariant: ['tabular-nums'] } });

@@ -1,0 +1,35 @@
+import { Platform, type TextStyle, useWindowDimensions } from 'react-native';
+
+/** Phones enlarge text themselves. A browser states the reader's wish as the page's font size. */
+const browserScale = Platform.OS === 'web' ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16 : 1;
+
+const family = (name: string) => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
+const regular = family('Archivo_400Regular');
+const semibold = family('Archivo_600SemiBold');
+const heavy = family('Archivo_800ExtraBold');
+
+/** Large type is legible already, so it grows less than small type. */
+const variants = {
+  clock: { fontFamily: heavy, size: 48, line: 52, maxScale: 1.1 },
+  title: { fontFamily: heavy, size: 30, line: 36, maxScale: 1.2 },
+  heading: { fontFamily: heavy, size: 20, line: 25, maxScale: 1.5 },
+  strong: { fontFamily: semibold, size: 17, line: 22, maxScale: 2 },
+  body: { fontFamily: regular, size: 16, line: 23, maxScale: 2 },
+  label: { fontFamily: semibold, size: 14, line: 18, maxScale: 2 },
+  small: { fontFamily: regular, size: 14, line: 19, maxScale: 2 },
+  caption: { fontFamily: semibold, size: 12, line: 15, maxScale: 1.3 },
+};
+
+export type TextVariant = keyof typeof variants;
+
+export function typography(
+  variant: TextVariant,
+  maxScale = variants[variant].maxScale,
+): { style: TextStyle; maxFontSizeMultiplier: number } {
+  const { fontFamily, size, line } = variants[variant];
+  const scale = Math.min(browserScale, maxScale);
+  return { style: { fontFamily, fontSize: size * scale, lineHeight: line * scale }, maxFontSizeMultiplier: maxScale };
+}
+
+/** True when text is so large that things which stand side by side should be stacked. */
+export const useLargeText = (): boolean => useWindowDimensions().fontScale * browserScale >= 1.4;
