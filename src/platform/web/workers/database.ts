@@ -1,0 +1,88 @@
+import initSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import { expose } from 'comlink';
+import type { SqlValue } from '@/core/ports/database';
+import { fileAt, writeWhole } from './opfs';
+
+/** The names under which the page's side tells SQLite's failures apart. */
+const ERROR_NAMES: Record<number, string> = { 11: 'DamagedError', 13: 'QuotaExceededError', 26: 'DamagedError' };
+
+const connections = new Map<string, Database>();
+let overQuota = false;
+
+Object.assign(globalThis, {
+  sqlite3ApiConfig: {
+    disable: { vfs: { kvvfs: true, opfs: true, 'opfs-wl': true } },
+    // SQLite reports a full quota as any other I/O error; only its log has the cause.
+    error: (...logged: unknown[]) => {
+      overQuota ||= logged.some((item) => item instanceof DOMException && item.name === 'QuotaExceededError');
+    },
+  },
+});
+
+const sqlite = initSqlite();
+
+async function openPool(): Promise<SAHPoolUtil> {
+  // By default a failed start, such as on a file that is still locked, deletes every database in the pool.
+  const options = { directory: 'database', preserveOnInitFailure: true, forceReinitIfPreviouslyFailed: true };
+  const pool = await (await sqlite).installOpfsSAHPoolVfs(options);
+  await pool.reserveMinimumCapacity(6);
+  return pool;
+}
+
+function nameFailure(error: unknown): unknown {
+  const name = overQuota
+    ? 'QuotaExceededError'
+    : ERROR_NAMES[((error as { resultCode?: number }).resultCode ?? 0) & 0xff];
+  return name ? new DOMException((error as Error).message, name) : error;
+}
+
+function naming<T>(work: () => T): T {
+  overQuota = false;
+  try {
+    return work();
+  } catch (error) {
+    throw nameFailure(error);
+  }
+}
+
+const worker = {
+  async open(name: string): Promise<void> {
+    const pool = await openPool();
+    const database = naming(() => new pool.OpfsSAHPoolDb(`/${name}`));
+    connections.set(name, database);
+    // There is no shared memory here, and without it SQLite allows a write-ahead log only in this mode.
+    naming(() => database.exec('PRAGMA locking_mode = EXCLUSIVE'));
+  },
+
+  query(name: string, sql: string, params: SqlValue[]): unknown[] {
+    const database = connections.get(name);
+    if (!database) throw new Error('The database is closed');
+    return naming(() => database.selectObjects(sql, params.length > 0 ? params : undefined));
+  },
+
+  close(name: string): void {
+    connections.get(name)?.close();
+    connections.delete(name);
+  },
+
+  async setAside(name: string): Promise<void> {
+    worker.close(name);
+    const pool = await openPool();
+    const folder = `damaged/${Date.now()}`;
+    const paths = pool.getFileNames().filter((path) => `${path}-`.startsWith(`/${name}-`));
+    for (const path of paths) {
+      const copy = await (await fileAt(folder + path, true)).createSyncAccessHandle();
+      try {
+        writeWhole(copy, pool.exportFile(path), 0);
+        copy.flush();
+      } finally {
+        copy.close();
+      }
+    }
+    for (const path of paths) pool.unlink(path);
+  },
+};
+
+export type DatabaseWorker = typeof worker;
+
+expose(worker);

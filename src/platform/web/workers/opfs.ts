@@ -1,0 +1,35 @@
+/** TypeScript declares sync handles only for workers, and this project is checked as a page. */
+export interface SyncHandle {
+  read(into: Uint8Array, options: { at: number }): number;
+  write(bytes: Uint8Array, options: { at: number }): number;
+  truncate(size: number): void;
+  getSize(): number;
+  flush(): void;
+  close(): void;
+}
+
+interface PrivateFileHandle extends FileSystemFileHandle {
+  createSyncAccessHandle(): Promise<SyncHandle>;
+  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
+}
+
+export async function folderAt(path: string, create = false): Promise<FileSystemDirectoryHandle> {
+  let folder = await navigator.storage.getDirectory();
+  for (const name of path.split('/').filter(Boolean)) folder = await folder.getDirectoryHandle(name, { create });
+  return folder;
+}
+
+export async function placeOf(path: string, create = false): Promise<[FileSystemDirectoryHandle, string]> {
+  const nameStart = path.lastIndexOf('/') + 1;
+  return [await folderAt(path.slice(0, nameStart), create), path.slice(nameStart)];
+}
+
+export async function fileAt(path: string, create = false): Promise<PrivateFileHandle> {
+  const [folder, name] = await placeOf(path, create);
+  return (await folder.getFileHandle(name, { create })) as PrivateFileHandle;
+}
+
+export function writeWhole(handle: SyncHandle, bytes: Uint8Array, at: number): void {
+  // The count is short, or an error number, when the disk itself is full.
+  if (handle.write(bytes, { at }) !== bytes.length) throw new DOMException('The disk is full', 'QuotaExceededError');
+}
