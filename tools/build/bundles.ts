@@ -26,11 +26,11 @@ export async function bundleCommand(): Promise<void> {
     target: 'node20',
     // Optional native add-ons of ssh2, which works without them.
     external: ['*.node', 'cpu-features'],
+    define: { __dirname: 'import.meta.dirname' },
     banner: {
       js: [
         "import { createRequire as createBundleRequire } from 'node:module';",
         'const require = createBundleRequire(import.meta.url);',
-        'const __dirname = import.meta.dirname;',
       ].join('\n'),
     },
   });
