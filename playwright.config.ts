@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -6,7 +7,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
   // A browser that is starved of processor time drops sound.
-  workers: '50%',
+  workers: Math.max(2, availableParallelism() >> 1),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -7,6 +7,11 @@ import { findProgram } from '../../../tools/setup/find-program';
 
 export type MicrophoneAccess = 'granted' | 'denied' | 'missing';
 
+/** Chromium has no switch that takes its fake microphone away. */
+function withoutMicrophone() {
+  MediaDevices.prototype.getUserMedia = () => Promise.reject(new DOMException('No device', 'NotFoundError'));
+}
+
 /** Chromium on a profile of its own, which outlives restarts and kills. */
 export class App {
   context!: BrowserContext;
@@ -38,10 +43,11 @@ export class App {
       args: [
         '--disable-gpu',
         `--use-fake-ui-for-media-stream${this.access === 'denied' ? '=deny' : ''}`,
-        `--use-fake-device-for-media-stream${this.access === 'missing' ? '=device-count=0' : ''}`,
+        '--use-fake-device-for-media-stream',
         `--use-file-for-fake-audio-capture=${this.microphoneFile}`,
       ],
     });
+    if (this.access === 'missing') await this.context.addInitScript(withoutMicrophone);
     this.context.setDefaultTimeout(30_000);
     this.context.on('weberror', (event) => this.errors.push(event.error().stack || String(event.error())));
     this.context.on('console', (message) => {
