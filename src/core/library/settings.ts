@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { checked } from '../checked';
+import type { Store } from '../store/store';
+import { detailsSchema } from './details';
+
+export const SETTING_RANGES = {
+  thresholdDb: { min: -60, max: -10 },
+  autoPauseDelaySec: { min: 1, max: 10 },
+  autoBackspaceSec: { min: 0, max: 5 },
+  playbackSpeed: { min: 0.5, max: 2 },
+} as const;
+
+const within = ({ min, max }: { min: number; max: number }) => z.number().min(min).max(max);
+
+const settingsSchema = z.strictObject({
+  quality: z.enum(['low', 'standard', 'high', 'wav']),
+  noiseReduction: z.boolean(),
+  voiceActivation: z.boolean(),
+  thresholdDb: within(SETTING_RANGES.thresholdDb),
+  autoPause: z.boolean(),
+  autoPauseDelaySec: within(SETTING_RANGES.autoPauseDelaySec),
+  defaultMode: z.enum(['insert', 'overwrite']),
+  language: z.enum(['system', 'de', 'en']),
+  playbackSpeed: within(SETTING_RANGES.playbackSpeed),
+  autoBackspaceSec: within(SETTING_RANGES.autoBackspaceSec),
+  holdToTalk: z.boolean(),
+  appLock: z.boolean(),
+  /** What a new dictation starts with. */
+  defaultDetails: detailsSchema,
+  /** The keys that the user has reassigned, by action. */
+  shortcuts: z.record(z.string(), z.string()),
+});
+
+export type SettingValues = z.infer<typeof settingsSchema>;
+export type Quality = SettingValues['quality'];
+export type Mode = SettingValues['defaultMode'];
+
+const DEFAULTS: SettingValues = {
+  quality: 'standard',
+  noiseReduction: true,
+  voiceActivation: false,
+  thresholdDb: -40,
+  autoPause: false,
+  autoPauseDelaySec: 3,
+  defaultMode: 'insert',
+  language: 'system',
+  playbackSpeed: 1,
+  autoBackspaceSec: 0,
+  holdToTalk: false,
+  appLock: false,
+  defaultDetails: {},
+  shortcuts: {},
+};
+
+export class Settings {
+  private constructor(
+    private readonly store: Store,
+    readonly state: StoreApi<SettingValues>,
+  ) {}
+
+  static async load(store: Store): Promise<Settings> {
+    const stored = await store.readJson<Partial<SettingValues>>(
+      'SELECT json_group_object(key, json(value)) FROM settings',
+    );
+    return new Settings(
+      store,
+      createStore(() => ({ ...DEFAULTS, ...stored })),
+    );
+  }
+
+  get values(): SettingValues {
+    return this.state.getState();
+  }
+
+  async update(changes: Partial<SettingValues>): Promise<void> {
+    const values = checked(settingsSchema.partial(), changes);
+    const entries = Object.entries(values).filter(([, value]) => value !== undefined);
+    await this.store.commit(
+      entries.map(([key, value]) => ['INSERT OR REPLACE INTO settings VALUES (?, ?)', key, JSON.stringify(value)]),
+    );
+    this.state.setState(Object.fromEntries(entries));
+  }
+}

@@ -1,0 +1,81 @@
+import { AppError } from '../errors';
+import type { Dictation, Tag } from './dictation';
+import type { Library } from './library';
+import { checkedTagLabel } from './names';
+import { spellingsOf } from './search';
+
+/** Labels are unique, ignoring case. */
+export const sameLabel = (a: string, b: string): boolean => a.toLowerCase() === b.toLowerCase();
+
+export class Tags {
+  constructor(
+    private readonly library: Library,
+    private readonly newId: () => string,
+  ) {}
+
+  /** Gives the dictation exactly these tags, and makes those that are new. */
+  set(dictationId: string, labels: readonly string[]): Promise<void> {
+    return this.assign([dictationId], labels, () => []);
+  }
+
+  add(dictationIds: readonly string[], label: string): Promise<void> {
+    return this.assign(dictationIds, [label], ({ tagIds }) => tagIds);
+  }
+
+  takeOff(dictationId: string, tagId: string): Promise<void> {
+    return this.library.change(() => ({ put: [replaced(this.library.get(dictationId), tagId)] }));
+  }
+
+  /** Renaming to the label of another tag merges the two. */
+  rename(tagId: string, typed: string): Promise<void> {
+    return this.library.change(() => {
+      const label = checkedTagLabel(typed);
+      if (!this.all().some(({ id }) => id === tagId)) throw new AppError('not-found', 'There is no such tag');
+      const twin = this.all().find((tag) => tag.id !== tagId && sameLabel(tag.label, label));
+      if (!twin) return { putTags: [{ id: tagId, label }] };
+      return { removeTag: tagId, put: this.carriers(tagId).map((dictation) => replaced(dictation, tagId, twin.id)) };
+    });
+  }
+
+  remove(tagId: string): Promise<void> {
+    return this.library.change(() => ({
+      removeTag: tagId,
+      put: this.carriers(tagId).map((dictation) => replaced(dictation, tagId)),
+    }));
+  }
+
+  /** The tags that fit what has been typed so far, without those that are on already. */
+  suggest(typed: string, taken: readonly string[] = []): Tag[] {
+    const wanted = spellingsOf(typed.trim());
+    const fits = (label: string) => spellingsOf(label).some((text) => wanted.some((part) => text.includes(part)));
+    return this.all().filter(({ id, label }) => !taken.includes(id) && fits(label));
+  }
+
+  private assign(ids: readonly string[], labels: readonly string[], kept: (of: Dictation) => readonly string[]) {
+    return this.library.change(() => {
+      const putTags: Tag[] = [];
+      const tagIds = labels.map(checkedTagLabel).map((label) => {
+        const known = [...this.all(), ...putTags].find((tag) => sameLabel(tag.label, label));
+        const tag = known ?? { id: this.newId(), label };
+        if (!known) putTags.push(tag);
+        return tag.id;
+      });
+      const dictations = ids.map((id) => this.library.get(id));
+      return { putTags, put: dictations.map((it) => ({ ...it, tagIds: [...new Set([...kept(it), ...tagIds])] })) };
+    });
+  }
+
+  private all(): readonly Tag[] {
+    return this.library.state.getState().tags;
+  }
+
+  private carriers(tagId: string): Dictation[] {
+    const { dictations, deleted } = this.library.state.getState();
+    return [...dictations, ...deleted].filter(({ tagIds }) => tagIds.includes(tagId));
+  }
+}
+
+function replaced(dictation: Dictation, tagId: string, successor?: string): Dictation {
+  const tagIds = dictation.tagIds.flatMap((id) => (id === tagId ? (successor ?? []) : id));
+  return { ...dictation, tagIds: [...new Set(tagIds)] };
+}
