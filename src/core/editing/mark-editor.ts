@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { checked } from '../checked';
+import { AppError } from '../errors';
+import type { Parts } from '../parts';
+import type { History } from './history';
+import { loadMarks, MARK_NOTE_LIMIT, markTable, placeMarks, type Mark, type PlacedMark } from './marks';
+import { slicesOf } from './timeline';
+
+const noteSchema = z.string().trim().max(MARK_NOTE_LIMIT);
+
+/** Sets and changes one dictation's marks. They are not versions: Undo moves them, and never takes them back. */
+export class MarkEditor {
+  private marks: readonly Mark[] = [];
+
+  constructor(
+    private readonly history: History,
+    private readonly parts: Parts,
+    private readonly position: () => number,
+    private readonly onChange: () => void,
+  ) {}
+
+  async reload(): Promise<void> {
+    this.marks = await loadMarks(this.parts.store, this.history.dictationId);
+    this.onChange();
+  }
+
+  /** Where they stand in the current version. */
+  placed(): PlacedMark[] {
+    return placeMarks(this.marks, this.history.soundOf());
+  }
+
+  inTake(takeId: string): Mark[] {
+    return this.marks.filter((mark) => mark.takeId === takeId);
+  }
+
+  /** Marks what is being recorded or heard right now, or else the playhead. A place has one mark at most. */
+  async add(note = ''): Promise<Mark> {
+    const { dictationId } = this.history;
+    const place = this.placeNow();
+    const there = this.marks.find(({ takeId, frame }) => takeId === place.takeId && frame === place.frame);
+    const id = there?.id ?? this.parts.platform.newId();
+    return this.put({ dictationId, id, ...place, note: note || (there?.note ?? '') });
+  }
+
+  async setNote(id: string, note: string): Promise<void> {
+    const mark = this.marks.find((other) => other.id === id);
+    if (!mark) throw new AppError('not-found', 'There is no such mark');
+    await this.put({ ...mark, note });
+  }
+
+  async remove(id: string): Promise<void> {
+    await this.parts.store.commit([
+      ['DELETE FROM marks WHERE dictationId = ? AND id = ?', this.history.dictationId, id],
+    ]);
+    this.marks = this.marks.filter((mark) => mark.id !== id);
+    this.onChange();
+  }
+
+  private placeNow(): Pick<Mark, 'takeId' | 'frame'> {
+    const { take, frames } = this.parts.recorder.state.getState();
+    if (take?.dictationId === this.history.dictationId) return { takeId: take.id, frame: frames };
+    const at = Math.min(Math.floor(this.position()), this.history.frames - 1);
+    const [slice] = slicesOf(this.history.soundOf().timeline, at, at + 1);
+    if (!slice) throw new AppError('empty-dictation', 'There is no audio to mark');
+    return { takeId: slice.takeId, frame: slice.offset };
+  }
+
+  private async put(typed: Mark): Promise<Mark> {
+    const mark = { ...typed, note: checked(noteSchema, typed.note) };
+    await this.parts.store.commit([markTable.put([mark])]);
+    this.marks = [...this.marks.filter(({ id }) => id !== mark.id), mark];
+    this.onChange();
+    return mark;
+  }
+}

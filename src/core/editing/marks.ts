@@ -1,0 +1,48 @@
+import { jsonTable } from '../store/json-table';
+import type { Store } from '../store/store';
+import type { Sound } from '../takes/sound';
+import { placedSlices } from './timeline';
+
+export const MARK_NOTE_LIMIT = 200;
+
+/** A mark is tied to a frame of a take, so it moves, goes and comes back with its audio through every edit. */
+export interface Mark {
+  dictationId: string;
+  id: string;
+  takeId: string;
+  frame: number;
+  note: string;
+}
+
+export interface PlacedMark extends Mark {
+  /** The position in one version. */
+  at: number;
+}
+
+export const markTable = jsonTable<Mark>('marks', {
+  dictationId: 'key',
+  id: 'key',
+  takeId: 'value',
+  frame: 'value',
+  note: 'value',
+});
+
+export function loadMarks(store: Store, dictationId: string): Promise<Mark[]> {
+  return store.readJson<Mark[]>(markTable.select('WHERE dictationId = ?'), dictationId);
+}
+
+/** The marks whose audio is in this version, in the order in which they are heard. */
+export function placeMarks(marks: readonly Mark[], { timeline, takes }: Sound): PlacedMark[] {
+  if (marks.length === 0) return [];
+  const byTake = new Map<string, Mark[]>();
+  for (const mark of marks) byTake.set(mark.takeId, [...(byTake.get(mark.takeId) ?? []), mark]);
+  const placed: PlacedMark[] = [];
+  for (const { slice, at } of placedSlices(timeline)) {
+    for (const mark of byTake.get(slice.takeId) ?? []) {
+      // A mark set in a take's last moment can lie just past what was stored.
+      const frame = Math.min(mark.frame, takes.get(mark.takeId)!.frames - 1) - slice.offset;
+      if (frame >= 0 && frame < slice.frames) placed.push({ ...mark, at: at + frame });
+    }
+  }
+  return placed.sort((a, b) => a.at - b.at);
+}

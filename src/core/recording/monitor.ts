@@ -1,0 +1,63 @@
+import { createStore } from 'zustand/vanilla';
+import { AppError } from '../errors';
+import type { Parts } from '../parts';
+import type { MicrophoneSession } from '../ports/audio';
+import { CaptureChain } from './capture-chain';
+import { proposeThreshold } from './threshold';
+
+const ROOM_MEASURE_MS = 3000;
+
+/** The live level for Settings. It stores nothing, and during a take it shows the recorder's own level. */
+export class Monitor {
+  /** Null while the microphone is closed. */
+  readonly state = createStore<{ levelDb: number | null }>(() => ({ levelDb: null }));
+  private release: (() => Promise<void>) | null = null;
+
+  constructor(private readonly parts: Omit<Parts, 'monitor'>) {}
+
+  async start(): Promise<void> {
+    if (this.release) return;
+    const { recorder, platform, settings } = this.parts;
+    if (recorder.live()) {
+      const unsubscribe = recorder.state.subscribe(({ reading }) =>
+        reading ? this.state.setState({ levelDb: reading.levelDb }) : void this.stop(),
+      );
+      this.release = async () => unsubscribe();
+      return;
+    }
+    const chain = new CaptureChain(settings.values, { onFrame: () => {}, onAutoPause: () => {} });
+    chain.setPaused(true);
+    const opening: Promise<MicrophoneSession> = platform.microphone.open({
+      onSamples: (samples, sampleRate) => {
+        chain.push(samples, sampleRate);
+        if (this.release) this.state.setState({ levelDb: chain.reading.levelDb });
+      },
+      onInterrupted: () => void this.stop(),
+    });
+    this.release = () => opening.then((microphone) => microphone.close()).catch(() => {});
+    await opening.catch(async (error: unknown) => {
+      await this.stop();
+      throw error;
+    });
+  }
+
+  async stop(): Promise<void> {
+    const { release } = this;
+    if (!release) return;
+    this.release = null;
+    this.state.setState({ levelDb: null });
+    await release();
+  }
+
+  /** Listens to the room for a few seconds and proposes a threshold. Leaves the monitor running. */
+  async measureRoom(): Promise<number> {
+    await this.start();
+    const levels: number[] = [];
+    const unsubscribe = this.state.subscribe(({ levelDb }) => levelDb !== null && levels.push(levelDb));
+    await new Promise<void>((resolve) => this.parts.platform.clock.after(ROOM_MEASURE_MS, resolve));
+    unsubscribe();
+    if (!this.release) throw new AppError('cancelled');
+    if (levels.length === 0) throw new AppError('microphone-missing', 'The microphone gave no sound');
+    return proposeThreshold(levels);
+  }
+}

@@ -1,0 +1,55 @@
+import { createStore } from 'zustand/vanilla';
+import { placedSlices, type Range, type Timeline } from '../editing/timeline';
+import type { Files } from '../ports/files';
+import type { Take } from './take';
+import { TakeReader, type OnDamage } from './take-reader';
+
+const INSPECTED_FRAMES = 1024;
+
+/** The stretches of takes that have turned out to be missing or damaged. */
+export class Damage {
+  readonly state = createStore<{ byTake: ReadonlyMap<string, readonly Range[]> }>(() => ({ byTake: new Map() }));
+
+  constructor(private readonly files: Files) {}
+
+  readonly note: OnDamage = (take, frames) => {
+    const byTake = new Map(this.state.getState().byTake);
+    byTake.set(take.id, merged([...(byTake.get(take.id) ?? []), frames]));
+    this.state.setState({ byTake });
+  };
+
+  /** `quick` reads only the takes whose size is wrong. */
+  inspect(takes: Iterable<Take>, depth: 'quick' | 'thorough'): Promise<void> {
+    return TakeReader.use(this.files, this.note, async (reader) => {
+      for (const take of takes) {
+        if (depth === 'quick' && (await reader.hasAllBytes(take))) continue;
+        for (let first = 0; first < take.frames; first += INSPECTED_FRAMES) {
+          const count = Math.min(INSPECTED_FRAMES, take.frames - first);
+          await (take.format === 'aac' ? reader.packets(take, first, count + 1) : reader.pcm(take, first, count));
+        }
+      }
+    });
+  }
+
+  gapsIn(timeline: Timeline): Range[] {
+    const { byTake } = this.state.getState();
+    if (byTake.size === 0) return [];
+    const gaps = placedSlices(timeline).flatMap(({ slice: { takeId, offset, frames }, at }) =>
+      (byTake.get(takeId) ?? []).map(({ from, to }) => ({
+        from: at + Math.max(0, from - offset),
+        to: at + Math.min(frames, to - offset),
+      })),
+    );
+    return merged(gaps.filter(({ from, to }) => from < to));
+  }
+}
+
+function merged(ranges: Range[]): Range[] {
+  const result: Range[] = [];
+  for (const range of ranges.sort((a, b) => a.from - b.from)) {
+    const last = result[result.length - 1];
+    if (last && range.from <= last.to) result[result.length - 1] = { from: last.from, to: Math.max(last.to, range.to) };
+    else result.push(range);
+  }
+  return result;
+}

@@ -1,0 +1,87 @@
+import { AacEncoder } from '../audio/aac/encoder';
+import { concatBytes } from '../audio/bytes';
+import { FRAME_SAMPLES } from '../audio/grid';
+import { toPcm16 } from '../audio/pcm';
+import { peakOf, Peaks } from '../audio/peaks';
+import { toAppError, type AppError } from '../errors';
+import type { Quality } from '../library/settings';
+import type { FileWriter } from '../ports/files';
+import { MAX_TAKE_FRAMES, type Take, type TakeFile, type TakeFormat } from './take';
+
+export const BITRATES_KBPS = { low: 32, standard: 64, high: 128 } as const;
+
+export const takeFormatOf = (quality: Quality): TakeFormat => (quality === 'wav' ? 'pcm' : 'aac');
+
+/** Encodes frames and appends them to a take as they come, so that any prefix of the file is playable. */
+export class TakeWriter {
+  frames = 0;
+  readonly peaks = new Peaks(new Uint8Array(MAX_TAKE_FRAMES));
+  private readonly encoder: AacEncoder | null;
+  private readonly packetSizes: number[] = [];
+  private sizeBytes = 0;
+  private unwritten: Uint8Array[] = [];
+  private writing: Promise<void> | null = null;
+  private output: FileWriter | null = null;
+  private failure: AppError | null = null;
+
+  constructor(
+    readonly file: TakeFile,
+    quality: Quality,
+    /** Called for the first frame, so that a take without sound leaves no trace. */
+    private readonly createFile: () => Promise<FileWriter>,
+    private readonly onFailure?: (error: AppError) => void,
+  ) {
+    this.encoder = quality === 'wav' ? null : new AacEncoder(BITRATES_KBPS[quality]);
+  }
+
+  get full(): boolean {
+    return this.frames >= MAX_TAKE_FRAMES;
+  }
+
+  /** The caller checks `full` first. */
+  write(frame: Float32Array): void {
+    this.peaks.values[this.frames++] = peakOf(frame);
+    this.append(this.encoder ? this.encoder.encode(frame) : toPcm16(frame));
+  }
+
+  /** Resolves when all frames so far are in the file. */
+  async drained(): Promise<void> {
+    await this.writing;
+    if (this.failure) throw this.failure;
+  }
+
+  /** Null if there was no frame. After a rejection the file holds whatever reached it. */
+  async finish(): Promise<Take | null> {
+    if (this.frames === 0) return null;
+    if (this.encoder) this.append(this.encoder.encode(new Float32Array(FRAME_SAMPLES)));
+    try {
+      await this.drained();
+    } finally {
+      await this.output?.close();
+    }
+    const { frames, sizeBytes } = this;
+    const packetSizes = this.encoder && new Uint16Array(this.packetSizes);
+    return { ...this.file, frames, sizeBytes, packetSizes, peaks: this.peaks.values.slice(0, frames) };
+  }
+
+  private append(bytes: Uint8Array): void {
+    if (this.failure) return;
+    this.packetSizes.push(bytes.length);
+    this.sizeBytes += bytes.length;
+    this.unwritten.push(bytes);
+    this.writing ??= this.writeAll();
+  }
+
+  private async writeAll(): Promise<void> {
+    try {
+      // The wait also lets the other frames of this buffer join the same write.
+      this.output = await (this.output ?? this.createFile());
+      while (this.unwritten.length) await this.output.append(concatBytes(this.unwritten.splice(0)));
+    } catch (error) {
+      this.failure = toAppError(error, 'storage-failed');
+      this.unwritten = [];
+      this.onFailure?.(this.failure);
+    }
+    this.writing = null;
+  }
+}
