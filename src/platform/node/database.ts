@@ -1,0 +1,46 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { DatabaseSync } from '@photostructure/sqlite';
+import { AppError, messageOf, type ErrorCode } from '@/core/errors';
+import type { DatabaseFile } from '@/core/ports/database';
+
+/** SQLite's primary result codes BUSY, CORRUPT, FULL and NOTADB. */
+const ERROR_CODES: Record<number, ErrorCode> = {
+  5: 'open-elsewhere',
+  11: 'database-damaged',
+  13: 'storage-full',
+  26: 'database-damaged',
+};
+
+async function guarded<Result>(work: () => Result): Promise<Result> {
+  try {
+    return work();
+  } catch (error) {
+    const { errcode = 0 } = error as { errcode?: number };
+    throw new AppError(ERROR_CODES[errcode & 0xff] ?? 'storage-failed', messageOf(error), { cause: error });
+  }
+}
+
+export function nodeDatabase(folder: string): DatabaseFile {
+  const file = path.join(folder, 'library.db');
+  return {
+    open: () =>
+      guarded(() => {
+        const database = new DatabaseSync(file);
+        // A second process would take this one's open take for a crashed one.
+        database.exec('PRAGMA locking_mode = EXCLUSIVE');
+        return {
+          query: <Row>(sql: string, ...params: unknown[]) =>
+            guarded(() => database.prepare(sql).all(...params) as Row[]),
+          close: () => guarded(() => database.close()),
+        };
+      }),
+    setAside: () =>
+      guarded(() => {
+        const aside = path.join(folder, `damaged-${Date.now()}.db`);
+        for (const suffix of ['-wal', '-journal', '']) {
+          if (fs.existsSync(file + suffix)) fs.renameSync(file + suffix, aside + suffix);
+        }
+      }),
+  };
+}
