@@ -1,0 +1,34 @@
+import type { FileServerLogin, FileServers } from '@/core/ports/file-servers';
+import { deliver } from './deliver';
+import type { RemoteFolder } from './remote-folder';
+import { Session } from './session';
+
+/** FTP and SFTP for the phone and for Node. The libraries load at first use, so they cost nothing at launch. */
+export const socketFileServers: FileServers = {
+  target: (login) => ({
+    upload: (upload) => inFolder(login, upload.signal, (folder) => deliver(folder, upload)),
+    remove: (receipt, signal) => inFolder(login, signal, (folder) => folder.remove(receipt.remoteName)),
+  }),
+
+  async readHostKey(address, signal) {
+    const { readHostKey } = await import('./ssh');
+    return Session.run(signal, (session) => readHostKey(session, address));
+  },
+
+  async importKey(text, passphrase) {
+    const { importKey } = await import('./private-key');
+    return importKey(text, passphrase);
+  },
+};
+
+function inFolder<T>(login: FileServerLogin, signal: AbortSignal, work: (folder: RemoteFolder) => Promise<T>) {
+  // Relative paths start at the home folder, and few servers expand `~`.
+  const folder = login.folder.replace(/^~(\/+|$)/, '');
+  return Session.run(signal, async (session) =>
+    work(
+      login.protocol === 'ftp'
+        ? await (await import('./ftp')).openFtpFolder(session, { ...login, folder })
+        : await (await import('./sftp')).openSftpFolder(session, { ...login, folder }),
+    ),
+  );
+}
