@@ -1,0 +1,16 @@
+import { databaseContract } from './database';
+import { decoderContract } from './decoder';
+import { filesContract } from './files';
+import { microphoneContract } from './microphone';
+import { speakerContract } from './speaker';
+
+export type { Contract, ContractPorts } from './contract';
+
+/** What every adapter of a port must do. Run the checks one after another. */
+export const contracts = {
+  files: filesContract,
+  database: databaseContract,
+  decoder: decoderContract,
+  microphone: microphoneContract,
+  speaker: speakerContract,
+};

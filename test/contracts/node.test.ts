@@ -1,0 +1,19 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, describe, expect, test } from 'vitest';
+import { contracts } from '@/core/ports/contracts';
+import { nodePlatform } from '@/platform/node/platform';
+
+const folder = mkdtempSync(join(tmpdir(), 'dictation-contracts-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+const tone = join(folder, 'tone.wav');
+execFileSync('ffmpeg', ['-v', 'error', '-f', 'lavfi', '-i', 'sine=d=10', tone]);
+const platform = nodePlatform(join(folder, 'device'));
+platform.microphone.load(tone, true);
+
+describe.each(Object.entries(contracts))("Node's %s", (_, contract) => {
+  test.each(Object.entries(contract))('%s', (_, check) => expect(check(platform)).resolves.toBeUndefined());
+});
