@@ -1,5 +1,6 @@
 import { AppError, messageOf } from '@/core/errors';
 import type { Microphone, MicrophoneListener, MicrophoneSession } from '@/core/ports/audio';
+import { onceItSucceeds } from '../shared/once-it-succeeds';
 import { AudioDevice } from './audio-device';
 import type { CaptureMessage } from './workers/capture';
 
@@ -38,12 +39,8 @@ function capture(context: AudioContext, stream: MediaStream, listener: Microphon
 export function createMicrophone(): Microphone {
   // Nobody listens to this context, so it can trade a little delay for safety from dropouts.
   const device = new AudioDevice({ latencyHint: 'playback' });
-  let workletLoaded = false;
 
-  async function loadWorklet(): Promise<void> {
-    if (!workletLoaded) await device.context.audioWorklet.addModule('/workers/capture.js');
-    workletLoaded = true;
-  }
+  const loadWorklet = onceItSucceeds(() => device.context.audioWorklet.addModule('/workers/capture.js'));
 
   return {
     async open(listener): Promise<MicrophoneSession> {
