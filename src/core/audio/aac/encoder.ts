@@ -1,0 +1,62 @@
+import { BAND_START, bandsUpTo, measureBands } from './bands';
+import { BitBudget } from './bit-budget';
+import { Mdct } from './mdct';
+import { NoiseAllowance } from './noise-allowance';
+import { PacketWriter } from './packet-writer';
+import { DB_PER_SCALE, Quantizer } from './quantizer';
+
+const PROFILES = [
+  { fromKbps: 128, bandwidthHz: 15800, snrDb: 36, tilt: 1, range: 75 },
+  { fromKbps: 64, bandwidthHz: 11700, snrDb: 33, tilt: 3, range: 66 },
+  { fromKbps: 16, bandwidthHz: 7500, snrDb: 28, tilt: 6, range: 58 },
+];
+
+/** Each decibel of noise saves about a sixth of a bit on each line that is coded. */
+const BYTES_PER_LINE_AND_SCALE = DB_PER_SCALE / 6 / 8;
+
+/**
+ * A variable-rate AAC-LC encoder for mono speech. Packet k covers frames k − 1 and k, so the sound is one frame late
+ * and one silent frame flushes it. Any packet may follow any other, also one from another encoder.
+ */
+export class AacEncoder {
+  private readonly mdct = new Mdct();
+  private readonly spectrum: Float32Array;
+  private readonly power: Float64Array;
+  private readonly allowance: NoiseAllowance;
+  private readonly quantizer: Quantizer;
+  private readonly packets: PacketWriter;
+  private readonly budget: BitBudget;
+
+  /** `bitrateKbps` is the ceiling of the average rate. */
+  constructor(bitrateKbps: number) {
+    const profile = PROFILES.find(({ fromKbps }) => bitrateKbps >= fromKbps);
+    if (!profile) throw new RangeError(`${bitrateKbps} kbps is too low a bit rate.`);
+    const bands = bandsUpTo(profile.bandwidthHz);
+    this.spectrum = new Float32Array(BAND_START[bands]!);
+    this.power = new Float64Array(bands);
+    this.allowance = new NoiseAllowance(bands, profile);
+    this.quantizer = new Quantizer(bands);
+    this.packets = new PacketWriter(this.quantizer);
+    this.budget = new BitBudget(bitrateKbps);
+  }
+
+  /** Turns one frame of samples in −1…1 into one ADTS packet. */
+  encode(frame: Float32Array): Uint8Array {
+    const { spectrum, power, allowance, quantizer, budget } = this;
+    this.mdct.transform(frame, spectrum);
+    measureBands(spectrum, power);
+    allowance.update(power, budget.coarsenessDb);
+    quantizer.prepare(spectrum, power, allowance.noise);
+
+    for (let coarser = 0; ;) {
+      quantizer.quantize(coarser);
+      const packet = this.packets.write(spectrum);
+      const excess = packet.length - budget.limitBytes;
+      if (excess <= 0) {
+        budget.spend(packet.length, coarser * DB_PER_SCALE);
+        return packet;
+      }
+      coarser += Math.ceil(excess / (spectrum.length * BYTES_PER_LINE_AND_SCALE) + coarser / 4);
+    }
+  }
+}

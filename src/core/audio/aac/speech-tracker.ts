@@ -1,0 +1,87 @@
+import { FRAMES_PER_SECOND } from '../grid';
+import { BAND_START, dbToPower } from './bands';
+import { FULL_SCALE_ENERGY } from './mdct';
+
+/** Bands are judged in zones of at least this many lines, over which the power of noise is steady. */
+const ZONE_LINES = 32;
+/** A zone stands out when it is this much above its recent minimum. */
+const STANDS_OUT = dbToPower(7);
+const SMOOTHING = 0.3;
+const BACKGROUND_FRAMES = Math.round(FRAMES_PER_SECOND);
+const LEVEL_FRAMES = Math.round(1.5 * FRAMES_PER_SECOND);
+/** Assumed until someone speaks: the loud syllables of an ordinary voice. */
+const USUAL_LEVEL = FULL_SCALE_ENERGY * dbToPower(-20);
+/** A steady sound this near to the speech is no pause. */
+const PAUSE_DEPTH = dbToPower(-15);
+
+/** Follows the steady background and the speaker's level, so that nothing in the encoder depends on absolute levels. */
+export class SpeechTracker {
+  /** By band, 1 where the frame rises above the background. */
+  readonly standsOut: Uint8Array;
+  /** The energy of the current frame. */
+  energy = 0;
+  /** The energy of the loudest frame in the last seconds of speech. It holds through pauses. */
+  level = USUAL_LEVEL;
+  /** For how many frames there has been only faint background. A take starts in a pause. */
+  pauseFrames = Infinity;
+
+  private readonly zoneEnds: number[] = [];
+  private readonly smoothed: Float64Array;
+  private readonly minimum: Float64Array;
+  private readonly olderMinimum: Float64Array;
+  private frames = 0;
+  private speechFrames = 0;
+  private peak = 0;
+  private olderPeak = 0;
+
+  constructor(bands: number) {
+    for (let first = 0, end = 1; end <= bands; end++) {
+      if (BAND_START[end]! - BAND_START[first]! >= ZONE_LINES) this.zoneEnds.push((first = end));
+    }
+    this.standsOut = new Uint8Array(bands);
+    this.smoothed = new Float64Array(this.zoneEnds.length);
+    this.minimum = this.smoothed.slice().fill(Infinity);
+    this.olderMinimum = this.minimum.slice();
+  }
+
+  update(power: Float64Array): void {
+    const speaking = this.compareWithBackground(power) || this.energy > this.level * PAUSE_DEPTH;
+    if (++this.frames % BACKGROUND_FRAMES === 0) {
+      this.olderMinimum.set(this.minimum);
+      this.minimum.fill(Infinity);
+    }
+    this.pauseFrames = speaking ? 0 : this.pauseFrames + 1;
+    if (!speaking) return;
+    if (++this.speechFrames % LEVEL_FRAMES === 0) {
+      this.olderPeak = this.peak;
+      this.peak = 0;
+    }
+    this.peak = Math.max(this.peak, this.energy);
+    this.level = Math.max(this.peak, this.olderPeak);
+  }
+
+  /** Whether any zone stands out. */
+  private compareWithBackground(power: Float64Array): boolean {
+    const { zoneEnds, smoothed, minimum, olderMinimum, standsOut } = this;
+    // The first window is half empty, so the average starts afresh with the second.
+    const smoothing = this.frames < 2 ? 1 : SMOOTHING;
+    let any = false;
+    let total = 0;
+    for (let zone = 0, band = 0; zone < zoneEnds.length; zone++) {
+      const first = band;
+      let energy = 0;
+      for (const end = zoneEnds[zone]!; band < end; band++) {
+        // The lowest band holds hum and DC, but no voice.
+        if (band > 0) energy += power[band]! * (BAND_START[band + 1]! - BAND_START[band]!);
+      }
+      const average = (smoothed[zone]! += smoothing * (energy - smoothed[zone]!));
+      if (average < minimum[zone]! && this.frames > 0) minimum[zone] = average;
+      const above = energy > STANDS_OUT * minimum[zone]! || energy > STANDS_OUT * olderMinimum[zone]!;
+      standsOut.fill(above ? 1 : 0, first, band);
+      any ||= above;
+      total += energy;
+    }
+    this.energy = total;
+    return any;
+  }
+}
