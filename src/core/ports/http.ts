@@ -11,7 +11,7 @@ export interface Http {
 }
 
 export interface HttpRequest {
-  method: 'GET' | 'HEAD' | 'POST' | 'PUT' | 'DELETE' | 'PROPFIND' | 'MKCOL' | 'MOVE';
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE' | 'PROPFIND' | 'MKCOL' | 'MOVE';
   url: string;
   headers?: Record<string, string>;
   /** Bytes and files go with POST or PUT. A file streams from disk. */

@@ -18,6 +18,7 @@ export async function sendWithAxios(request: HttpRequest, transport: AxiosReques
       timeout: carriesBytes(request) ? 0 : ANSWER_TIMEOUT_MS,
       onUploadProgress: onProgress && (({ loaded }) => onProgress(loaded)),
       maxRedirects: 0,
+      proxy: false,
       withCredentials: false,
       responseType: 'text',
       validateStatus: null,
