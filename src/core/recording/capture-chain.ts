@@ -1,5 +1,6 @@
 import { Framer } from '../audio/dsp/framer';
 import { levelDb, limit, SILENCE_DB } from '../audio/dsp/levels';
+import { NoiseSuppressor } from '../audio/dsp/noise/suppressor';
 import { Resampler } from '../audio/dsp/resampler';
 import type { Stage } from '../audio/dsp/stage';
 import { msToFrames } from '../audio/grid';
@@ -53,6 +54,7 @@ export class CaptureChain {
     options: CaptureOptions,
     private readonly listener: CaptureListener,
   ) {
+    if (options.noiseReduction) this.suppressor = new NoiseSuppressor((samples) => this.framer.push(samples));
     const delayFrames = msToFrames(options.autoPauseDelaySec * 1000);
     if (options.voiceActivation) {
       this.gate = new VoiceGate(options.thresholdDb, delayFrames, (frame) => listener.onFrame(frame));

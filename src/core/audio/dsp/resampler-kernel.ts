@@ -13,12 +13,13 @@ const PASS_SHARE = 0.87;
 const BETA = 6.2;
 const TRANSITION = 4;
 
-/** A windowed-sinc low-pass for the ratio up / down. Row r of n + 1 interpolates r / n of a sample past its middle. */
+/** A windowed-sinc low-pass for the ratio up / down. */
 export interface Kernel {
   up: number;
   down: number;
   taps: number;
-  rows: number[][];
+  /** For each group of taps, n + 1 rows. Row r interpolates r / n of a sample past the filter's middle. */
+  groups: Float32Array[][];
 }
 
 const gcd = (a: number, b: number): number => (b === 0 ? a : gcd(b, a % b));
@@ -30,25 +31,28 @@ export function designKernel(inputRate: number): Kernel {
   const transitionHz = 2 * (cutoffHz - Math.min(PASS_HZ, PASS_SHARE * cutoffHz));
   const taps = TAP_GROUP * Math.ceil((TRANSITION * inputRate) / transitionHz / TAP_GROUP);
   const phases = Math.min(up, MAX_PHASES);
-  const rows: number[][] = [];
+  const rows: Float32Array[] = [];
   for (let phase = 0; phase <= phases; phase++) {
     const mirrored = rows[phases - phase];
     rows.push(mirrored ? mirrored.slice().reverse() : designRow(taps, phase / phases, cutoffHz / inputRate));
   }
-  return { up, down: inputRate / divisor, taps, rows };
+  const groups = Array.from({ length: taps / TAP_GROUP }, (_, group) =>
+    rows.map((row) => row.subarray(group * TAP_GROUP, (group + 1) * TAP_GROUP)),
+  );
+  return { up, down: inputRate / divisor, taps, groups };
 }
 
-function designRow(taps: number, offset: number, cutoff: number): number[] {
+function designRow(taps: number, offset: number, cutoff: number): Float32Array {
   const { PI, exp, sin, sqrt } = Math;
   const half = taps / 2;
-  const row: number[] = [];
+  const row = new Float32Array(taps);
   let sum = 0;
   for (let tap = 0; tap < taps; tap++) {
     const distance = tap - half + 1 - offset;
     const angle = 2 * PI * cutoff * distance;
     // The exponential window is within a decibel of Kaiser's and needs no Bessel function.
     const weight = exp(BETA * sqrt(1 - (distance * distance) / (half * half))) * (angle === 0 ? 1 : sin(angle) / angle);
-    row.push(weight);
+    row[tap] = weight;
     sum += weight;
   }
   for (let tap = 0; tap < taps; tap++) row[tap]! /= sum;

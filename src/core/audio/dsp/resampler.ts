@@ -53,24 +53,40 @@ export class Resampler implements Stage {
     this.phase = 0;
   }
 
-  private convert({ up, down, taps, rows }: Kernel): void {
-    const { input, output, filled } = this;
-    const rowsPerPhase = (rows.length - 1) / up;
-    let { phase } = this;
-    let start = 0;
-    let count = 0;
-    while (start + taps <= filled) {
-      const row = rows[(phase * rowsPerPhase + 0.5) | 0]!;
-      let sum = 0;
-      for (let tap = 0; tap < taps; tap += TAP_GROUP) {
-        for (let i = tap; i < tap + TAP_GROUP; i++) sum += row[i]! * input[start + i]!;
-      }
-      output[count++] = sum;
-      for (phase += down; phase >= up; phase -= up) start++;
+  private convert(kernel: Kernel): void {
+    const { input, filled, phase } = this;
+    const { up, down, taps } = kernel;
+    const count = Math.ceil(((filled - taps + 1) * up - phase) / down);
+    if (count <= 0) return;
+    const output = this.output.subarray(0, count);
+    kernel.groups.forEach((rows, group) => {
+      applyTaps(kernel, rows, phase, input.subarray(group * TAP_GROUP), output, group > 0);
+    });
+    const used = Math.floor((phase + count * down) / up);
+    input.set(input.subarray(used, filled));
+    this.filled -= used;
+    this.phase = phase + count * down - used * up;
+    this.sink(output);
+  }
+}
+
+/** Sixteen taps with their samples in variables: on an interpreter, moving one costs far less than reading it again. */
+// prettier-ignore
+function applyTaps(
+  { up, down }: Kernel, rows: Float32Array[], phase: number, input: Float32Array, output: Float32Array, add: boolean,
+): void {
+  const rowsPerPhase = (rows.length - 1) / up;
+  let a = 0, b = 0, c = 0, d = 0, e = 0, f = 0, g = 0, h = 0, i = 0, j = 0, k = 0, l = 0, m = 0, n = 0, o = 0, p = 0;
+  phase += TAP_GROUP * up;
+  for (let from = 0, to = 0, { length } = output; to < length; to++, phase += down) {
+    for (; phase >= up; phase -= up) {
+      a = b; b = c; c = d; d = e; e = f; f = g; g = h; h = i;
+      i = j; j = k; k = l; l = m; m = n; n = o; o = p; p = input[from++]!;
     }
-    input.set(input.subarray(start, filled));
-    this.filled = filled - start;
-    this.phase = phase;
-    if (count > 0) this.sink(output.subarray(0, count));
+    const row = rows[rowsPerPhase === 1 ? phase : Math.round(phase * rowsPerPhase)]!;
+    const sum =
+      a * row[0]! + b * row[1]! + c * row[2]! + d * row[3]! + e * row[4]! + f * row[5]! + g * row[6]! + h * row[7]! +
+      i * row[8]! + j * row[9]! + k * row[10]! + l * row[11]! + m * row[12]! + n * row[13]! + o * row[14]! + p * row[15]!;
+    output[to] = add ? output[to]! + sum : sum;
   }
 }
