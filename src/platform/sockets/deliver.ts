@@ -1,6 +1,6 @@
 import { DeliveryError } from '@/core/delivery/delivery-error';
-import { numberedName, type Receipt, type Upload } from '@/core/delivery/target';
-import { allowed, isRefusal, type RemoteFolder } from './remote-folder';
+import { numberedName, type Receipt } from '@/core/delivery/target';
+import { allowed, isRefusal, type PlainUpload, type RemoteFolder } from './remote-folder';
 
 /** Each is stored before the step that it announces, so that the next attempt knows what may have happened. */
 interface Checkpoint {
@@ -20,7 +20,7 @@ const START: Checkpoint = { step: 'staging', part: 0, solid: null, name: '', sho
 const MAX_COLLISIONS = 1000;
 
 /** Uploads under a temporary name, checks the size and renames, going on from wherever the last attempt stopped. */
-export async function deliver(folder: RemoteFolder, upload: Upload): Promise<Receipt> {
+export async function deliver(folder: RemoteFolder, upload: PlainUpload): Promise<Receipt> {
   if (/[/\\\p{Cc}]/u.test(upload.name)) throw new DeliveryError('name-refused', 'The name is not a plain file name');
   return new Delivery(folder, upload).run();
 }
@@ -31,7 +31,7 @@ class Delivery {
 
   constructor(
     private readonly folder: RemoteFolder,
-    private readonly upload: Upload,
+    private readonly upload: PlainUpload,
   ) {
     this.state = upload.checkpoint ? JSON.parse(upload.checkpoint) : START;
   }

@@ -1,12 +1,12 @@
 import type { FileServerLogin, FileServers } from '@/core/ports/file-servers';
 import { deliver } from './deliver';
-import type { RemoteFolder } from './remote-folder';
+import type { PlainUpload, RemoteFolder } from './remote-folder';
 import { Session } from './session';
 
 /** FTP and SFTP for the phone and for Node. The libraries load at first use, so they cost nothing at launch. */
-export const socketFileServers: FileServers = {
+export const socketFileServers = {
   target: (login) => ({
-    upload: (upload) => inFolder(login, upload.signal, (folder) => deliver(folder, upload)),
+    upload: (upload: PlainUpload) => inFolder(login, upload.signal, (folder) => deliver(folder, upload)),
     remove: (receipt, signal) => inFolder(login, signal, (folder) => folder.remove(receipt.remoteName)),
   }),
 
@@ -19,7 +19,7 @@ export const socketFileServers: FileServers = {
     const { importKey } = await import('./private-key');
     return importKey(text, passphrase);
   },
-};
+} satisfies FileServers;
 
 function inFolder<T>(login: FileServerLogin, signal: AbortSignal, work: (folder: RemoteFolder) => Promise<T>) {
   // Relative paths start at the home folder, and few servers expand `~`.

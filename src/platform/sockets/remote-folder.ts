@@ -1,5 +1,10 @@
 import { DeliveryError } from '@/core/delivery/delivery-error';
-import type { OutgoingFile } from '@/core/delivery/target';
+import type { OutgoingFile, Upload } from '@/core/delivery/target';
+
+type Source = Pick<OutgoingFile, 'size' | 'read'>;
+
+/** Neither protocol has a hash to compare, so the bytes are all that is needed of the file. */
+export type PlainUpload = Omit<Upload, 'file'> & { file: Source };
 
 /** The little that a delivery needs of FTP and SFTP. Nothing lists a folder, since intake folders forbid that. */
 export interface RemoteFolder {
@@ -12,7 +17,7 @@ export interface RemoteFolder {
 }
 
 export interface Transfer {
-  file: OutgoingFile;
+  file: Source;
   /** Where to go on in a file that is already there, or null to make a new one. */
   resumeAt: number | null;
   /** Reports that the server's copy has no holes before this offset. First called once the file is open. */
@@ -36,7 +41,7 @@ export async function allowed(command: Promise<unknown>): Promise<boolean> {
   }
 }
 
-export async function readBlock(file: OutgoingFile, position: number, maxLength: number): Promise<Uint8Array> {
+export async function readBlock(file: Source, position: number, maxLength: number): Promise<Uint8Array> {
   const length = Math.min(maxLength, file.size - position);
   const block = await file.read(position, length);
   if (block.length < length) throw new DeliveryError('verification-failed', 'The file to send ended early');
