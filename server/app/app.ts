@@ -1,6 +1,8 @@
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono, type MiddlewareHandler } from 'hono';
 import { secureHeaders } from 'hono/secure-headers';
+import { RELAY_PATH } from '@/platform/shared/relay-protocol';
+import { createRelay } from '../relay/relay';
 
 const LOOPBACK_HOST = /^(localhost|127\.0\.0\.1)(:\d+)?$/i;
 
@@ -38,6 +40,7 @@ export function createApp(root: string): Hono {
   const app = new Hono();
   const page = serveStatic({ root, path: 'index.html' });
   app.use(loopbackOnly, securityHeaders);
+  app.route(RELAY_PATH, createRelay());
   app.get('*', cacheHeaders, serveStatic({ root }));
   // The app routes its own screens; a missing script or font must stay a 404.
   app.get('*', (c, next) => (/\.\w+$/.test(c.req.path) ? next() : page(c, next)));
