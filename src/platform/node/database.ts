@@ -26,7 +26,8 @@ export function nodeDatabase(folder: string): DatabaseFile {
   return {
     open: () =>
       guarded(() => {
-        const database = new DatabaseSync(file);
+        // As on the other platforms, where the contract damages a scratch database through its schema.
+        const database = new DatabaseSync(file, { defensive: false });
         // A second process would take this one's open take for a crashed one.
         database.exec('PRAGMA locking_mode = EXCLUSIVE');
         return {
