@@ -1,0 +1,3 @@
+import { socketFileServers } from '@/platform/sockets/file-servers';
+
+globalThis.device.fileServers = socketFileServers;
