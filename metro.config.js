@@ -1,8 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { withSocketShims } = require('./src/platform/phone/shims/resolve');
 
 const config = getDefaultConfig(__dirname);
 
 // These settings are written into the code, so a cached module must not outlive them.
 config.cacheVersion = JSON.stringify(Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')));
 
-module.exports = config;
+module.exports = withSocketShims(config);
