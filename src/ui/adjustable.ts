@@ -1,4 +1,4 @@
-import type { ViewProps } from 'react-native';
+import { Platform, type ViewProps } from 'react-native';
 
 interface Adjustable {
   label: string;
@@ -28,7 +28,8 @@ export function adjustable({ label, value, max, valueText, step, current, onChan
   const move = (steps: number) => onChange(Math.max(0, Math.min(max, (current?.() ?? value) + steps * step)));
   return {
     accessible: true,
-    role: 'slider',
+    // iOS makes a view adjustable only under this older name of the role.
+    ...(Platform.OS === 'web' ? { role: 'slider' } : { accessibilityRole: 'adjustable' }),
     tabIndex: 0,
     'aria-label': label,
     'aria-valuemin': 0,

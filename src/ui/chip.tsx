@@ -5,7 +5,7 @@ import { makeStyles } from './theme';
 import { RADIUS, space } from './tokens';
 import { tones, Touchable, type TouchableProps } from './touchable';
 
-interface ChipProps extends Omit<TouchableProps, 'children' | 'tone'> {
+interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: Glyph;
   /** Stands after the label, such as a cross on a chip that removes itself. */
@@ -14,9 +14,16 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'tone'> {
   selected?: boolean;
 }
 
-export function Chip({ label, icon, endIcon, selected, style, ...props }: ChipProps) {
+export function Chip({
+  label,
+  icon,
+  endIcon,
+  selected,
+  tone = selected ? 'primary' : 'neutral',
+  style,
+  ...props
+}: ChipProps) {
   const styles = useStyles();
-  const tone = selected ? 'primary' : 'neutral';
   return (
     <Touchable
       tone={tone}

@@ -25,13 +25,20 @@ export function DateField({ label, value, onChange }: DateFieldProps) {
         value={value === undefined ? undefined : format.date(value)}
         aria-expanded={picking !== null}
         onPress={() => setPicking(picking ? null : new Date(value ?? Date.now()))}
-        trailing={value !== undefined && <IconButton label={t.clear(label)} icon={X} onPress={() => onChange(undefined)} />}
+        trailing={
+          value !== undefined && <IconButton label={t.clear(label)} icon={X} onPress={() => onChange(undefined)} />
+        }
       />
       {picking && (
         <DateTimePicker
           mode="date"
           value={picking}
-          {...(Platform.OS === 'ios' && { display: 'inline', locale: language, themeVariant: scheme, accentColor: info })}
+          {...(Platform.OS === 'ios' && {
+            display: 'inline',
+            locale: language,
+            themeVariant: scheme,
+            accentColor: info,
+          })}
           onValueChange={(_event, day) => {
             setPicking(null);
             onChange(day.setHours(0, 0, 0, 0));

@@ -23,5 +23,6 @@ export { FieldError, TextField } from './text-field';
 export { makeStyles, useColors } from './theme';
 export { showToast } from './toast';
 export * from './tokens';
-export { type Tone, tones, Touchable } from './touchable';
+export { type Tone, tones, Touchable, type TouchableProps } from './touchable';
 export { useLargeText } from './typography';
+export { useWideWindow } from './window';

@@ -19,6 +19,8 @@ interface SheetProps {
   onClose(): void;
   /** Stays in view below the content, which scrolls. */
   footer?: ReactNode;
+  /** For content that begins with rows, which bring their own space. */
+  flush?: boolean;
   children?: ReactNode;
 }
 
@@ -26,7 +28,7 @@ interface SheetProps {
  * Covers the screen for as long as it is rendered: at the bottom on a phone, centred in a wide window.
  * iOS shows one at a time, so change a sheet's content instead of opening a second one.
  */
-export function Sheet({ title, onClose, footer, children }: SheetProps) {
+export function Sheet({ title, onClose, footer, flush, children }: SheetProps) {
   const styles = useStyles();
   const t = useMessages(common);
   const insets = useSafeAreaInsets();
@@ -54,7 +56,10 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
               </Text>
               <IconButton label={t.close} icon={X} onPress={onClose} style={styles.close} />
             </Line>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, flush && styles.flush]}
+            >
               {children}
             </ScrollView>
             {footer && (
@@ -108,5 +113,6 @@ const useStyles = makeStyles((colors) => ({
   title: { flex: 1 },
   close: { marginRight: -space.sm },
   content: { padding: GUTTER, gap: space.lg },
+  flush: { paddingTop: 0 },
   footer: { paddingHorizontal: GUTTER, paddingBottom: GUTTER, paddingTop: space.xs },
 }));

@@ -1,0 +1,1 @@
+export { launchEngine } from './launch.web';

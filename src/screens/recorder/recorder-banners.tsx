@@ -1,0 +1,53 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import type { Editor } from '@/core/editing/editor';
+import { errorMessages, useMessages } from '@/i18n';
+import { Banner, type BannerProps, Column, space } from '@/ui';
+import { attempt } from '../shared/attempt';
+import { useEngine } from '../shared/engine';
+import { clearRecordRefusal, useRecordRefusal } from '../shared/start-recording';
+import { formatFrames } from '../shared/time';
+import { messages } from './messages';
+
+/** What stands in the way of recording or sending this dictation. */
+export function RecorderBanners({ editor }: { editor: Editor }) {
+  const { storage, platform } = useEngine();
+  const t = useMessages(messages);
+  const errors = useMessages(errorMessages);
+  const refusal = useRecordRefusal();
+  const room = useStore(storage.state, (state) => state.room);
+  const gapAt = useStore(editor.state, ({ gaps }) => gaps[0]?.from);
+  useEffect(() => clearRecordRefusal, []);
+
+  const banners: BannerProps[] = [];
+  const { openSystemSettings } = platform.shell;
+  if (refusal === 'microphone-denied') {
+    banners.push({
+      tone: 'error',
+      message: openSystemSettings ? errors[refusal] : `${errors[refusal]} ${t.browserPermission}`,
+      actions: openSystemSettings && [{ label: t.openSystemSettings, onPress: () => attempt(openSystemSettings()) }],
+      onDismiss: clearRecordRefusal,
+    });
+  } else if (refusal && room !== 'full') {
+    banners.push({ tone: 'error', message: errors[refusal], onDismiss: clearRecordRefusal });
+  }
+  if (room === 'low') banners.push({ tone: 'warning', message: t.storageLow });
+  if (room === 'full') banners.push({ tone: 'error', message: errors['storage-full'] });
+  if (gapAt !== undefined) {
+    const goThere = { label: t.damagedAt(formatFrames(gapAt)), onPress: () => attempt(editor.transport.seek(gapAt)) };
+    banners.push({ tone: 'error', message: errors['audio-damaged'], actions: [goThere] });
+  }
+
+  return (
+    banners.length > 0 && (
+      <Column gap="xs" style={styles.banners}>
+        {banners.map((banner) => (
+          <Banner key={banner.message} {...banner} />
+        ))}
+      </Column>
+    )
+  );
+}
+
+const styles = StyleSheet.create({ banners: { paddingTop: space.sm } });

@@ -1,0 +1,31 @@
+import Scissors from 'lucide-react-native/icons/scissors';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import type { Editor } from '@/core/editing/editor';
+import { useMessages } from '@/i18n';
+import { IconButton, Line } from '@/ui';
+import { attempt } from '../shared/attempt';
+import { formatFrames } from '../shared/time';
+import { CaptionKey } from './caption-key';
+import { messages } from './messages';
+
+/** Stands in for Undo and Redo while a range is selected. */
+export function SelectionKeys({ editor }: { editor: Editor }) {
+  const t = useMessages(messages);
+  const selection = useStore(editor.state, (state) => state.selection);
+  return (
+    <Line gap="xs" style={styles.keys}>
+      <CaptionKey
+        tone="danger"
+        icon={Scissors}
+        label={t.deleteSelection}
+        caption={selection ? `${formatFrames(selection.from)} – ${formatFrames(selection.to)}` : undefined}
+        onPress={() => attempt(editor.deleteSelection())}
+      />
+      <IconButton tone="neutral" icon={X} label={t.clearSelection} onPress={() => editor.select(null)} />
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({ keys: { alignItems: 'stretch' } });

@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import type { Editor } from '@/core/editing/editor';
+import { makeStyles, RADIUS, space, TARGET } from '@/ui';
+import { usePlayhead } from '../use-playhead';
+import { Bars } from './bars';
+import { BAR_PITCH, frameAt, framesIn, type Scale, xOf } from './scale';
+import { useScrub } from './use-scrub';
+import { useWaveform } from './use-waveform';
+
+const REDRAW_FRAMES = 16;
+
+interface OverviewProps {
+  editor: Editor;
+  width: number;
+  enabled: boolean;
+}
+
+/** The whole dictation at once, for long jumps. The waveform above offers the same to keyboards and screen readers. */
+export function Overview({ editor, width, enabled }: OverviewProps) {
+  const styles = useStyles();
+  const { state, waveform, take } = useWaveform(editor, REDRAW_FRAMES);
+  const { frames, peak } = waveform;
+  const framesPerBar = Math.max(1, (frames * BAR_PITCH) / width);
+  const scale: Scale = {
+    width,
+    height: TARGET - 2 * space.sm,
+    framesPerBar,
+    centre: framesIn(width / 2, framesPerBar),
+  };
+  const scrub = useScrub(editor);
+  const follow = ({ x }: { x: number }) => scrub.moveTo(frameAt(x, scale));
+  const pan = usePanGesture({
+    enabled,
+    disableReanimated: true,
+    minDistance: 0,
+    onBegin: (event) => {
+      scrub.begin();
+      follow(event);
+    },
+    onUpdate: follow,
+    onFinalize: scrub.end,
+  });
+  const { selection } = state;
+
+  return (
+    <GestureDetector gesture={pan}>
+      <View aria-hidden testID="overview" collapsable={false} style={styles.overview}>
+        {selection && (
+          <View
+            style={[styles.selection, { left: xOf(selection.from, scale), right: width - xOf(selection.to, scale) }]}
+          />
+        )}
+        <View style={styles.bars}>
+          <Bars from={0} to={frames} peak={peak} scale={scale} color="faint" />
+          {take && <Bars {...take} peak={peak} scale={scale} color="record" />}
+        </View>
+        {frames > 0 && <Marker editor={editor} scale={scale} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+function Marker({ editor, scale }: { editor: Editor; scale: Scale }) {
+  const styles = useStyles();
+  const x = usePlayhead(editor, framesIn(1, scale.framesPerBar));
+  return <View style={[styles.marker, { transform: [{ translateX: Math.min(x, scale.width - 3) }] }]} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  overview: {
+    height: TARGET,
+    overflow: 'hidden',
+    borderRadius: RADIUS,
+    backgroundColor: colors.panel,
+    cursor: 'pointer',
+  },
+  bars: { marginTop: space.sm, pointerEvents: 'none' },
+  selection: { position: 'absolute', top: 0, bottom: 0, minWidth: 2, backgroundColor: colors.signal },
+  marker: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 3, backgroundColor: colors.info },
+}));

@@ -1,0 +1,16 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { Editor } from '@/core/editing/editor';
+import { useEngine } from '../../shared/engine';
+
+/** The editor's state with a picture of its sound, which is renewed when an open take has grown by `unit` frames. */
+export function useWaveform(editor: Editor, unit: number) {
+  const state = useStore(editor.state);
+  const takeUnits = useStore(useEngine().recorder.state, ({ take, frames }) =>
+    take?.dictationId === editor.dictationId ? Math.floor(frames / unit) : null,
+  );
+  return useMemo(() => {
+    const waveform = editor.waveform();
+    return { state, waveform, take: takeUnits === null ? null : waveform.recording };
+  }, [editor, state, takeUnits]);
+}

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { FRAMES_PER_SECOND } from '@/core/audio/grid';
+import type { Editor } from '@/core/editing/editor';
+import { formatDuration, useMessages } from '@/i18n';
+import { adjustable, makeStyles, RADIUS, space, Text } from '@/ui';
+import { isCapturing, useActivity } from '../../shared/activity';
+import { attempt } from '../../shared/attempt';
+import { formatFrames } from '../../shared/time';
+import { messages } from '../messages';
+import { Overview } from './overview';
+import { Picture } from './picture';
+import { ZOOM } from './scale';
+import { useWaveformGestures } from './use-gestures';
+
+interface WaveformProps {
+  editor: Editor;
+  framesPerBar: number;
+  withOverview: boolean;
+  onZoom(framesPerBar: number): void;
+}
+
+export function Waveform({ editor, framesPerBar, withOverview, onZoom }: WaveformProps) {
+  const styles = useStyles();
+  const t = useMessages(messages);
+  const { transport } = editor;
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const frames = useStore(editor.state, (state) => state.frames);
+  // Where the playhead last rested. A value that ran along would have a screen reader talk over the sound.
+  const seconds = useStore(editor.state, ({ playhead }) => Math.round(playhead / FRAMES_PER_SECOND));
+  const { take } = useActivity(editor.dictationId);
+  const blank = frames === 0 && !take;
+  // Moving the playhead ends the take, which a brush of the hand must not do in mid-sentence.
+  const enabled = !blank && !isCapturing(take?.phase);
+  const gesture = useWaveformGestures({ editor, enabled, framesPerBar, onZoom, ...size });
+  const step = framesPerBar / ZOOM.initial;
+
+  return (
+    <>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          {...adjustable({
+            label: t.waveform,
+            value: seconds,
+            max: Math.ceil(frames / FRAMES_PER_SECOND + step),
+            valueText: t.position(formatDuration(seconds * 1000), formatFrames(frames)),
+            step,
+            current: () => Math.round(transport.position() / FRAMES_PER_SECOND / step) * step,
+            onChange: (second) => attempt(transport.seek(second * FRAMES_PER_SECOND)),
+          })}
+          style={styles.bed}
+          onLayout={({ nativeEvent: { layout } }) =>
+            layout.width > 0 && setSize({ width: layout.width, height: layout.height })
+          }
+        >
+          {blank ? (
+            <Text color="quiet" maxScale={1.3} style={styles.hint}>
+              {t.firstTake}
+            </Text>
+          ) : (
+            size.width > 0 && <Picture editor={editor} framesPerBar={framesPerBar} {...size} />
+          )}
+        </View>
+      </GestureDetector>
+      {withOverview && size.width > 0 && <Overview editor={editor} width={size.width} enabled={enabled} />}
+    </>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bed: {
+    flex: 1,
+    minHeight: 88,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS,
+    backgroundColor: colors.panel,
+    userSelect: 'none',
+  },
+  hint: { paddingHorizontal: space.md },
+}));

@@ -1,0 +1,58 @@
+import { defineMessages, plural } from '@/i18n';
+
+export const messages = defineMessages({
+  cannotStart: { en: 'The app cannot start.', de: 'Die App kann nicht starten.' },
+  crashed: { en: 'This screen has stopped working.', de: 'Diese Ansicht funktioniert nicht mehr.' },
+  unknownPage: { en: 'There is no such page.', de: 'Diese Seite gibt es nicht.' },
+  notFound: { en: 'Not found', de: 'Nicht gefunden' },
+  toList: { en: 'Show dictations', de: 'Diktate anzeigen' },
+  appStatus: { en: 'Status', de: 'Status' },
+  open: { en: 'Open', de: 'Öffnen' },
+  continueInNewPart: { en: 'Continue in new part', de: 'In neuem Teil fortsetzen' },
+  stopped: { en: 'Recording stopped and saved', de: 'Aufnahme beendet und gespeichert' },
+  limit: {
+    en: 'One take can be 15 minutes long at most.',
+    de: 'Eine Aufnahme kann höchstens 15 Minuten lang sein.',
+  },
+  interrupted: {
+    en: 'A call or another app took the microphone, or it was disconnected. Record again to go on.',
+    de: 'Ein Anruf oder eine andere App hat das Mikrofon übernommen, oder es wurde getrennt. Starten Sie die Aufnahme erneut, um fortzufahren.',
+  },
+  'storage-low': {
+    en: 'Less than 10 MB of storage are left. Delete what you no longer need before you go on.',
+    de: 'Es sind weniger als 10 MB Speicher frei. Löschen Sie nicht mehr Benötigtes, bevor Sie fortfahren.',
+  },
+  'battery-low': {
+    en: 'The battery is almost empty. Charge the device before you go on.',
+    de: 'Der Akku ist fast leer. Laden Sie das Gerät, bevor Sie fortfahren.',
+  },
+  cutShort: {
+    en: 'Recording stopped early. Check how it ends.',
+    de: 'Die Aufnahme wurde vorzeitig beendet. Bitte prüfen Sie das Ende.',
+  },
+  unsaved: {
+    en: 'Your recording is safe, but not yet part of the dictation',
+    de: 'Ihre Aufnahme ist gesichert, aber noch nicht Teil des Diktats',
+  },
+  recovered: { en: 'Recording recovered', de: 'Aufnahme gerettet' },
+  recoveredDetail: {
+    en: (name: string, length: string) => `The app was closed while recording. ${length} were saved in “${name}”.`,
+    de: (name: string, length: string) =>
+      `Die App wurde während der Aufnahme beendet. ${length} wurden in „${name}“ gespeichert.`,
+  },
+  rebuilt: {
+    en: (count: number) =>
+      `${plural(count, '# dictation was', '# dictations were')} rebuilt from the recordings. Check names, tags and edits.`,
+    de: (count: number) =>
+      `${plural(count, '# Diktat wurde', '# Diktate wurden')} aus den Aufnahmen wiederhergestellt. Bitte prüfen Sie Namen, Schlagwörter und Korrekturen.`,
+  },
+  microphoneDead: { en: 'The microphone gives no sound', de: 'Das Mikrofon liefert keinen Ton' },
+  microphoneDeadDetail: {
+    en: 'Check that it is not muted or in use, then stop and record again. What you said before is kept.',
+    de: 'Prüfen Sie, ob es stummgeschaltet oder belegt ist, und starten Sie die Aufnahme neu. Das bisher Gesprochene bleibt erhalten.',
+  },
+  nearLimit: {
+    en: 'Less than a minute is left of this take. Stop and record again to go on without a break.',
+    de: 'Diese Aufnahme endet in weniger als einer Minute. Stoppen Sie und nehmen Sie erneut auf, um fortzufahren.',
+  },
+});

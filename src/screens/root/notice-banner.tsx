@@ -1,0 +1,69 @@
+import { usePathname } from 'expo-router';
+import type { Notice } from '@/core/notices';
+import { common, errorMessages, useMessages } from '@/i18n';
+import { type Action, Banner, type BannerProps } from '@/ui';
+import { attempt } from '../shared/attempt';
+import { useEngine } from '../shared/engine';
+import { recorderPath, useOpenOverList } from '../shared/routes';
+import { startRecording } from '../shared/start-recording';
+import { formatFrames } from '../shared/time';
+import { messages } from './messages';
+
+/** Something that happened without the user asking, with the next step where there is one. */
+export function NoticeBanner({ notice }: { notice: Notice }) {
+  const { notices, library, dictations, editors, recovery } = useEngine();
+  const t = useMessages(messages);
+  const { tryAgain } = useMessages(common);
+  const errors = useMessages(errorMessages);
+  const open = useOpenOverList();
+  const pathname = usePathname();
+  const dismiss = () => notices.dismiss(notice);
+
+  function openActions(dictationId: string): Action[] {
+    const path = recorderPath(dictationId);
+    const onPress = () => {
+      dismiss();
+      open(path);
+    };
+    return pathname === path ? [] : [{ label: t.open, onPress }];
+  }
+
+  async function continueInNewPart(dictationId: string) {
+    dismiss();
+    const { id } = await dictations.continueInNewPart(dictationId);
+    open(recorderPath(id));
+    startRecording(await editors.get(id));
+  }
+
+  function content(): BannerProps {
+    switch (notice.kind) {
+      case 'take-ended': {
+        const { dictationId, reason } = notice;
+        const goOn = { label: t.continueInNewPart, onPress: () => attempt(continueInNewPart(dictationId)) };
+        const actions = reason === 'limit' ? [goOn] : openActions(dictationId);
+        return { tone: 'warning', title: t.stopped, message: t[reason], actions };
+      }
+      case 'take-cut-short':
+        return {
+          tone: 'error',
+          title: t.cutShort,
+          message: errors[notice.error.code],
+          actions: openActions(notice.dictationId),
+        };
+      case 'take-unsaved': {
+        const actions = [{ label: tryAgain, onPress: () => attempt(recovery.retry()) }];
+        return { tone: 'error', title: t.unsaved, message: errors[notice.error.code], actions };
+      }
+      case 'take-recovered': {
+        const message = t.recoveredDetail(library.find(notice.dictationId)?.name ?? '', formatFrames(notice.frames));
+        return { tone: 'success', title: t.recovered, message, actions: openActions(notice.dictationId) };
+      }
+      case 'library-rebuilt':
+        return { tone: 'warning', message: t.rebuilt(notice.dictations) };
+      case 'failed':
+        return { tone: 'error', message: errors[notice.error.code] };
+    }
+  }
+
+  return <Banner {...content()} onDismiss={dismiss} />;
+}

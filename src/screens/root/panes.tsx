@@ -1,0 +1,37 @@
+import { Stack } from 'expo-router';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { makeStyles, useWideWindow } from '@/ui';
+import { DictationList } from '../list/dictation-list';
+import { useRecordingFeedback } from './recording-feedback';
+import { StatusArea } from './status-area';
+
+const LIST_WIDTH = 380;
+
+/** The navigator, with the list beside it in a wide window. */
+export function Panes() {
+  const styles = useStyles();
+  const wide = useWideWindow();
+  const animation = useReducedMotion() || wide ? 'none' : 'default';
+  useRecordingFeedback();
+
+  return (
+    <View style={styles.panes}>
+      {wide && (
+        <View role="navigation" style={styles.list}>
+          <DictationList aside />
+        </View>
+      )}
+      <View role="main" style={styles.main}>
+        <StatusArea />
+        <Stack screenOptions={{ headerShown: false, animation, contentStyle: styles.main }} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  list: { width: LIST_WIDTH, borderRightWidth: 1, borderColor: colors.rule },
+  main: { flex: 1, backgroundColor: colors.ground },
+}));

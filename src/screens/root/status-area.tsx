@@ -1,0 +1,32 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useMessages } from '@/i18n';
+import { Banner } from '@/ui';
+import { useEngine } from '../shared/engine';
+import { ActivityBar } from './activity-bar';
+import { messages } from './messages';
+import { NoticeBanner } from './notice-banner';
+
+/** What must be seen on every screen: the running take or playback, its warnings, and the newest notice. */
+export function StatusArea() {
+  const { recorder, notices } = useEngine();
+  const t = useMessages(messages);
+  const microphoneDead = useStore(recorder.state, (state) => state.microphoneDead);
+  const nearLimit = useStore(recorder.state, (state) => state.nearLimit);
+  const notice = useStore(notices.state, (state) => state.notices[state.notices.length - 1]);
+
+  return (
+    <>
+      <ActivityBar />
+      {(microphoneDead || nearLimit || notice) && (
+        <ScrollView style={styles.banners}>
+          {microphoneDead && <Banner tone="error" title={t.microphoneDead} message={t.microphoneDeadDetail} />}
+          {nearLimit && <Banner tone="warning" message={t.nearLimit} />}
+          {notice && <NoticeBanner notice={notice} />}
+        </ScrollView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ banners: { flexGrow: 0, maxHeight: '35%' } });

@@ -1,0 +1,48 @@
+import { defineMessages, plural } from '@/i18n';
+
+export const messages = defineMessages({
+  dictation: { en: 'Dictation', de: 'Diktat' },
+  cannotOpen: { en: 'This dictation cannot be opened.', de: 'Dieses Diktat lässt sich nicht öffnen.' },
+  pause: { en: 'Pause', de: 'Pause' },
+  stop: { en: 'Stop', de: 'Stopp' },
+  resume: { en: 'Resume recording', de: 'Aufnahme fortsetzen' },
+  versions: { en: 'Versions', de: 'Versionen' },
+  undo: { en: 'Undo', de: 'Rückgängig' },
+  levelMeter: {
+    en: (threshold: number) => `Level meter, threshold at ${threshold} dB`,
+    de: (threshold: number) => `Pegelanzeige, Schwellenwert bei ${threshold} dB`,
+  },
+
+  rename: { en: 'Rename', de: 'Umbenennen' },
+  name: { en: 'Name', de: 'Name' },
+  duplicate: { en: 'Duplicate', de: 'Duplizieren' },
+  duplicated: { en: (name: string) => `Copied as “${name}”.`, de: (name: string) => `Als „${name}“ kopiert.` },
+
+  tags: { en: 'Tags', de: 'Schlagwörter' },
+  newTag: { en: 'Find or add a tag', de: 'Schlagwort suchen oder anlegen' },
+  addTag: { en: 'Add tag', de: 'Schlagwort hinzufügen' },
+
+  exportFile: { en: 'Export file', de: 'Datei exportieren' },
+  exporting: { en: 'Preparing the file', de: 'Datei wird erstellt' },
+  exported: { en: (name: string) => `Exported “${name}”.`, de: (name: string) => `„${name}“ wurde exportiert.` },
+  m4a: { en: 'MPEG-4 audio', de: 'MPEG-4-Audio' },
+  m4aDetail: { en: 'Small, and plays almost everywhere', de: 'Klein und fast überall abspielbar' },
+  wav: { en: 'WAVE', de: 'WAVE' },
+  wavDetail: {
+    en: 'Large, for transcription software that asks for it',
+    de: 'Groß, für Schreibprogramme, die dieses Format verlangen',
+  },
+
+  deleteTitle: { en: (name: string) => `Delete “${name}”?`, de: (name: string) => `„${name}“ löschen?` },
+  deleteMessage: {
+    en: 'Recently deleted keeps a dictation for 30 days. Deleting for good removes it with all its versions and cannot be undone.',
+    de: 'In „Zuletzt gelöscht“ bleibt ein Diktat 30 Tage erhalten. Endgültiges Löschen entfernt es mit allen Versionen und lässt sich nicht rückgängig machen.',
+  },
+  moveToDeleted: { en: 'Move to Recently deleted', de: 'In „Zuletzt gelöscht“ verschieben' },
+  deleteForGood: { en: 'Delete for good', de: 'Endgültig löschen' },
+  movedToDeleted: {
+    en: (count: number) => plural(count, 'Moved to Recently deleted.', '# dictations moved to Recently deleted.'),
+    de: (count: number) =>
+      plural(count, 'In „Zuletzt gelöscht“ verschoben.', '# Diktate in „Zuletzt gelöscht“ verschoben.'),
+  },
+});

@@ -1,0 +1,4 @@
+import { framesToMs } from '@/core/audio/grid';
+import { formatDuration } from '@/i18n';
+
+export const formatFrames = (frames: number): string => formatDuration(framesToMs(frames));

@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import type { Editor } from '@/core/editing/editor';
+import { useMessages } from '@/i18n';
+import { Button, EmptyState, GUTTER, Screen, showToast, space, Text } from '@/ui';
+import { useActivity } from '../shared/activity';
+import { attempt } from '../shared/attempt';
+import { useEngine } from '../shared/engine';
+import { messages as sharedMessages } from '../shared/messages';
+import { recorderPath } from '../shared/routes';
+import { WithEditor } from '../shared/with-editor';
+import { messages } from './messages';
+import { VersionRow } from './version-row';
+
+export function VersionsScreen({ dictationId }: { dictationId: string }) {
+  return (
+    <WithEditor dictationId={dictationId} via="get">
+      {(editor) => <Versions editor={editor} />}
+    </WithEditor>
+  );
+}
+
+function Versions({ editor }: { editor: Editor }) {
+  const { player } = useEngine();
+  const t = useMessages(messages);
+  const shared = useMessages(sharedMessages);
+  const versions = useStore(editor.state, (state) => state.versions);
+  const current = useStore(editor.state, (state) => state.current?.number);
+  const newestFirst = useMemo(() => [...versions].reverse(), [versions]);
+  const [chosen, setChosen] = useState<number | null>(null);
+  const { playing } = useActivity(editor.dictationId);
+  const previewed = playing?.kind === 'preview' ? playing.version : null;
+
+  useEffect(
+    () => () => {
+      if (player.state.getState().playing?.kind === 'preview') player.stop();
+    },
+    [player],
+  );
+
+  function preview(number: number) {
+    setChosen(number);
+    attempt(number === previewed ? editor.transport.pause() : editor.transport.preview(number));
+  }
+
+  async function restore(number: number) {
+    setChosen(null);
+    await editor.restore(number);
+    router.dismissTo(recorderPath(editor.dictationId));
+    showToast(t.restored(number + 1));
+  }
+
+  if (versions.length === 0) {
+    return (
+      <Screen title={shared.versions}>
+        <EmptyState icon={History} title={t.empty} message={t.emptyDetail} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={shared.versions}
+      scroll={false}
+      footer={
+        <Button
+          tone="primary"
+          icon={History}
+          label={t.restore}
+          disabled={chosen === null || chosen === current}
+          onPress={() => chosen !== null && attempt(restore(chosen))}
+        />
+      }
+    >
+      <FlashList
+        data={newestFirst}
+        keyExtractor={({ number }) => String(number)}
+        ListHeaderComponent={
+          <Text variant="small" color="quiet" style={styles.hint}>
+            {t.hint}
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <VersionRow
+            version={item}
+            current={item.number === current}
+            chosen={item.number === chosen}
+            playing={item.number === previewed}
+            onPress={() => preview(item.number)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { paddingHorizontal: GUTTER, paddingVertical: space.md } });
