@@ -32,6 +32,8 @@ export class AppError extends Error {
   }
 }
 
+export const hasCode = (error: unknown, code: ErrorCode): boolean => error instanceof AppError && error.code === code;
+
 export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }

@@ -55,6 +55,7 @@ export class History {
       store.readJson<VersionRow[]>(select, this.dictationId),
       store.read<TakeRow>(SELECT_TAKES_OF_DICTATION, this.dictationId),
     ]);
+    this.takes.clear();
     for (const row of takes) this.takes.set(row.id, takeFromRow(row));
     this.byNumber.clear();
     for (const row of rows) this.byNumber.set(row.number, buildVersion(row, this.byNumber));

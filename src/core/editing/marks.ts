@@ -40,8 +40,9 @@ export function placeMarks(marks: readonly Mark[], { timeline, takes }: Sound): 
   for (const { slice, at } of placedSlices(timeline)) {
     for (const mark of byTake.get(slice.takeId) ?? []) {
       // A mark set in a take's last moment can lie just past what was stored.
-      const frame = Math.min(mark.frame, takes.get(mark.takeId)!.frames - 1) - slice.offset;
-      if (frame >= 0 && frame < slice.frames) placed.push({ ...mark, at: at + frame });
+      const frame = Math.min(mark.frame, takes.get(mark.takeId)!.frames - 1);
+      const within = frame - slice.offset;
+      if (within >= 0 && within < slice.frames) placed.push({ ...mark, frame, at: at + within });
     }
   }
   return placed.sort((a, b) => a.at - b.at);

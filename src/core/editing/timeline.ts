@@ -10,6 +10,17 @@ export interface Range {
   readonly to: number;
 }
 
+/** In order, with those that touch or overlap joined. Sorts `ranges` itself. */
+export function merged(ranges: Range[]): Range[] {
+  const result: Range[] = [];
+  for (const range of ranges.sort((a, b) => a.from - b.from)) {
+    const last = result[result.length - 1];
+    if (last && range.from <= last.to) result[result.length - 1] = { from: last.from, to: Math.max(last.to, range.to) };
+    else result.push(range);
+  }
+  return result;
+}
+
 interface Pair {
   readonly left: Node;
   readonly right: Node;

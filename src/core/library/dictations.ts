@@ -1,5 +1,7 @@
 import { checked } from '../checked';
+import { clearHistory, planClearing, type HistoryCost } from '../editing/clear-history';
 import type { Editors } from '../editing/editors';
+import { AppError } from '../errors';
 import type { Parts } from '../parts';
 import type { Statement } from '../ports/database';
 import { sweepTakes } from '../takes/sweep';
@@ -14,6 +16,7 @@ export class Dictations {
   constructor(
     private readonly parts: Parts,
     private readonly editors: Editors,
+    private readonly isBeingSent: (id: string) => Promise<boolean> | boolean = () => false,
   ) {}
 
   /** Screens pass `defaultName`. */
@@ -61,6 +64,21 @@ export class Dictations {
       const details = checked(detailsSchema, { ...dictation.details, ...changes });
       return { put: [{ ...dictation, details, updatedAt: platform.clock.now() }] };
     });
+  }
+
+  /** What "Clear history" would free and lose. */
+  async historyCost(id: string): Promise<HistoryCost> {
+    return (await planClearing(await this.parts.histories.read(id), this.parts.store)).cost;
+  }
+
+  /** Keeps only the current version, and frees the audio that is no part of it. */
+  async clearHistory(id: string): Promise<void> {
+    const editor = await this.editors.get(id);
+    await editor.transport.atRest(async () => {
+      if (await this.isBeingSent(id)) throw new AppError('busy', 'A delivery still needs this history');
+      await clearHistory(editor, this.parts);
+    });
+    await this.parts.storage.checkRoom();
   }
 
   /** Saves a take that is open in one of these dictations, as sending and exporting need. */

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { placedSlices, type Range, type Timeline } from '../editing/timeline';
+import { merged, placedSlices, type Range, type Timeline } from '../editing/timeline';
 import type { Files } from '../ports/files';
 import type { Take } from './take';
 import { TakeReader, type OnDamage } from './take-reader';
@@ -25,7 +25,7 @@ export class Damage {
         if (depth === 'quick' && (await reader.hasAllBytes(take))) continue;
         for (let first = 0; first < take.frames; first += INSPECTED_FRAMES) {
           const count = Math.min(INSPECTED_FRAMES, take.frames - first);
-          await (take.format === 'aac' ? reader.packets(take, first, count + 1) : reader.pcm(take, first, count));
+          await reader.bytes(take, first, take.format === 'aac' ? count + 1 : count);
         }
       }
     });
@@ -42,14 +42,4 @@ export class Damage {
     );
     return merged(gaps.filter(({ from, to }) => from < to));
   }
-}
-
-function merged(ranges: Range[]): Range[] {
-  const result: Range[] = [];
-  for (const range of ranges.sort((a, b) => a.from - b.from)) {
-    const last = result[result.length - 1];
-    if (last && range.from <= last.to) result[result.length - 1] = { from: last.from, to: Math.max(last.to, range.to) };
-    else result.push(range);
-  }
-  return result;
 }

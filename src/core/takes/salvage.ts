@@ -1,5 +1,5 @@
 import { isWholePacket, packetSizeAt } from '../audio/aac/adts';
-import { AppError } from '../errors';
+import { hasCode } from '../errors';
 import { withReader } from '../file-access';
 import type { FileReader, Files } from '../ports/files';
 import { PCM_FRAME_BYTES, type Take, type TakeFile } from './take';
@@ -15,7 +15,7 @@ export async function salvageTake(files: Files, file: TakeFile): Promise<Take | 
     const { id, path, format, createdAt } = file;
     return extent.frames > 0 ? { id, path, format, createdAt, ...extent, peaks: null } : null;
   } catch (error) {
-    if (error instanceof AppError && error.code === 'not-found') return null;
+    if (hasCode(error, 'not-found')) return null;
     throw error;
   }
 }

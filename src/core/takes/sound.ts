@@ -2,7 +2,7 @@ import { concatBytes } from '../audio/bytes';
 import { FRAME_SAMPLES, SAMPLE_RATE } from '../audio/grid';
 import { fromPcm16 } from '../audio/pcm';
 import { framesOf, slicesOf, type Range, type Slice, type Timeline } from '../editing/timeline';
-import { AppError } from '../errors';
+import { hasCode } from '../errors';
 import type { Decoder } from '../ports/audio';
 import type { Take } from './take';
 import type { TakeReader } from './take-reader';
@@ -56,7 +56,7 @@ async function decodeAacRun({ takes }: Sound, run: readonly Slice[], reader: Tak
   }
   const length = run.reduce((sum, { frames }) => sum + frames, 0) * FRAME_SAMPLES;
   const samples = await decoder.decode(concatBytes(stream), SAMPLE_RATE).catch((error: unknown) => {
-    if (error instanceof AppError && error.code === 'undecodable') return null;
+    if (hasCode(error, 'undecodable')) return null;
     throw error;
   });
   if (samples?.length === length + FRAME_SAMPLES) return samples.subarray(FRAME_SAMPLES);

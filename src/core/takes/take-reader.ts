@@ -1,8 +1,8 @@
 import { AacEncoder } from '../audio/aac/encoder';
 import { concatBytes } from '../audio/bytes';
 import { FRAME_SAMPLES } from '../audio/grid';
-import type { Range } from '../editing/timeline';
-import { AppError } from '../errors';
+import { merged, type Range } from '../editing/timeline';
+import { hasCode } from '../errors';
 import type { FileReader, Files } from '../ports/files';
 import { BITRATES_KBPS } from './take-writer';
 import { PCM_FRAME_BYTES, type Take } from './take';
@@ -80,6 +80,11 @@ export class TakeReader {
     return bytes.length === length ? bytes : concatBytes([bytes, new Uint8Array(length - bytes.length)]);
   }
 
+  /** Packets or frames, as the take stores them. */
+  async bytes(take: Take, first: number, count: number): Promise<Uint8Array> {
+    return take.format === 'aac' ? (await this.packets(take, first, count)).bytes : this.pcm(take, first, count);
+  }
+
   /** False if the file is missing or cut short. */
   async hasAllBytes(take: Take): Promise<boolean> {
     return ((await this.fileOf(take))?.size ?? 0) >= take.sizeBytes;
@@ -94,7 +99,7 @@ export class TakeReader {
     if (!this.open.has(path)) {
       if (this.open.size >= MAX_OPEN_FILES) await this.closeAll();
       const file = await this.files.open(path).catch((error: unknown) => {
-        if (error instanceof AppError && error.code === 'not-found') return null;
+        if (hasCode(error, 'not-found')) return null;
         throw error;
       });
       this.open.set(path, file);
@@ -121,12 +126,4 @@ function offsetsOf(take: Take): Uint32Array {
   return offsets;
 }
 
-function runsOf(indexes: readonly number[]): Range[] {
-  const runs: { from: number; to: number }[] = [];
-  for (const index of indexes) {
-    const last = runs[runs.length - 1];
-    if (last?.to === index) last.to++;
-    else runs.push({ from: index, to: index + 1 });
-  }
-  return runs;
-}
+const runsOf = (indexes: readonly number[]): Range[] => merged(indexes.map((from) => ({ from, to: from + 1 })));
