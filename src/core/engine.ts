@@ -1,5 +1,4 @@
 import { Editors } from './editing/editors';
-import { AppError } from './errors';
 import { Exporter } from './export/exporter';
 import { Dictations } from './library/dictations';
 import { Library } from './library/library';
@@ -8,7 +7,7 @@ import { Settings } from './library/settings';
 import { Tags } from './library/tags';
 import { Parts } from './parts';
 import type { Platform } from './ports/platform';
-import { Store } from './store/store';
+import { openStore } from './store/open-store';
 import { sweepTakes } from './takes/sweep';
 
 export interface EngineOptions {
@@ -35,28 +34,15 @@ export class Engine extends Parts {
 
 /** Opening is recovery: whatever a crash left unfinished is finished here. */
 export async function openEngine(platform: Platform, { recoveredWord = 'Recovered' }: EngineOptions = {}) {
-  const engine = await load(platform).catch(async (error: unknown) => {
-    if (!(error instanceof AppError && error.code === 'database-damaged')) throw error;
-    await platform.database.setAside();
-    const fresh = await load(platform);
-    fresh.notices.failed(error);
-    return fresh;
-  });
+  const { loaded: engine, repaired } = await openStore(
+    platform,
+    async (store) => new Engine(platform, store, await Library.load(store), await Settings.load(store)),
+  );
   // On a full disk these fail, and the user must still get in to make room.
-  await rebuildLibrary(engine, recoveredWord).catch(engine.notices.failed);
+  await rebuildLibrary(engine, recoveredWord, repaired).catch(engine.notices.failed);
   await engine.recovery.retry().catch(engine.notices.failed);
   await tidyUp(engine).catch(engine.notices.failed);
   return engine;
-}
-
-async function load(platform: Platform): Promise<Engine> {
-  const store = await Store.open(platform.database);
-  try {
-    return new Engine(platform, store, await Library.load(store), await Settings.load(store));
-  } catch (error) {
-    await store.close().catch(() => {});
-    throw error;
-  }
 }
 
 /** Only after a complete, good load. */

@@ -9,7 +9,7 @@ import { defaultName } from './names';
  * After the database was lost, makes a dictation of each group of takes, in the order in which they were recorded.
  * Each group is one commit and the chore is struck off last, so a rebuild that is interrupted goes on at the next launch.
  */
-export async function rebuildLibrary(parts: Parts, recoveredWord: string): Promise<void> {
+export async function rebuildLibrary(parts: Parts, recoveredWord: string, repaired: boolean): Promise<void> {
   const { store, library, notices, platform } = parts;
   if ((await store.read(`SELECT 1 FROM chores WHERE name = 'adopt-takes'`)).length === 0) return;
 
@@ -31,5 +31,5 @@ export async function rebuildLibrary(parts: Parts, recoveredWord: string): Promi
     await history.append({ cause: 'record', at: history.frames, removed: 0, added, restoredFrom: null }, takes);
   }
   await store.commit([[`DELETE FROM chores WHERE name = 'adopt-takes'`]]);
-  if (groups.size > 0) notices.post({ kind: 'library-rebuilt', dictations: groups.size });
+  if (repaired || groups.size > 0) notices.post({ kind: 'library-rebuilt', dictations: groups.size });
 }

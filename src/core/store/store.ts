@@ -1,11 +1,12 @@
 import pLimit from 'p-limit';
-import { AppError } from '../errors';
+import { AppError, hasCode } from '../errors';
 import type { Database, DatabaseFile, Statement } from '../ports/database';
 import { MIGRATIONS } from './schema';
 
 /** The database, one caller at a time, so that nobody reads half of another's transaction. */
 export class Store {
-  private readonly turn = pLimit(1);
+  onDamage: () => Promise<void> = async () => {};
+  private readonly queue = pLimit(1);
   private rollbackOwed = false;
 
   private constructor(private readonly database: Database) {}
@@ -52,6 +53,13 @@ export class Store {
 
   close(): Promise<void> {
     return this.turn(() => this.database.close());
+  }
+
+  private turn<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.queue(work).catch(async (error: unknown) => {
+      if (hasCode(error, 'database-damaged')) await this.onDamage();
+      throw error;
+    });
   }
 
   private async rollBack(): Promise<void> {

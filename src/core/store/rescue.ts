@@ -1,0 +1,60 @@
+import type { Database, DatabaseFile, SqlValue, Statement } from '../ports/database';
+
+type Row = Record<string, SqlValue>;
+
+/** In the order in which they refer to each other. */
+const SHARED_TABLES = ['settings', 'tags', 'presets'];
+const TABLES_BY_DICTATION = ['versions', 'takeUses', 'marks'];
+
+const WITHOUT_HISTORY = { version: null, redoTip: null, frames: 0, sentVersion: null };
+
+/**
+ * Reads what a damaged database still gives, as statements for a new one. A dictation whose history cannot be read
+ * in full keeps its name and tags, and gets its takes back from the rebuild.
+ */
+export async function rescueRows(file: DatabaseFile): Promise<Statement[]> {
+  const database = await file.open().catch(() => null);
+  if (!database) return [];
+  try {
+    const statements: Statement[] = [];
+    for (const table of SHARED_TABLES) {
+      for (const row of await rowsOf(database, table)) statements.push(insert(table, row));
+    }
+    for (const dictation of await rowsOf(database, 'dictations')) {
+      const history = await historyOf(database, dictation.id!).catch(() => null);
+      // The queue is not rescued, and the user must see that these never went out.
+      const deliveryStatus = dictation.deliveryStatus === 'queued' ? 'failed' : dictation.deliveryStatus!;
+      statements.push(insert('dictations', { ...dictation, deliveryStatus, ...(history ? {} : WITHOUT_HISTORY) }));
+      for (const statement of history ?? []) statements.push(statement);
+    }
+    return statements;
+  } finally {
+    await database.close().catch(() => {});
+  }
+}
+
+async function historyOf(database: Database, id: SqlValue): Promise<Statement[]> {
+  const takes = await database.query<Row>(
+    'SELECT takes.* FROM takeUses JOIN takes ON id = takeId WHERE dictationId = ?',
+    id,
+  );
+  let statements = takes.map((row) => insert('takes', row));
+  for (const table of TABLES_BY_DICTATION) {
+    const rows = await database.query<Row>(`SELECT * FROM ${table} WHERE dictationId = ?`, id);
+    statements = statements.concat(rows.map((row) => insert(table, row)));
+  }
+  return statements;
+}
+
+function rowsOf(database: Database, table: string): Promise<Row[]> {
+  return database.query<Row>(`SELECT * FROM ${table}`).catch(() => []);
+}
+
+/** Duplicates share takes, so a row can come twice. */
+function insert(table: string, row: Row): Statement {
+  const columns = Object.keys(row);
+  return [
+    `INSERT OR IGNORE INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
+    ...Object.values(row),
+  ];
+}
