@@ -1,0 +1,182 @@
+import { cpSync, readdirSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { decodeRange } from '@/core/takes/sound';
+import { TakeReader } from '@/core/takes/take-reader';
+import { Device, PLAIN, scratchFolder } from '../support/device';
+import { currentStamps, expectNoOrphans, filesIn, range, stamped } from '../support/stamps';
+import { observe } from './observe';
+import { voice } from './operations';
+
+const onlyEditor = async ({ engine }) => {
+  const editor = await engine.editors.open(engine.library.state.getState().dictations[0].id);
+  await engine.backgroundDone();
+  return editor;
+};
+
+function rewrite(file, change) {
+  writeFileSync(file, change(readFileSync(file)));
+}
+
+describe.each(['standard', 'wav'])('with %s takes', (quality) => {
+  const settings = { ...PLAIN, quality };
+
+  test('a take cut off at any byte, or ending in zeros, recovers to its last whole frame, once', async () => {
+    const device = await Device.open({ settings });
+    const editor = await device.dictate('Letter');
+    await editor.transport.record();
+    await device.microphone.say(voice(40));
+    const killed = scratchFolder();
+    cpSync(device.folder, killed, { recursive: true });
+    await editor.transport.stop();
+    const whole = await currentStamps(device.engine, editor);
+    const [take] = editor.history.takes.values();
+    const written = readFileSync(path.join(killed, take.path));
+    let end = 0;
+    const ends = take.packetSizes
+      ? Array.from(take.packetSizes, (size) => (end += size)).slice(1)
+      : range(1, 40).map((n) => n * 2048);
+
+    const property = fc.asyncProperty(
+      fc.noBias(fc.nat(written.length)),
+      fc.constantFrom(0, 5, 4096),
+      async (cut, zeros) => {
+        const folder = scratchFolder();
+        cpSync(killed, folder, { recursive: true });
+        writeFileSync(path.join(folder, take.path), Buffer.concat([written.subarray(0, cut), Buffer.alloc(zeros)]));
+        const again = await Device.open({ folder, settings: null });
+        const history = await again.engine.histories.read(editor.dictationId);
+        const frames = ends.filter((frameEnd) => frameEnd <= cut).length;
+        const recovered = await currentStamps(again.engine, { history });
+        expect(recovered.slice(0, frames)).toEqual(whole.slice(0, frames));
+        // Zeros can complete a PCM frame that had begun; it then holds real sound.
+        expect(recovered.length - frames).toBeOneOf(quality === 'wav' && zeros ? [0, 1] : [0]);
+        expect(again.notices.map(({ kind }) => kind)).toEqual(recovered.length ? ['take-recovered'] : []);
+        await again.restart();
+        expect(again.notices).toEqual([]);
+        await expectNoOrphans(again);
+        await again.close();
+      },
+    );
+    await fc.assert(property, {
+      seed: 4,
+      numRuns: 60,
+      examples: [
+        [0, 0],
+        [3, 4096],
+        [written.length, 4096],
+      ],
+    });
+  });
+
+  test('a recovered take gets its waveform back', async () => {
+    const device = await Device.open({ settings });
+    await (await device.dictate('Letter')).transport.record();
+    await device.microphone.say(voice(40));
+    const folder = scratchFolder();
+    cpSync(device.folder, folder, { recursive: true });
+    const editor = await onlyEditor(await Device.open({ folder }));
+    expect(editor.waveform().peak(20, 21) / 255).toBeCloseTo(Math.sqrt(0.3), 1);
+  });
+
+  test.each([
+    ['missing', (file) => rmSync(file), [20, 120]],
+    ['cut short', (file, size) => truncateSync(file, Math.floor(size * 0.6)), [78, 120]],
+    [
+      'zeroed in the middle',
+      (file, size) => rewrite(file, (b) => b.fill(0, Math.floor(size * 0.4), Math.floor(size * 0.6))),
+      [60, 80],
+    ],
+  ])('a take that is %s costs only its own part', async (_, harm, [from, to]) => {
+    const device = await Device.open({ settings });
+    const made = await device.dictate('Letter', voice(20), voice(100, 11), voice(20));
+    const take = [...made.history.takes.values()][1];
+    harm(path.join(device.folder, take.path), take.sizeBytes);
+    await device.restart();
+    const { engine } = device;
+    const editor = await onlyEditor(device);
+    for (const format of ['m4a', 'wav']) {
+      await expect(device.export(editor, format)).rejects.toMatchObject({ code: 'audio-damaged' });
+    }
+    expect(filesIn(device.folder, 'exports')).toEqual([]);
+    await engine.backgroundDone();
+    const { gaps } = editor.state.getState();
+    // Packets differ in size, so a share of the bytes is only roughly that share of the frames.
+    const near = (frame) => expect.toSatisfy((got) => Math.abs(got - frame) < 15 && got >= 20 && got <= 120);
+    expect(gaps).toEqual([{ from: near(from), to: near(to) }]);
+
+    const heard = await TakeReader.use(engine.platform.files, engine.damage.note, (reader) =>
+      decodeRange(editor.history.soundOf(), { from: 0, to: 140 }, reader, engine.platform.decoder),
+    );
+    const audible = (frame) => Math.max(...heard.subarray(frame * 1024, (frame + 1) * 1024)) > 0.2;
+    expect([10, (gaps[0].from + gaps[0].to) >> 1, 130].map(audible)).toEqual([true, false, true]);
+
+    editor.select(gaps[0]);
+    await editor.deleteSelection();
+    for (const format of ['m4a', 'wav'])
+      expect(readFileSync(await device.export(editor, format)).length).toBeGreaterThan(500);
+  });
+});
+
+test.each([
+  ['overwritten', (file) => writeFileSync(file, 'x'.repeat(9000)), 1],
+  ['damaged behind its header', (file) => rewrite(file, (bytes) => bytes.fill(0xa5, 4096)), 1],
+  ['gone', (file) => rmSync(file), 0],
+])('with the database %s, the takes come back as dictations', async (_, harm, setAside) => {
+  const device = await Device.open();
+  await device.dictate('Letter', stamped(range(100, 5)), stamped(range(105, 3)));
+  device.clock.time += 60_000;
+  await device.dictate('Report', stamped(range(200, 4)));
+  await device.close();
+  harm(path.join(device.folder, 'library.db'));
+  await device.launch();
+
+  const { engine } = device;
+  const audio = [];
+  for (const { id, name } of engine.library.state.getState().dictations) {
+    expect(name).toMatch(/^Recovered 2027-01-0\d \d\d:\d\d$/);
+    audio.push(await currentStamps(engine, await engine.editors.open(id)));
+  }
+  expect(audio).toEqual([range(200, 4), range(100, 8)]);
+  expect(device.notices.at(-1)).toEqual({ kind: 'library-rebuilt', dictations: 2 });
+  expect(readdirSync(device.folder).filter((name) => /^damaged-\d+\.db$/.test(name))).toHaveLength(setAside);
+});
+
+test('damage to one history costs only that history, and no name, tag, setting or audio', async () => {
+  const device = await Device.open();
+  const sound = await device.dictate('Sound', stamped(range(100, 5)), stamped([105]));
+  const { dictationId } = await device.dictate('Hit', stamped(range(200, 4)), stamped([204]));
+  await device.engine.tags.set(dictationId, ['Court']);
+  // Spreads a mark over pages of its own, and breaks the chain between them.
+  await device.engine.store.commit([[`INSERT INTO marks VALUES (?, 'm', 't', 0, ?)`, dictationId, 'Q'.repeat(20_000)]]);
+  await device.close();
+  rewrite(path.join(device.folder, 'library.db'), (bytes) => {
+    const page = Math.floor(bytes.indexOf('Q'.repeat(4090)) / 4096) * 4096;
+    return bytes.fill(0xa5, page, page + 4096);
+  });
+  await device.launch();
+  await expect(device.engine.editors.open(dictationId)).rejects.toMatchObject({ code: 'database-damaged' });
+
+  await device.restart();
+  expect(device.notices).toEqual([{ kind: 'library-rebuilt', dictations: 1 }]);
+  expect(await observe(device.engine)).toMatchObject({
+    settings: PLAIN,
+    dictations: { Sound: { audio: [range(100, 5), range(100, 6)] }, Hit: { audio: [range(200, 5)], tags: ['Court'] } },
+  });
+  await device.record(await device.engine.editors.open(sound.dictationId), stamped([106]));
+  await device.restart();
+  expect(device.notices).toEqual([]);
+  await expectNoOrphans(device);
+});
+
+test('everything still plays after the folder has moved', async () => {
+  const device = await Device.open();
+  await device.dictate('Letter', stamped(range(100, 5)));
+  await device.close();
+  const folder = scratchFolder();
+  cpSync(device.folder, folder, { recursive: true });
+  rmSync(device.folder, { recursive: true });
+  const moved = await Device.open({ folder });
+  expect(await currentStamps(moved.engine, await onlyEditor(moved))).toEqual(range(100, 5));
+});

@@ -1,0 +1,26 @@
+import { loadMarks, placeMarks } from '@/core/editing/marks';
+import { stampsOf } from '../support/stamps';
+
+/** All that a user could find out about the library, with every version read in full. Ids and times are left out. */
+export async function observe(engine) {
+  const { dictations, deleted, tags } = engine.library.state.getState();
+  const seen = {};
+  for (const dictation of [...dictations, ...deleted]) {
+    const history = await engine.histories.read(dictation.id);
+    const { versions, current, redo } = history.state.getState();
+    const marks = placeMarks(await loadMarks(engine.store, dictation.id), history.soundOf());
+    const audio = [];
+    for (const version of versions) audio.push(await stampsOf(engine, history.soundOf(version)));
+    seen[dictation.name] = {
+      audio,
+      current: versions.indexOf(current),
+      redo: versions.indexOf(redo),
+      frames: dictation.frames,
+      marks: marks.map(({ at, note }) => [at, note]),
+      tags: engine.library.tagsOf(dictation).map(({ label }) => label),
+      details: dictation.details,
+      deleted: dictation.deletedAt !== null,
+    };
+  }
+  return { dictations: seen, tags: tags.map(({ label }) => label), settings: engine.settings.values };
+}

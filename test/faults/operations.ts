@@ -1,0 +1,86 @@
+import { cpSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { PLAIN } from '../support/device';
+import { range, stamped } from '../support/stamps';
+
+export const voice = (frames, pitch = 20) =>
+  Float32Array.from({ length: frames * 1024 }, (_, i) => 0.3 * Math.sin(i / pitch));
+
+const find = ({ engine }, name) => {
+  const { dictations, deleted } = engine.library.state.getState();
+  return [...dictations, ...deleted].find((dictation) => dictation.name === name).id;
+};
+const letter = (device) => device.engine.editors.get(find(device, 'Letter'));
+const firstTag = ({ engine }) => engine.library.state.getState().tags[0].id;
+
+/** A library with both formats, a redo, a mark, a tag, a duplicate and a deleted dictation. */
+export async function fillLibrary(device) {
+  const { engine } = device;
+  const editor = await device.dictate('Letter', stamped(range(100, 8)));
+  await engine.dictations.duplicate(editor.dictationId);
+  await engine.settings.update({ quality: 'low' });
+  await device.record(editor, voice(8), { at: 4 });
+  await engine.settings.update(PLAIN);
+  await device.record(editor, stamped(range(200, 4)), { at: 6, mode: 'overwrite' });
+  await device.record(editor, stamped([300]));
+  await editor.undo();
+  await editor.transport.seek(11);
+  await editor.marks.add('Paragraph');
+  await engine.tags.set(editor.dictationId, ['Court']);
+  await engine.dictations.delete([(await device.dictate('Old', stamped([400, 401]))).dictationId]);
+}
+
+const take = (quality, mode, samples) => ({
+  take: { mode, at: 2 },
+  prepare: (device) => device.engine.settings.update({ quality }),
+  run: async (device) => device.record(await letter(device), samples, { at: 2, mode }),
+});
+
+/** Leaves the folder as a kill in mid-take does. */
+async function killInMidTake(device) {
+  const editor = await letter(device);
+  await editor.transport.seek(2);
+  await editor.transport.record();
+  await device.microphone.say(stamped(range(600, 5)));
+  const frozen = `${device.folder}-frozen`;
+  cpSync(device.folder, frozen, { recursive: true });
+  await device.close();
+  rmSync(device.folder, { recursive: true });
+  cpSync(frozen, device.folder, { recursive: true });
+  rmSync(frozen, { recursive: true });
+}
+
+/** Without `run`, the operation is the launch itself. */
+export const OPERATIONS = {
+  'insert PCM': take('wav', 'insert', stamped(range(500, 12))),
+  'overwrite with AAC': take('standard', 'overwrite', voice(12, 9)),
+  'delete a range': {
+    async run(device) {
+      const editor = await letter(device);
+      editor.select({ from: 3, to: 9 });
+      await editor.deleteSelection();
+    },
+  },
+  undo: { run: async (device) => (await letter(device)).undo() },
+  redo: { run: async (device) => (await letter(device)).redo() },
+  restore: { run: async (device) => (await letter(device)).restore(0) },
+  mark: { run: async (device) => (await letter(device)).marks.add('End') },
+  create: { run: ({ engine }) => engine.dictations.create('New') },
+  rename: { run: (device) => device.engine.dictations.rename(find(device, 'Letter'), 'Renamed') },
+  'job details': { run: (device) => device.engine.dictations.setDetails(find(device, 'Letter'), { author: 'AB' }) },
+  duplicate: { run: (device) => device.engine.dictations.duplicate(find(device, 'Letter')) },
+  delete: { run: (device) => device.engine.dictations.delete([find(device, 'Letter')]) },
+  undelete: { run: (device) => device.engine.dictations.undelete([find(device, 'Old')]) },
+  'delete for good': { run: (device) => device.engine.dictations.deleteForGood([find(device, 'Letter')]) },
+  'clear history': { run: (device) => device.engine.dictations.clearHistory(find(device, 'Letter')) },
+  tag: { run: (device) => device.engine.tags.set(find(device, 'Letter'), ['Clinic', 'Court']) },
+  'remove a tag': { run: (device) => device.engine.tags.remove(firstTag(device)) },
+  settings: { run: ({ engine }) => engine.settings.update({ quality: 'high', language: 'de' }) },
+  export: { run: async (device) => device.export(await letter(device), 'm4a') },
+  'first launch': { prepare: (device) => device.close().then(() => rmSync(device.folder, { recursive: true })) },
+  'recover a take': { prepare: killInMidTake },
+  'rebuild a damaged database': {
+    prepare: (device) =>
+      device.close().then(() => writeFileSync(path.join(device.folder, 'library.db'), 'x'.repeat(9000))),
+  },
+};
