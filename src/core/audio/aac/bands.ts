@@ -6,7 +6,7 @@ export const BAND_START = Int32Array.from([
   292, 320, 352, 384, 416, 448, 480, 512, 544, 576, 608, 640, 672, 704, 736,
 ]);
 
-const LINE_HZ = SAMPLE_RATE / 2 / FRAME_SAMPLES;
+export const LINE_HZ = SAMPLE_RATE / 2 / FRAME_SAMPLES;
 
 export const bandWidth = (band: number): number => BAND_START[band + 1]! - BAND_START[band]!;
 

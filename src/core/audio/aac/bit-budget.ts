@@ -6,11 +6,11 @@ const LARGEST_PACKET_BYTES = 768;
 /** The share of the bit rate that a take never exceeds. The rest pays for the closing packet and the container. */
 const CEILING_SHARE = 0.95;
 /** The share that unbroken sound settles at. */
-const AIM_SHARE = 0.7;
+const AIM_SHARE = 0.69;
 /** Spending twice the aim makes the sound coarser by this much a second. */
-const STEERING_DB_PER_SECOND = 3;
+const STEERING_DB_PER_SECOND = 5;
 /** What pauses can save up for the speech after them. */
-const LARGEST_CREDIT_DB = 12;
+const LARGEST_CREDIT_DB = 20;
 const LARGEST_COARSENESS_DB = 30;
 
 /** Keeps every prefix of a take under the bit rate, and steers the quality slowly so that this limit is seldom met. */

@@ -2,13 +2,14 @@ import { BAND_START, bandsUpTo, measureBands } from './bands';
 import { BitBudget } from './bit-budget';
 import { Mdct } from './mdct';
 import { NoiseAllowance } from './noise-allowance';
+import { NoiseShaper } from './noise-shaper';
 import { PacketWriter } from './packet-writer';
 import { DB_PER_SCALE, Quantizer } from './quantizer';
 
 const PROFILES = [
-  { fromKbps: 128, bandwidthHz: 15800, snrDb: 36, tilt: 1, range: 75 },
-  { fromKbps: 64, bandwidthHz: 11700, snrDb: 33, tilt: 3, range: 66 },
-  { fromKbps: 16, bandwidthHz: 7500, snrDb: 28, tilt: 6, range: 58 },
+  { fromKbps: 128, bandwidthHz: 15800, snrDb: 44, tiltDb: 3, rangeDb: 75 },
+  { fromKbps: 64, bandwidthHz: 11700, snrDb: 31, tiltDb: 3, rangeDb: 73 },
+  { fromKbps: 16, bandwidthHz: 7500, snrDb: 23, tiltDb: 4, rangeDb: 70 },
 ];
 
 /** Each decibel of noise saves about a sixth of a bit on each line that is coded. */
@@ -20,6 +21,7 @@ const BYTES_PER_LINE_AND_SCALE = DB_PER_SCALE / 6 / 8;
  */
 export class AacEncoder {
   private readonly mdct = new Mdct();
+  private readonly shaper = new NoiseShaper();
   private readonly spectrum: Float32Array;
   private readonly power: Float64Array;
   private readonly allowance: NoiseAllowance;
@@ -36,7 +38,7 @@ export class AacEncoder {
     this.power = new Float64Array(bands);
     this.allowance = new NoiseAllowance(bands, profile);
     this.quantizer = new Quantizer(bands);
-    this.packets = new PacketWriter(this.quantizer);
+    this.packets = new PacketWriter(this.quantizer, this.shaper);
     this.budget = new BitBudget(bitrateKbps);
   }
 
@@ -46,6 +48,8 @@ export class AacEncoder {
     this.mdct.transform(frame, spectrum);
     measureBands(spectrum, power);
     allowance.update(power, budget.coarsenessDb);
+    if (allowance.onset) this.shaper.shape(spectrum, power, allowance.noise);
+    else this.shaper.skip();
     quantizer.prepare(spectrum, power, allowance.noise);
 
     for (let coarser = 0; ;) {

@@ -1,71 +1,148 @@
 import { FRAME_SAMPLES, FRAMES_PER_SECOND } from '../grid';
-import { bandCentreHz, bandWidth, dbToPower } from './bands';
+import { bandCentreHz, bandWidth, dbToPower, LINE_HZ } from './bands';
 import { FULL_SCALE_ENERGY } from './mdct';
 import { SpeechTracker } from './speech-tracker';
 
+export interface Fidelity {
+  /** The ratio of sound to noise up to 1 kHz, when bits are plentiful. */
+  snrDb: number;
+  /** How much of it each octave above gives up. */
+  tiltDb: number;
+  /** How far below the speaker's level speech is still coded. */
+  rangeDb: number;
+}
+
 /** The power of a line in the rounding noise of 16-bit samples. Nothing finer is coded. */
 const FINEST_NOISE = (FULL_SCALE_ENERGY * dbToPower(-101)) / FRAME_SAMPLES;
-const PAUSE_HOLD_FRAMES = 0.3 * FRAMES_PER_SECOND;
+/** Even when bits are short, a band that is not masked stays. */
+const LARGEST_SHARE = dbToPower(-3);
+/** How fast masking falls, for each filter of the ear. */
+const UPWARD_SLOPE_DB = 10;
+const DOWNWARD_SLOPE_DB = 15;
+/** A band with a tenth of the frame's energy gets the nominal ratio. Stronger bands get more, weaker ones less. */
+const NOMINAL_ENERGY_SHARE = 0.1;
+const STRENGTH_EXPONENT = 0.2;
+/** The lowest band holds hum, but no voice. */
+const HUM_PENALTY_DB = 12;
 
-export interface Fidelity {
-  snrDb: number;
-  tilt: number;
-  range: number;
-}
+/** At an onset the noise is held down to the sound that came before, but by no more than this. */
+const ONSET_BOOST = dbToPower(-10);
+const ONSET_RISE = dbToPower(15);
+const ONSET_BANDS = 6;
+
+/** The steady background is coded over a range this much smaller than speech, and its hiss over less still. */
+const BACKGROUND_PENALTY_DB = 16;
+const HISS_PENALTY_DB = 20;
+const HISS_FROM_HZ = 8000;
+const PAUSE_RANGE_DB = 53;
+/** What is left of a room's sound in a pause is coded roughly, but not cut, which would pump. */
+const PAUSE_SNR_DB = 12;
+/** A pause begins after this long, and takes as long again to set in. */
+const PAUSE_HOLD_FRAMES = 0.4 * FRAMES_PER_SECOND;
+/** Each decibel above the edge of the range earns a band this many decibels of sound to noise. */
+const FADE_IN_SPEECH = 4;
+const FADE_IN_PAUSE = 1.3;
+const BACKGROUND_SMOOTHING = 0.15;
+
+/** How many lines the ear hears as one around a band: a third of an octave. */
+const earLines = (band: number): number => Math.max(4, (0.23 * bandCentreHz(band)) / LINE_HZ);
 
 /** Decides how much quantising noise each band of a frame may carry. */
 export class NoiseAllowance {
+  /** By band, the allowed power of a line's noise. */
   readonly noise: Float64Array;
+  /** Whether the frame is much louder than the one before, in many bands. */
+  onset = false;
+
   private readonly tracker: SpeechTracker;
-  private readonly noiseShare: Float64Array;
-  private readonly spread: Float64Array;
-  private readonly earLines: Float64Array;
+  private readonly upward: Float64Array;
+  private readonly downward: Float64Array;
+  private readonly share: Float64Array;
+  private readonly heardLines: Float64Array;
+  private readonly hiss: Float64Array;
   private readonly mask: Float64Array;
-  private readonly before: Float64Array;
+  private readonly previousMask: Float64Array;
+  private readonly steadyMask: Float64Array;
 
   constructor(
     bands: number,
-    private readonly f: Fidelity,
+    private readonly fidelity: Fidelity,
   ) {
     const byBand = (value: (band: number) => number) => new Float64Array(bands).map((_, band) => value(band));
-    const earWidth = (band: number) => Math.max(4, (bandCentreHz(band) * 0.23) / 21.5);
+    const slope = (db: number) => byBand((band) => dbToPower((-db * bandWidth(band)) / earLines(band)));
+    const penaltyDb = (band: number) =>
+      band === 0 ? HUM_PENALTY_DB : fidelity.tiltDb * Math.max(0, Math.log2(bandCentreHz(band) / 1000));
     this.tracker = new SpeechTracker(bands);
+    this.upward = slope(UPWARD_SLOPE_DB);
+    this.downward = slope(DOWNWARD_SLOPE_DB);
+    this.share = byBand((band) => dbToPower(penaltyDb(band) - fidelity.snrDb));
+    // Above 6 kHz the ear's filters widen, but it loses as much in sensitivity.
+    this.heardLines = byBand((band) => Math.min(earLines(band), 64));
+    this.hiss = byBand((band) => dbToPower(bandCentreHz(band) > HISS_FROM_HZ ? HISS_PENALTY_DB : 0));
     this.noise = new Float64Array(bands);
     this.mask = new Float64Array(bands);
-    this.before = new Float64Array(bands);
-    this.earLines = byBand((band) => Math.min(earWidth(band), 64));
-    this.spread = byBand((band) => dbToPower((-15 * bandWidth(band)) / earWidth(band)));
-    this.noiseShare = byBand((band) =>
-      dbToPower(Math.max(0, f.tilt * Math.log2(bandCentreHz(band) / 1000)) + (band === 0 ? 12 : 0) - f.snrDb),
-    );
+    this.previousMask = new Float64Array(bands);
+    this.steadyMask = new Float64Array(bands);
   }
 
   update(power: Float64Array, coarsenessDb: number): void {
-    const { tracker, noise, mask, before, spread, earLines, noiseShare } = this;
-    const bands = noise.length;
-    tracker.update(power);
-    const { standsOut } = tracker;
-    const pause = Math.min(1, Math.max(0, tracker.pauseFrames / PAUSE_HOLD_FRAMES - 1));
-    const level = tracker.pauseFrames === 0 ? Math.min(tracker.level, tracker.energy * dbToPower(25)) : tracker.level;
-    const backgroundGate = level * dbToPower(-54 + pause * 4);
-    const speechGate = level * dbToPower(-this.f.range);
-    const coarseness = dbToPower(coarsenessDb + pause * 12);
-    const maxShare = dbToPower(-5);
-    const pe = dbToPower(-0),
-      boost = dbToPower(-10);
-    for (let band = 0, carried = 0; band < bands; band++)
-      mask[band] = carried = Math.max(power[band]!, carried * spread[band]!);
-    for (let band = bands - 1, carried = 0; band >= 0; band--) {
-      const masker = (carried = Math.max(mask[band]!, carried * spread[band]! ** 1.5));
-      const share = Math.min(noiseShare[band]! * coarseness, maxShare);
-      let allowed = masker * share;
-      allowed = Math.max(allowed * boost, Math.min(allowed, before[band]! * pe));
-      before[band] = masker;
-      const gate = (standsOut[band] ? speechGate : backgroundGate) / earLines[band]!;
-      const over = masker / gate;
-      // Sound fades in over the gate.
-      allowed = Math.max(allowed, masker / over ** 3, FINEST_NOISE);
-      noise[band] = allowed === allowed ? allowed : 1e30;
+    this.tracker.update(power);
+    this.spreadMask(power);
+    const pause = Math.min(1, Math.max(0, this.tracker.pauseFrames / PAUSE_HOLD_FRAMES - 1));
+    this.allowUnderMask(dbToPower(Math.max(coarsenessDb, pause * (this.fidelity.snrDb - PAUSE_SNR_DB))));
+    this.fadeFaintBands(pause);
+    this.onset = this.countRisenBands(power) >= ONSET_BANDS;
+    this.previousMask.set(this.mask);
+  }
+
+  private spreadMask(power: Float64Array): void {
+    const { mask, upward, downward } = this;
+    const { max } = Math;
+    for (let band = 0, carried = FINEST_NOISE; band < mask.length; band++) {
+      mask[band] = carried = max(power[band]!, carried * upward[band]!, FINEST_NOISE);
     }
+    for (let band = mask.length - 1, carried = 0; band >= 0; band--) {
+      mask[band] = carried = max(mask[band]!, carried * downward[band]!);
+    }
+  }
+
+  private allowUnderMask(coarseness: number): void {
+    const { noise, mask, previousMask, share, heardLines } = this;
+    const { min, max, pow } = Math;
+    const nominalEnergy = this.tracker.energy * NOMINAL_ENERGY_SHARE;
+    for (let band = 0; band < noise.length; band++) {
+      const masker = mask[band]!;
+      const weakness = pow(nominalEnergy / (masker * heardLines[band]!), STRENGTH_EXPONENT);
+      const allowed = masker * min(share[band]! * coarseness * weakness, LARGEST_SHARE);
+      noise[band] = max(allowed * ONSET_BOOST, min(allowed, previousMask[band]!));
+    }
+  }
+
+  /** Spends less and less on what lies far below the speaker's level, and nothing beyond the range. */
+  private fadeFaintBands(pause: number): void {
+    const { noise, mask, steadyMask, heardLines, hiss } = this;
+    const { standsOut, level } = this.tracker;
+    const { rangeDb } = this.fidelity;
+    const { min, max, pow } = Math;
+    const speechEdge = level * dbToPower(-rangeDb);
+    const backgroundEdge = level * dbToPower((pause - 1) * (rangeDb - BACKGROUND_PENALTY_DB) - pause * PAUSE_RANGE_DB);
+    const fade = FADE_IN_SPEECH + pause * (FADE_IN_PAUSE - FADE_IN_SPEECH);
+    for (let band = 0; band < noise.length; band++) {
+      const masker = mask[band]!;
+      // The background is judged by its average, or bands near the edge would twitter on and off.
+      const before = steadyMask[band]!;
+      const steady = (steadyMask[band] = min(before + BACKGROUND_SMOOTHING * (masker - before), 3 * masker));
+      const faintness = standsOut[band] ? speechEdge / masker : (backgroundEdge * hiss[band]!) / steady;
+      noise[band] = max(noise[band]!, masker * pow(faintness / heardLines[band]!, fade), FINEST_NOISE);
+    }
+  }
+
+  private countRisenBands(power: Float64Array): number {
+    const { noise, previousMask } = this;
+    let risen = 0;
+    for (let band = 0; band < noise.length; band++) {
+      if (power[band]! > noise[band]! && power[band]! > previousMask[band]! * ONSET_RISE) risen++;
+    }
+    return risen;
   }
 }

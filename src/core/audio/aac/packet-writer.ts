@@ -3,6 +3,7 @@ import { BAND_START } from './bands';
 import { BitWriter } from './bit-writer';
 import { CodebookChooser } from './codebook-chooser';
 import { codebook, LARGEST_SCALE_STEP, SCALE_STEPS, ZERO_BOOK } from './codebooks';
+import type { NoiseShaper } from './noise-shaper';
 import type { Quantizer } from './quantizer';
 import { writeLines } from './spectrum-writer';
 
@@ -17,7 +18,10 @@ export class PacketWriter {
   private readonly writer = new BitWriter(CAPACITY);
   private readonly chooser: CodebookChooser;
 
-  constructor(private readonly quantized: Quantizer) {
+  constructor(
+    private readonly quantized: Quantizer,
+    private readonly shaper: NoiseShaper,
+  ) {
     this.chooser = new CodebookChooser(quantized.peaks.length);
   }
 
@@ -39,7 +43,7 @@ export class PacketWriter {
     this.eachSection(bands, (book, first, end) => this.writeSection(book, end - first));
     this.writeScales(bands, globalGain);
     writer.write(0, 1); // no pulses
-    writer.write(0, 1); // no TNS
+    this.shaper.write(writer, bands);
     writer.write(0, 1); // no gain control
     this.eachSection(bands, (book, first, end) => {
       if (book === ZERO_BOOK) return;

@@ -8,7 +8,7 @@ export const DB_PER_SCALE = 1.13;
 const UNIT_SCALE = 100;
 const UNUSED = -1;
 /** Below a half, since a value that is rounded down is cheaper to code. */
-const ROUNDING = 0.4;
+const ROUNDING = 0.37;
 
 /** Turns a spectrum into whole numbers, with a step size (scale factor) for each band. */
 export class Quantizer {
@@ -88,7 +88,7 @@ export class Quantizer {
         const width = BAND_START[end + 1]! - BAND_START[end]!;
         const share = width / (lines + width);
         const gap = wish - mean;
-        if (gap * gap * lines * share > 60) break;
+        if (gap * gap * lines * share > 400) break;
         mean += gap * share;
         lines += width;
       }

@@ -6,13 +6,20 @@ import { FULL_SCALE_ENERGY } from './mdct';
 const ZONE_LINES = 32;
 /** A zone stands out when it is this much above its recent minimum. */
 const STANDS_OUT = dbToPower(7);
+/** Rumble and a fan's whine waver by more than that, so it takes more to end a pause. */
+const ENDS_PAUSE = dbToPower(11);
+const SPEECH_OVER_BACKGROUND = dbToPower(15);
 const SMOOTHING = 0.3;
 const BACKGROUND_FRAMES = Math.round(FRAMES_PER_SECOND);
-const LEVEL_FRAMES = Math.round(1.5 * FRAMES_PER_SECOND);
+const LEVEL_FRAMES = Math.round(3 * FRAMES_PER_SECOND);
+const FRAMES_TO_LEARN = 10;
 /** Assumed until someone speaks: the loud syllables of an ordinary voice. */
 const USUAL_LEVEL = FULL_SCALE_ENERGY * dbToPower(-20);
+/** Speech further than this below the level sets its own, so that a soft voice is clear at once after a loud one. */
+const SOFTEST_SPEECH = dbToPower(25);
 /** A steady sound this near to the speech is no pause. */
 const PAUSE_DEPTH = dbToPower(-15);
+const FAINT_BEFORE_SPEECH = FULL_SCALE_ENERGY * dbToPower(-52);
 
 /** Follows the steady background and the speaker's level, so that nothing in the encoder depends on absolute levels. */
 export class SpeechTracker {
@@ -20,8 +27,6 @@ export class SpeechTracker {
   readonly standsOut: Uint8Array;
   /** The energy of the current frame. */
   energy = 0;
-  /** The energy of the loudest frame in the last seconds of speech. It holds through pauses. */
-  level = USUAL_LEVEL;
   /** For how many frames there has been only faint background. A take starts in a pause. */
   pauseFrames = Infinity;
 
@@ -29,8 +34,11 @@ export class SpeechTracker {
   private readonly smoothed: Float64Array;
   private readonly minimum: Float64Array;
   private readonly olderMinimum: Float64Array;
+  private background = Infinity;
   private frames = 0;
   private speechFrames = 0;
+  /** The energy of the loudest frame in the last seconds of speech. It holds through pauses. */
+  private loudest = USUAL_LEVEL;
   private peak = 0;
   private olderPeak = 0;
 
@@ -44,20 +52,31 @@ export class SpeechTracker {
     this.olderMinimum = this.minimum.slice();
   }
 
+  /** The speaker's level, as the energy of a loud frame. */
+  get level(): number {
+    return this.pauseFrames > 0 ? this.loudest : Math.min(this.loudest, this.energy * SOFTEST_SPEECH);
+  }
+
   update(power: Float64Array): void {
-    const speaking = this.compareWithBackground(power) || this.energy > this.level * PAUSE_DEPTH;
+    const changing = this.compareWithBackground(power);
+    const faint =
+      this.energy < (this.speechFrames < FRAMES_TO_LEARN ? FAINT_BEFORE_SPEECH : this.loudest * PAUSE_DEPTH);
+    this.pauseFrames = faint && !changing ? this.pauseFrames + 1 : 0;
+    this.followLevel();
     if (++this.frames % BACKGROUND_FRAMES === 0) {
       this.olderMinimum.set(this.minimum);
       this.minimum.fill(Infinity);
     }
-    this.pauseFrames = speaking ? 0 : this.pauseFrames + 1;
-    if (!speaking) return;
-    if (++this.speechFrames % LEVEL_FRAMES === 0) {
+  }
+
+  /** Any sound can raise the level, but only speech can lower it. */
+  private followLevel(): void {
+    if (this.energy > this.background * SPEECH_OVER_BACKGROUND && ++this.speechFrames % LEVEL_FRAMES === 0) {
       this.olderPeak = this.peak;
       this.peak = 0;
     }
     this.peak = Math.max(this.peak, this.energy);
-    this.level = Math.max(this.peak, this.olderPeak);
+    this.loudest = Math.max(this.peak, this.speechFrames < FRAMES_TO_LEARN ? USUAL_LEVEL : this.olderPeak);
   }
 
   /** Whether any zone stands out. */
@@ -67,6 +86,7 @@ export class SpeechTracker {
     const smoothing = this.frames < 2 ? 1 : SMOOTHING;
     let any = false;
     let total = 0;
+    let background = 0;
     for (let zone = 0, band = 0; zone < zoneEnds.length; zone++) {
       const first = band;
       let energy = 0;
@@ -76,12 +96,15 @@ export class SpeechTracker {
       }
       const average = (smoothed[zone]! += smoothing * (energy - smoothed[zone]!));
       if (average < minimum[zone]! && this.frames > 0) minimum[zone] = average;
-      const above = energy > STANDS_OUT * minimum[zone]! || energy > STANDS_OUT * olderMinimum[zone]!;
+      const floor = Math.min(minimum[zone]!, olderMinimum[zone]!);
+      const above = energy > STANDS_OUT * floor;
       standsOut.fill(above ? 1 : 0, first, band);
-      any ||= above;
+      any ||= energy > ENDS_PAUSE * floor;
       total += energy;
+      background += floor;
     }
     this.energy = total;
+    this.background = background;
     return any;
   }
 }
