@@ -4,9 +4,9 @@ import { BAND_CELLS, BANDS, CELL_BINS, SPEECH_CELLS } from '@/core/audio/dsp/noi
 import type { Spectrum } from '@/core/audio/dsp/stft';
 
 /** The weight of the error in loudness, which cares for soft sounds and pauses, beside the error in the waveform. */
-const LOUDNESS_WEIGHT = 0.06;
+const LOUDNESS_WEIGHT = 0.045;
 /** Taking speech away counts this much more than leaving noise in. */
-const LOST_SPEECH_WEIGHT = 2;
+const LOST_SPEECH_WEIGHT = 1.5;
 
 const gains = new Float32Array(SPEECH_CELLS);
 
@@ -20,7 +20,7 @@ export function judge(
 ): number {
   const { power, height, heightAround } = features;
   // Quiet rooms have small errors. Scaled like this, they matter as much as loud ones.
-  const ease = 10 ** (Math.min(snrDb, 32) / 10);
+  const ease = 10 ** (Math.min(snrDb, 24) / 10);
   const waveWeight = ease ** 0.75;
   const loudnessWeight = LOUDNESS_WEIGHT * ease ** 0.4;
   speechGains(curves, features, gains);

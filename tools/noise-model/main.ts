@@ -14,8 +14,8 @@ const PACKAGES = [
   'klettres-data',
   'ktuberling-data',
 ];
-const SCENES_AT_ONCE = 16;
-const PEAK_RATE = 0.004;
+const SCENES_AT_ONCE = 12;
+const PEAK_RATE = 0.005;
 const WARM_UP_STEPS = 100;
 const WEIGHT_DECAY = 0.02;
 /** Weights are stored as whole numbers of this many parts. */
@@ -63,7 +63,7 @@ function* train(library: Library, weights: Float32Array, steps: number): Generat
 async function main(): Promise<void> {
   const { values } = parseArgs({
     options: {
-      steps: { type: 'string', default: '12000' },
+      steps: { type: 'string', default: '13000' },
       out: { type: 'string', default: 'src/core/audio/dsp/noise/weights.json' },
     },
   });

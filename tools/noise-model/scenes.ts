@@ -53,9 +53,9 @@ interface Source {
 
 /** A tilt in decibels an octave above a corner, with hills and dips, scaled to a mean power of `levelDb`. */
 function source(track: Track, course: Float32Array, levelDb: number, tiltDb: number, rippleDb: number): Source {
-  const ripple = wander(100, between(5, 20));
+  const ripple = wander(100, logBetween(3, 20));
   const corner = logBetween(2, 50);
-  const lowCut = logBetween(2.8, 9);
+  const lowCut = logBetween(2.8, 11);
   const highCut = chance(0.15) ? between(155, 340) : Infinity;
   const colour = track.meanPower.map((_, bin) => {
     const shapeDb =
@@ -70,7 +70,7 @@ function source(track: Track, course: Float32Array, levelDb: number, tiltDb: num
 /** A random voice in a random place, window by window. The voice has a mean power of about 1. */
 export class Scene {
   readonly length = 150 + below(700);
-  readonly snrDb = chance(0.2) ? between(20, 55) : between(-4, 18);
+  readonly snrDb = chance(0.17) ? between(14, 50) : between(-4, 14);
   private readonly voice: Source;
   private readonly noises: Source[];
 
@@ -78,13 +78,13 @@ export class Scene {
     const steady = new Float32Array(this.length).fill(1);
     const silentStart = chance(0.5) ? below(120) : 0;
     const speaking = steady.map((_, i) => Math.max(0, Math.min(1, (i - silentStart + 2) / 3)));
-    this.voice = source(pick(library.speech), speaking, 0, between(-2.5, 1.5), between(0, 8));
+    this.voice = source(pick(library.speech), speaking, 0, between(-1.5, 3), between(0, 8));
 
     const main = pick(['hiss', 'hiss', 'hiss', 'hiss', 'babble', 'babble', 'clatter', 'clatter', 'hum'] as const);
     const extras = (['hiss', 'hum', 'clatter', 'babble'] as const).filter(() => chance(0.3));
     this.noises = [main, ...extras].map((kind, index) => {
       const levelDb = -this.snrDb - (index === 0 ? 0 : between(2, 20));
-      const tiltDb = kind === 'hiss' ? between(-11, 1) : kind === 'clatter' ? between(-5, 2) : between(-3, 1.5);
+      const tiltDb = kind === 'hiss' ? between(-11, 1) : kind === 'clatter' ? between(-4, 4) : between(-4, 1);
       return source(pick(library[kind]), this.changingLevel(), levelDb, tiltDb, between(0, 10));
     });
     this.noises.push(source(pick(library.hiss), steady, -this.snrDb - between(15, 45), between(-6, 0), 3));
@@ -101,8 +101,8 @@ export class Scene {
 
   /** Swells like passing traffic, flutters like wind, and now and then starts or stops at once. */
   private changingLevel(): Float32Array {
-    const swellDb = chance(0.5) ? between(0, 2) : between(2, 9);
-    const flutterDb = chance(0.7) ? between(0, 1.5) : between(1, 5);
+    const swellDb = chance(0.6) ? between(0, 2) : between(2, 9);
+    const flutterDb = chance(0.8) ? between(0, 1.5) : between(1, 5);
     const flutter = wander(this.length, between(2, 12));
     const stepAt = chance(0.15) ? below(this.length) : 0;
     const fallsSilent = stepAt > 0 && chance(0.3);

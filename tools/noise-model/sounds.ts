@@ -35,8 +35,8 @@ export function hum(length: number): Float32Array {
 
 /** Something struck: a burst of noise and a few resonances that die away. */
 function strike(): Float32Array {
-  const decay = logBetween(0.002, 0.04) * SAMPLE_RATE;
-  const burst = fromDb(between(-25, 3));
+  const decay = logBetween(0.0015, 0.03) * SAMPLE_RATE;
+  const burst = fromDb(between(-20, 10));
   const sound = hiss(Math.ceil(6 * decay) + 4000).map((sample, i) => burst * sample * Math.exp(-i / decay));
   const lowest = logBetween(60, 1500);
   for (let mode = below(7); mode > 0; mode--) {
@@ -62,7 +62,7 @@ export function clatter(length: number): Float32Array {
 /** Several people talking at a distance. */
 export function babble(length: number, voices: Voice[]): Float32Array {
   const sound = new Float32Array(length);
-  for (let talker = 5 + below(14); talker > 0; talker--) {
+  for (let talker = 4 + below(12); talker > 0; talker--) {
     mixInto(sound, talk(pick(voices), length, 1.5), fromDb(between(-7, 0)));
   }
   return inRoom(sound, between(-4, 12));

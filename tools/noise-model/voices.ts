@@ -61,14 +61,14 @@ function trim(clip: Float32Array): Float32Array {
 /** Phrases and pauses of one speaker, pitched down or up so that few speakers stand for many. */
 export function talk(voice: Voice, length: number, longestPauseSec: number): Float32Array {
   const sound = new Float32Array(length);
-  const speed = between(0.68, 1.15);
+  const speed = between(0.72, 1.12);
   for (let at = 0, phraseEnd = 0; at < length;) {
     if (at >= phraseEnd) {
       at += below(SAMPLE_RATE * (chance(0.3) ? longestPauseSec : 0.3));
       phraseEnd = at + between(1, 6) * SAMPLE_RATE;
     }
     const clip = pick(voice);
-    const gain = fromDb(chance(0.1) ? between(-14, -4) : between(-5, 2));
+    const gain = fromDb(chance(0.07) ? between(-14, -4) : between(-5, 2));
     for (let from = 0; from < clip.length - 1 && at < length; from += speed) {
       const whole = Math.floor(from);
       sound[at++]! += gain * (clip[whole]! + (clip[whole + 1]! - clip[whole]!) * (from - whole));

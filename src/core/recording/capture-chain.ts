@@ -43,6 +43,8 @@ export class CaptureChain {
   private resampler: Resampler | null = null;
   private readonly suppressor: Stage | null = null;
   private readonly framer = new Framer((frame) => this.route(frame));
+  /** Sees only what is kept, so it can smooth the places where sound was left out. */
+  private readonly output = new Framer((frame) => this.listener.onFrame(frame));
   private readonly gate: VoiceGate | null = null;
   private readonly autoPause: VoiceDetector | null = null;
   private paused = false;
@@ -57,7 +59,7 @@ export class CaptureChain {
     if (options.noiseReduction) this.suppressor = new NoiseSuppressor((samples) => this.framer.push(samples));
     const delayFrames = msToFrames(options.autoPauseDelaySec * 1000);
     if (options.voiceActivation) {
-      this.gate = new VoiceGate(options.thresholdDb, delayFrames, (frame) => listener.onFrame(frame));
+      this.gate = new VoiceGate(options.thresholdDb, delayFrames, this.output);
     } else if (options.autoPause) {
       this.autoPause = new VoiceDetector(options.thresholdDb, delayFrames, true);
     }
@@ -100,6 +102,7 @@ export class CaptureChain {
     this.suppressor?.flush();
     this.framer.flush();
     this.gate?.flush();
+    this.output.seam();
   }
 
   private route(frame: Float32Array): void {
@@ -108,7 +111,7 @@ export class CaptureChain {
     this.levelDb = levelDb(frame);
     if (this.paused) return;
     if (this.gate) return this.gate.push(frame, this.levelDb);
-    this.listener.onFrame(frame);
+    this.output.push(frame);
     this.autoPause?.hear(this.levelDb);
     if (this.autoPause?.speaking === false) {
       this.paused = true;

@@ -1,5 +1,4 @@
-import { Framer } from '../audio/dsp/framer';
-import type { SampleSink } from '../audio/dsp/stage';
+import type { Framer } from '../audio/dsp/framer';
 import { msToFrames } from '../audio/grid';
 import { SOFT_FRAMES, VoiceDetector } from './voice-detector';
 
@@ -24,7 +23,6 @@ interface HeldFrame {
 /** Voice activation: keeps speech and the pauses within it, and cuts a silence that reaches the delay. */
 export class VoiceGate {
   private readonly detector: VoiceDetector;
-  private readonly output: Framer;
   /** Frames that are sure to stay, in order, and behind them those whose fate is open. */
   private readonly ready: HeldFrame[] = [];
   private readonly pending: HeldFrame[] = [];
@@ -32,9 +30,12 @@ export class VoiceGate {
   private marginLeft = 0;
   private pace = 1;
 
-  constructor(thresholdDb: number, delayFrames: number, sink: SampleSink) {
+  constructor(
+    thresholdDb: number,
+    delayFrames: number,
+    private readonly output: Framer,
+  ) {
     this.detector = new VoiceDetector(thresholdDb, delayFrames, false);
-    this.output = new Framer(sink);
   }
 
   get waiting(): boolean {
