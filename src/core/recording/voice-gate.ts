@@ -6,7 +6,7 @@ const PRE_ROLL_FRAMES = msToFrames(500);
 /** The pre-roll reaches back this far for soft words that lead up to the first loud one. */
 const LONGEST_PRE_ROLL_FRAMES = msToFrames(2000);
 /** What stays on either side of a word when the silence around it is cut. */
-const MARGIN_FRAMES = msToFrames(300);
+const MARGIN_FRAMES = msToFrames(400);
 /**
  * A pause that turns out to stay is handed on over this many frames: all at once would stall the encoder's thread,
  * and any slower would leave the words behind it unsaved for too long.

@@ -1,12 +1,12 @@
 import { SAMPLE_RATE } from '../grid';
 
 /** Filters are a multiple of this long. */
-export const TAP_GROUP = 16;
+export const TAP_GROUP = 12;
 
 /** Odd rates would need tens of thousands of phases; the nearest of these is within -60 dB across the speech band. */
 const MAX_PHASES = 1024;
-/** Flat up to here, which is all that the encoder keeps; aliases land above it. */
-const PASS_HZ = 16_000;
+/** Flat up to here, and 0.4 dB down at 16 kHz; aliases land above it. One group of taps does this from 48 kHz. */
+const PASS_HZ = 14_000;
 /** Rates too low for that keep this share of their band flat. */
 const PASS_SHARE = 0.87;
 /** The window's shape (about 65 dB of rejection) and the transition width that it needs, in input rates × taps. */

@@ -70,23 +70,22 @@ export class Resampler implements Stage {
   }
 }
 
-/** Sixteen taps with their samples in variables: on an interpreter, moving one costs far less than reading it again. */
+/** Twelve taps with their samples in variables: on an interpreter, moving one costs far less than reading it again. */
 // prettier-ignore
 function applyTaps(
   { up, down }: Kernel, rows: Float32Array[], phase: number, input: Float32Array, output: Float32Array, add: boolean,
 ): void {
   const rowsPerPhase = (rows.length - 1) / up;
-  let a = 0, b = 0, c = 0, d = 0, e = 0, f = 0, g = 0, h = 0, i = 0, j = 0, k = 0, l = 0, m = 0, n = 0, o = 0, p = 0;
+  let a = 0, b = 0, c = 0, d = 0, e = 0, f = 0, g = 0, h = 0, i = 0, j = 0, k = 0, l = 0;
   phase += TAP_GROUP * up;
   for (let from = 0, to = 0, { length } = output; to < length; to++, phase += down) {
     for (; phase >= up; phase -= up) {
-      a = b; b = c; c = d; d = e; e = f; f = g; g = h; h = i;
-      i = j; j = k; k = l; l = m; m = n; n = o; o = p; p = input[from++]!;
+      a = b; b = c; c = d; d = e; e = f; f = g; g = h; h = i; i = j; j = k; k = l; l = input[from++]!;
     }
     const row = rows[rowsPerPhase === 1 ? phase : Math.round(phase * rowsPerPhase)]!;
     const sum =
-      a * row[0]! + b * row[1]! + c * row[2]! + d * row[3]! + e * row[4]! + f * row[5]! + g * row[6]! + h * row[7]! +
-      i * row[8]! + j * row[9]! + k * row[10]! + l * row[11]! + m * row[12]! + n * row[13]! + o * row[14]! + p * row[15]!;
+      a * row[0]! + b * row[1]! + c * row[2]! + d * row[3]! + e * row[4]! + f * row[5]! +
+      g * row[6]! + h * row[7]! + i * row[8]! + j * row[9]! + k * row[10]! + l * row[11]!;
     output[to] = add ? output[to]! + sum : sum;
   }
 }

@@ -64,11 +64,21 @@ export class Stft {
       im[m] = oddRe - evenIm;
     }
     this.fft.transform(im, re);
-    for (let i = 0, j = hop / 2, at = 0, mirror = hop - 1; at < hop; i++, j++) {
-      output[at] = overlap[at]! + re[i]! * window[at]!;
-      overlap[at++] = re[j]! * window[mirror--]!;
-      output[at] = overlap[at]! + im[i]! * window[at]!;
-      overlap[at++] = im[j]! * window[mirror--]!;
+    const half = hop / 2;
+    for (let i = 0, j = half - 1, early = 0, late = hop - 1; i < j; i++, j--, early++, late--) {
+      const iLate = i + half, jLate = j + half; // prettier-ignore
+      let rising = window[early]!;
+      let falling = window[late]!;
+      output[early] = overlap[early]! + re[i]! * rising;
+      output[late] = overlap[late]! + im[j]! * falling;
+      overlap[early] = re[iLate]! * falling;
+      overlap[late] = im[jLate]! * rising;
+      rising = window[++early]!;
+      falling = window[--late]!;
+      output[early] = overlap[early]! + im[i]! * rising;
+      output[late] = overlap[late]! + re[j]! * falling;
+      overlap[early] = im[iLate]! * falling;
+      overlap[late] = re[jLate]! * rising;
     }
   }
 }
