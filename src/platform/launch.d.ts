@@ -1,1 +1,0 @@
-export { launchEngine } from './launch.web';

@@ -1,0 +1,59 @@
+import { AudioManager, AudioRecorder, RecordingNotificationManager } from 'react-native-audio-api';
+import { SAMPLE_RATE } from '@/core/audio/grid';
+import { AppError, toAppError } from '@/core/errors';
+import type { Microphone, MicrophoneListener, MicrophoneSession } from '@/core/ports/audio';
+import { claimAudio } from './audio-session';
+import { clock } from './clock';
+
+const FORMAT = { sampleRate: SAMPLE_RATE, bufferLength: 2048, channelCount: 1 };
+
+let sharedRecorder: AudioRecorder | undefined;
+
+async function ensurePermission(): Promise<void> {
+  if ((await AudioManager.checkRecordingPermissions()) === 'Granted') return;
+  if ((await AudioManager.requestRecordingPermissions()) !== 'Granted') throw new AppError('microphone-denied');
+}
+
+async function capture(listener: MicrophoneListener): Promise<MicrophoneSession> {
+  const recorder = (sharedRecorder ??= new AudioRecorder());
+  const release = await claimAudio('recording', () => listener.onInterrupted());
+  // Android's notification pauses the native recorder itself. The engine does its own pausing and needs the buffers.
+  const pauses = RecordingNotificationManager.addEventListener('recordingNotificationPause', () => recorder.resume());
+
+  async function close(): Promise<void> {
+    pauses.remove();
+    try {
+      await recorder.stop();
+      // Stopping sends the last, short buffer as an event.
+      await clock.breathe();
+    } finally {
+      recorder.clearOnAudioReady();
+      recorder.clearOnError();
+      await release();
+    }
+  }
+
+  try {
+    recorder.onError(() => listener.onInterrupted());
+    const listening = recorder.onAudioReady(FORMAT, ({ buffer, numFrames }) =>
+      listener.onSamples(buffer.getChannelData(0).subarray(0, numFrames), buffer.sampleRate),
+    );
+    const result = listening.status === 'error' ? listening : await recorder.start();
+    if (result.status === 'error') throw new Error(result.message);
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return { close };
+}
+
+export const microphone: Microphone = {
+  async open(listener) {
+    try {
+      await ensurePermission();
+      return await capture(listener);
+    } catch (error) {
+      throw toAppError(error, 'microphone-missing');
+    }
+  },
+};

@@ -1,0 +1,22 @@
+import { randomUUID } from 'react-native-quick-crypto';
+import type { Platform } from '@/core/ports/platform';
+import { clock } from './clock';
+import { createDatabaseFile } from './database';
+import { decoder } from './decoder';
+import { files } from './files';
+import { microphone } from './microphone';
+import { shell } from './shell';
+import { speaker } from './speaker';
+
+export function createPhonePlatform(): Platform {
+  return {
+    files,
+    database: createDatabaseFile('library.db'),
+    microphone,
+    speaker,
+    decoder,
+    clock,
+    shell,
+    newId: () => randomUUID(),
+  };
+}

@@ -1,0 +1,44 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
+import type { NamedFile, Shell } from '@/core/ports/shell';
+import { fileAt, openFile } from './files';
+
+const outbox = () => new Directory(Paths.cache, 'shared');
+
+/** Android's receiver may read a shared file long after the sheet has closed, so copies stay until the next launch. */
+export function clearSharedCopies(): void {
+  if (outbox().exists) outbox().delete();
+}
+
+async function namedCopy({ path, name }: NamedFile): Promise<File> {
+  const folder = new Directory(outbox(), String(Date.now()));
+  folder.create({ intermediates: true, idempotent: true });
+  const copy = new File(folder, name);
+  await fileAt(path).copy(copy, { overwrite: true });
+  return copy;
+}
+
+function nullIfCancelled(error: unknown): null {
+  if (/PICK.*CANCEL/.test((error as { code?: string }).code ?? '')) return null;
+  throw error;
+}
+
+export const shell: Shell = {
+  share: async (file) => shareAsync((await namedCopy(file)).uri, { mimeType: file.mimeType }),
+  async save(file) {
+    const folder = await Directory.pickDirectoryAsync().catch(nullIfCancelled);
+    if (folder) await (await namedCopy(file)).copy(folder);
+    return folder !== null;
+  },
+  async pick(kind) {
+    const { assets } = await getDocumentAsync({ type: kind === 'audio' ? 'audio/*' : '*/*' });
+    const picked = assets?.[0];
+    if (!picked) return null;
+    const copy = new File(picked.uri);
+    const reader = await openFile(copy);
+    return { ...reader, name: picked.name, close: () => reader.close().finally(() => copy.delete()) };
+  },
+  openSystemSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,71 @@
+import { AudioContext, AudioManager } from 'react-native-audio-api';
+import { SAMPLE_RATE } from '@/core/audio/grid';
+import { toAppError } from '@/core/errors';
+import type { Speaker, SpeakerListener, SpeakerSession } from '@/core/ports/audio';
+import { claimAudio } from './audio-session';
+
+let sharedContext: AudioContext | undefined;
+
+/** The next session waits for this, or the last one's suspension would silence it. */
+let closing = Promise.resolve();
+
+function play(context: AudioContext, listener: SpeakerListener, release: () => Promise<void>): SpeakerSession {
+  const source = context.createBufferQueueSource();
+  const queuedLengths: number[] = [];
+  let endedSamples = 0;
+  let headStartedAt = 0;
+  let closed = false;
+
+  const routes = AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
+    if (reason === 'OldDeviceUnavailable') listener.onInterrupted();
+  });
+  source.onBufferEnded = () => {
+    if (closed) return;
+    const length = queuedLengths.shift() ?? 0;
+    endedSamples += length;
+    headStartedAt = Math.min(context.currentTime, headStartedAt + length / SAMPLE_RATE);
+    listener.onBufferEnded();
+  };
+  source.connect(context.destination);
+  // The library refuses its own default offset.
+  source.start(0, 0);
+
+  return {
+    enqueue(samples) {
+      const buffer = context.createBuffer(1, samples.length, SAMPLE_RATE);
+      buffer.getChannelData(0).set(samples);
+      if (queuedLengths.length === 0) headStartedAt = context.currentTime;
+      queuedLengths.push(samples.length);
+      source.enqueueBuffer(buffer);
+    },
+    playedSamples() {
+      const sinceHead = Math.floor((context.currentTime - headStartedAt) * SAMPLE_RATE);
+      return endedSamples + Math.min(queuedLengths[0] ?? 0, sinceHead);
+    },
+    close() {
+      if (closed) return;
+      closed = true;
+      routes.remove();
+      source.onBufferEnded = null;
+      source.stop();
+      source.disconnect();
+      closing = context.suspend().then(release, release);
+    },
+  };
+}
+
+export const speaker: Speaker = {
+  async open(listener) {
+    let release: (() => Promise<void>) | undefined;
+    try {
+      await closing;
+      release = await claimAudio('playback', () => listener.onInterrupted());
+      const context = (sharedContext ??= new AudioContext({ sampleRate: SAMPLE_RATE }));
+      await context.resume();
+      return play(context, listener, release);
+    } catch (error) {
+      await release?.();
+      throw toAppError(error, 'speaker-failed');
+    }
+  },
+};
