@@ -64,7 +64,6 @@ const config: ExpoConfig = {
         ),
       },
     ],
-    'react-native-background-fetch',
     'react-native-cloud-storage',
   ],
 };

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
-import { Platform } from 'react-native';
-import { PlaybackNotificationManager, RecordingNotificationManager } from 'react-native-audio-api';
+import { AppState, Platform } from 'react-native';
+import { AudioManager, PlaybackNotificationManager, RecordingNotificationManager } from 'react-native-audio-api';
 import type { Transport } from '@/core/editing/transport';
 import type { Engine } from '@/core/engine';
 import { common, defineMessages, translate } from '@/i18n';
@@ -13,7 +13,10 @@ const messages = defineMessages({
   resume: { en: 'Resume', de: 'Fortsetzen' },
 });
 
-const CONTROLS = ['play', 'pause', 'skipBackward', 'skipForward'] as const;
+const CONTROLS = ['play', 'pause', 'skipBackward', 'skipForward', 'previousTrack', 'nextTrack'] as const;
+
+/** What the system's skip keys show. */
+const SKIP_SECONDS = 15;
 
 const inTurn = pLimit(1);
 
@@ -32,6 +35,12 @@ function showRecording(paused: boolean): Promise<void> {
 export function followRecording(engine: Engine): void {
   if (Platform.OS !== 'android') return;
   const { recorder } = engine;
+  // Asked after a take, so that the question never delays one. The service runs without the permission too.
+  const stopAsking = recorder.state.subscribe(({ status }, before) => {
+    if (status !== 'idle' || !before.reading || AppState.currentState !== 'active') return;
+    stopAsking();
+    AudioManager.requestNotificationPermissions().catch(() => {});
+  });
   RecordingNotificationManager.addEventListener('recordingNotificationPause', () => recorder.pause());
   RecordingNotificationManager.addEventListener('recordingNotificationResume', () => recorder.resume());
   recorder.state.subscribe(({ status, reading }, before) => {
@@ -43,8 +52,12 @@ export function followRecording(engine: Engine): void {
 }
 
 async function showPlayback(playing: boolean, isNew: boolean): Promise<void> {
-  await PlaybackNotificationManager.show({ title: translate(common).appName, state: playing ? 'playing' : 'paused' });
-  if (isNew) for (const control of CONTROLS) await PlaybackNotificationManager.enableControl(control, true);
+  // Android goes by the state, iOS by the speed.
+  const state = playing ? 'playing' : 'paused';
+  await PlaybackNotificationManager.show({ title: translate(common).appName, state, speed: Number(playing) });
+  if (!isNew) return;
+  for (const control of CONTROLS) await PlaybackNotificationManager.enableControl(control, true);
+  await PlaybackNotificationManager.enableControl('seekTo', false);
 }
 
 /** Lock-screen and headset keys act on the dictation that was last listened to. */
@@ -57,8 +70,10 @@ export function followPlayback(engine: Engine): void {
   const keys = [
     ['playbackNotificationPlay', key((transport) => transport.play())],
     ['playbackNotificationPause', key((transport) => transport.pause())],
-    ['playbackNotificationSkipBackward', key((transport) => transport.skip(-1))],
-    ['playbackNotificationSkipForward', key((transport) => transport.skip(1))],
+    ['playbackNotificationSkipBackward', key((transport) => transport.seekBy(-SKIP_SECONDS))],
+    ['playbackNotificationPreviousTrack', key((transport) => transport.skip(-1))],
+    ['playbackNotificationNextTrack', key((transport) => transport.skip(1))],
+    ['playbackNotificationSkipForward', key((transport) => transport.seekBy(SKIP_SECONDS))],
   ] as const;
   for (const [event, onKey] of keys) PlaybackNotificationManager.addEventListener(event, onKey);
 
