@@ -1,0 +1,1 @@
+export { NewDictation as default } from '@/screens/new-dictation/new-dictation';
