@@ -18,6 +18,7 @@ export class TakeWriter {
   readonly peaks = new Peaks(new Uint8Array(MAX_TAKE_FRAMES));
   private readonly encoder: AacEncoder | null;
   private readonly packetSizes: number[] = [];
+  private readonly lastFrame = new Float32Array(FRAME_SAMPLES);
   private sizeBytes = 0;
   private unwritten: Uint8Array[] = [];
   private writing: Promise<void> | null = null;
@@ -41,6 +42,7 @@ export class TakeWriter {
   /** The caller checks `full` first. */
   write(frame: Float32Array): void {
     this.peaks.values[this.frames++] = peakOf(frame);
+    this.lastFrame.set(frame);
     this.append(this.encoder ? this.encoder.encode(frame) : toPcm16(frame));
   }
 
@@ -53,7 +55,8 @@ export class TakeWriter {
   /** Null if there was no frame. After a rejection the file holds whatever reached it. */
   async finish(): Promise<Take | null> {
     if (this.frames === 0) return null;
-    if (this.encoder) this.append(this.encoder.encode(new Float32Array(FRAME_SAMPLES)));
+    // The last packet overlaps what follows at a join. Silence there would be a step, and click; a mirror image is not.
+    if (this.encoder) this.append(this.encoder.encode(this.lastFrame.reverse()));
     try {
       await this.drained();
     } finally {
