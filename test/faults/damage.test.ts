@@ -146,10 +146,12 @@ test.each([
 test('damage to one history costs only that history, and no name, tag, setting or audio', async () => {
   const device = await Device.open();
   const sound = await device.dictate('Sound', stamped(range(100, 5)), stamped([105]));
-  const { dictationId } = await device.dictate('Hit', stamped(range(200, 4)), stamped([204]));
+  const { dictationId, history } = await device.dictate('Hit', stamped(range(200, 4)), stamped([204]));
   await device.engine.tags.set(dictationId, ['Court']);
-  // Spreads a mark over pages of its own, and breaks the chain between them.
-  await device.engine.store.commit([[`INSERT INTO marks VALUES (?, 'm', 't', 0, ?)`, dictationId, 'Q'.repeat(20_000)]]);
+  // Spreads a take's row over pages of its own, and breaks the chain between them.
+  await device.engine.store.commit([
+    ['UPDATE takes SET peaks = ? WHERE id = ?', Buffer.alloc(20_000, 'Q'), [...history.takes.keys()][0]],
+  ]);
   await device.close();
   rewrite(path.join(device.folder, 'library.db'), (bytes) => {
     const page = Math.floor(bytes.indexOf('Q'.repeat(4090)) / 4096) * 4096;
