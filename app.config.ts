@@ -27,6 +27,7 @@ const config: ExpoConfig = {
   name: 'Voice Dictation Recorder',
   slug: 'voice-dictation-recorder',
   scheme: 'dictation',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: { en: { ios: permissionTexts.en }, de: { ios: permissionTexts.de } },
   ios: {
@@ -46,6 +47,11 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: '#FFD400',
+    },
     blockedPermissions: permissions('READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'),
   },
   web: { output: 'single' },
