@@ -16,8 +16,9 @@ const REPLY_CODES: Record<number, DeliveryErrorCode> = {
 export function ftpError(error: unknown, refusal: DeliveryErrorCode = 'no-permission'): DeliveryError {
   if (error instanceof DeliveryError) return error;
   if (!(error instanceof FTPError)) return new DeliveryError('unreachable', messageOf(error));
-  // vsftpd has no reply of its own for a full disk.
-  if (/^451 Failure writing/.test(error.message)) return new DeliveryError('target-full', error.message);
+  // vsftpd has no reply of its own for a full disk, and ProFTPD calls a write that only partly fits an I/O error.
+  if (/^451 (Failure writing|Transfer aborted\. Input\/output)/.test(error.message))
+    return new DeliveryError('target-full', error.message);
   return new DeliveryError(REPLY_CODES[error.code] ?? (error.code >= 500 ? refusal : 'server-error'), error.message);
 }
 

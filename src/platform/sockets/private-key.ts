@@ -52,8 +52,8 @@ function open(key: string, passphrase: string): KeyObject {
 }
 
 function openWithSsh2(key: string, passphrase: string): string {
-  // PuTTY's checksum covers the passphrase, so a needless one would fail it.
-  const parsed = utils.parseKey(key, /^Encryption: none$/m.test(key) ? undefined : passphrase);
+  // PuTTY's checksum covers the passphrase, so a needless one would fail it. ssh2 would try an empty one.
+  const parsed = utils.parseKey(key, /^Encryption: none$/m.test(key) ? undefined : passphrase || undefined);
   if (!parsed) throw new KeyError('not-a-key');
   if (!(parsed instanceof Error)) return parsed.getPrivatePEM();
   if (/no passphrase given/.test(parsed.message)) throw new KeyError('passphrase-needed');
