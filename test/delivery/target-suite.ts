@@ -1,3 +1,5 @@
+import http from 'node:http';
+import https from 'node:https';
 import { createHash, randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import type { OutgoingFile, Target } from '@/core/delivery/target';
@@ -160,6 +162,8 @@ export function describeTarget(
         };
         await target.upload({ ...upload, saveCheckpoint }).catch(() => {});
         killed = saves >= fatal;
+        // A killed app keeps none of its pooled connections.
+        for (const { globalAgent } of [http, https]) globalAgent.destroy();
         link.restore();
         await target.upload(upload);
         await expectFiles({ [NAME]: bytes }, `killed at checkpoint ${fatal}`);

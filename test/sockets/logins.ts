@@ -1,7 +1,12 @@
 import type { FileServerLogin, FileServers } from '@/core/ports/file-servers';
+import { socketFileServers } from '@/platform/sockets/file-servers';
 import type { TargetFixture } from '../delivery/target-suite';
 import type { Link } from '../support/link';
 import type { FileServer } from '../support/servers/file-server';
+import { newUpload, outgoingFile, seededBytes } from '../support/uploads';
+
+export const LETTER = seededBytes(70_000);
+export const newLetter = (bytes = LETTER) => newUpload('Letter.m4a', outgoingFile(bytes));
 
 /** An OpenSSH server is the one with a host key. */
 export function loginTo(server: FileServer & { hostKey?: string }, changes: object = {}): FileServerLogin {
@@ -10,6 +15,10 @@ export function loginTo(server: FileServer & { hostKey?: string }, changes: obje
   return hostKey
     ? { ...login, protocol: 'sftp', hostKey, pinHostKey: async () => {}, ...changes }
     : { ...login, protocol: 'ftp', ...changes };
+}
+
+export function send(server: FileServer, changes: object = {}, upload = newLetter()) {
+  return socketFileServers.target(loginTo(server, changes)).upload(upload);
 }
 
 /** A port that leads to the server through `link`. FTP's data connections are led through it too. */

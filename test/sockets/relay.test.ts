@@ -8,8 +8,7 @@ import { createRelay } from '../../server/relay/relay';
 import { describeTarget } from '../delivery/target-suite';
 import { startOpenSsh } from '../support/servers/openssh';
 import { startVsftpd } from '../support/servers/vsftpd';
-import { newUpload, outgoingFile, seededBytes } from '../support/uploads';
-import { fixtureOf, loginTo } from './logins';
+import { fixtureOf, loginTo, newLetter } from './logins';
 
 async function listen(app: Hono) {
   const server = serve({ fetch: app.fetch, hostname: '127.0.0.1', port: 0 });
@@ -41,8 +40,7 @@ const fewer = { cuts: 10, awkwardNames: ['Diktat 🎙️ für Zoë.m4a'] };
 describeTarget('SFTP through the relay', async () => fixtureOf(await startOpenSsh(), webFileServers), fewer);
 describeTarget('FTP through the relay', async () => fixtureOf(await startVsftpd(), webFileServers), fewer);
 
-const send = (changes = {}) =>
-  webFileServers.target(loginTo(openSsh, changes)).upload(newUpload('Letter.m4a', outgoingFile(seededBytes(900))));
+const send = (changes = {}) => webFileServers.target(loginTo(openSsh, changes)).upload(newLetter());
 
 test('carries host keys back to the page', async () => {
   const { hostKey } = openSsh;
