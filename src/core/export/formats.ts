@@ -1,3 +1,4 @@
+import { MAX_PACKET_BYTES } from '../audio/aac/adts';
 import { AacEncoder } from '../audio/aac/encoder';
 import { concatBytes } from '../audio/bytes';
 import type { FileInfo } from '../audio/file-info';
@@ -38,11 +39,12 @@ const DECODED_FRAMES = 512;
 async function writeMp4({ sound, info, reader, output, pace }: Rendering): Promise<void> {
   const frames = framesOf(sound.timeline);
   const writer = await Mp4Writer.begin(output, frames, info);
+  const scratch = new Uint8Array(COPIED_FRAMES * MAX_PACKET_BYTES);
   for (const { slice, at } of placedSlices(sound.timeline)) {
     const take = sound.takes.get(slice.takeId)!;
     const copied = take.format === 'aac';
     const packets = copied
-      ? (first: number, count: number) => reader.packets(take, first, count)
+      ? (first: number, count: number) => reader.packets(take, first, count, scratch)
       : encoding(take, slice, reader);
     const step = copied ? COPIED_FRAMES : ENCODED_FRAMES;
     const end = slice.offset + slice.frames + 1;

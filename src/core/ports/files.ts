@@ -25,8 +25,11 @@ export interface FileEntry {
 export interface FileReader {
   /** The size when the file was opened. */
   readonly size: number;
-  /** Bytes that the caller owns; fewer than `length` only at the end of the file. Calls may overlap. */
-  read(position: number, length: number): Promise<Uint8Array>;
+  /**
+   * Bytes that the caller owns; fewer than `length` only at the end of the file. Calls may overlap.
+   * An adapter may put them into `scratch`, which is long enough, instead of new memory.
+   */
+  read(position: number, length: number, scratch?: Uint8Array): Promise<Uint8Array>;
   close(): Promise<void>;
 }
 

@@ -41,10 +41,10 @@ export class TakeReader {
     }
   }
 
-  async packets(take: Take, first: number, count: number): Promise<Packets> {
+  async packets(take: Take, first: number, count: number, scratch?: Uint8Array): Promise<Packets> {
     const offsets = offsetsOf(take);
     const sizes = take.packetSizes!.subarray(first, first + count);
-    const bytes = await this.read(take, offsets[first]!, offsets[first + count]! - offsets[first]!);
+    const bytes = await this.read(take, offsets[first]!, offsets[first + count]! - offsets[first]!, scratch);
     const damaged: number[] = [];
     for (let index = 0, at = 0; index < count; index++) {
       const end = at + sizes[index]!;
@@ -90,9 +90,9 @@ export class TakeReader {
     return ((await this.fileOf(take))?.size ?? 0) >= take.sizeBytes;
   }
 
-  private async read(take: Take, position: number, length: number): Promise<Uint8Array> {
+  private async read(take: Take, position: number, length: number, scratch?: Uint8Array): Promise<Uint8Array> {
     const file = await this.fileOf(take);
-    return file && position < file.size ? file.read(position, length) : new Uint8Array(0);
+    return file && position < file.size ? file.read(position, length, scratch) : new Uint8Array(0);
   }
 
   private async fileOf({ path }: Take): Promise<FileReader | null> {

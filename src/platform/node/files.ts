@@ -22,10 +22,10 @@ export function openFile(file: string): Promise<FileReader> {
     const descriptor = fs.openSync(file, 'r');
     return {
       size: fs.fstatSync(descriptor).size,
-      read: (position, length) =>
+      read: (position, length, scratch) =>
         guarded(() => {
-          const { buffer } = Buffer.allocUnsafeSlow(length);
-          return new Uint8Array(buffer, 0, fs.readSync(descriptor, new Uint8Array(buffer), 0, length, position));
+          const bytes = scratch ?? new Uint8Array(Buffer.allocUnsafeSlow(length).buffer);
+          return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, position));
         }),
       close: () => guarded(() => fs.closeSync(descriptor)),
     };

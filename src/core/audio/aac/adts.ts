@@ -1,7 +1,7 @@
 export const ADTS_HEADER_BYTES = 7;
 
 /** The standard's limit for one channel. */
-const MAX_PACKET_BYTES = ADTS_HEADER_BYTES + 768;
+export const MAX_PACKET_BYTES = ADTS_HEADER_BYTES + 768;
 
 /** The size of the packet that starts at `at`, or 0 if none of ours (AAC-LC, mono, 44.1 kHz, no CRC) does. */
 export function packetSizeAt(bytes: Uint8Array, at: number): number {
