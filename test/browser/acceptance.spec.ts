@@ -103,7 +103,10 @@ test('a tag filters the list, search finds a name, and a deleted dictation can b
   await press(page, 'Move to Recently deleted');
   await expect(rows(page)).toHaveCount(0);
   await press(page, 'Settings');
-  await press(page, 'Müller');
+  await press(page, 'Recently deleted');
+  await press(page, 'Put back: Müller');
+  await press(page, 'Back');
+  await press(page, 'Language');
   await page.getByRole('radio', { name: 'Deutsch' }).click();
   await expect(page.getByRole('heading', { name: 'Einstellungen' })).toBeVisible();
   await page.emulateMedia({ colorScheme: 'dark' });

@@ -9,7 +9,12 @@ import { detailsSchema, type JobDetails } from './details';
 import { blankDictation, type Dictation } from './dictation';
 import { checkedName, nextNumberedName } from './names';
 
-export const KEPT_AFTER_DELETION_MS = 30 * 24 * 3_600_000;
+const DAY_MS = 24 * 3_600_000;
+export const KEPT_AFTER_DELETION_MS = 30 * DAY_MS;
+
+/** Until a deleted dictation goes for good. One that is overdue stays until the next launch, so it has a day. */
+export const daysLeft = ({ deletedAt }: Dictation, now: number): number =>
+  Math.max(1, Math.ceil(((deletedAt ?? now) + KEPT_AFTER_DELETION_MS - now) / DAY_MS));
 
 /** What the user does to whole dictations. */
 export class Dictations {

@@ -1,11 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../errors';
+import type { LongWork } from '../pace';
 import type { Parts } from '../parts';
 import type { MicrophoneSession } from '../ports/audio';
 import { CaptureChain } from './capture-chain';
 import { proposeThreshold } from './threshold';
 
 const ROOM_MEASURE_MS = 3000;
+const PROGRESS_STEP_MS = 100;
 
 /** The live level for Settings. It stores nothing, and during a take it shows the recorder's own level. */
 export class Monitor {
@@ -50,13 +52,16 @@ export class Monitor {
   }
 
   /** Listens to the room for a few seconds and proposes a threshold. Leaves the monitor running. */
-  async measureRoom(): Promise<number> {
+  async measureRoom({ signal, onProgress }: LongWork = {}): Promise<number> {
     await this.start();
     const levels: number[] = [];
     const unsubscribe = this.state.subscribe(({ levelDb }) => levelDb !== null && levels.push(levelDb));
-    await new Promise<void>((resolve) => this.parts.platform.clock.after(ROOM_MEASURE_MS, resolve));
+    for (let passed = 0; passed < ROOM_MEASURE_MS && !signal?.aborted; passed += PROGRESS_STEP_MS) {
+      onProgress?.(passed / ROOM_MEASURE_MS);
+      await new Promise<void>((resolve) => this.parts.platform.clock.after(PROGRESS_STEP_MS, resolve));
+    }
     unsubscribe();
-    if (!this.release) throw new AppError('cancelled');
+    if (!this.release || signal?.aborted) throw new AppError('cancelled');
     if (levels.length === 0) throw new AppError('microphone-missing', 'The microphone gave no sound');
     return proposeThreshold(levels);
   }

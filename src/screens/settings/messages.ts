@@ -1,28 +1,47 @@
 import { defineMessages } from '@/i18n';
 
 export const messages = defineMessages({
-  quality: { en: 'Quality', de: 'Qualität' },
-  low: { en: 'Low, up to 32 kbps', de: 'Niedrig, bis 32 kbit/s' },
-  standard: { en: 'Standard, up to 64 kbps', de: 'Standard, bis 64 kbit/s' },
-  high: { en: 'High, up to 128 kbps', de: 'Hoch, bis 128 kbit/s' },
-  wav: { en: 'WAVE, 16-bit 44.1 kHz', de: 'WAVE, 16 Bit, 44,1 kHz' },
   recording: { en: 'Recording', de: 'Aufnahme' },
-  noiseReduction: { en: 'Noise reduction', de: 'Rauschunterdrückung' },
-  voiceActivation: { en: 'Voice activation', de: 'Sprachaktivierung' },
-  autoPause: { en: 'Pause on silence', de: 'Pause bei Stille' },
-  threshold: { en: 'Threshold', de: 'Schwellenwert' },
-  delay: { en: 'Length of silence', de: 'Dauer der Stille' },
+  quality: { en: 'Quality', de: 'Qualität' },
+  low: { en: 'Low', de: 'Niedrig' },
+  lowDetail: { en: 'AAC, up to 32 kbps. The smallest files.', de: 'AAC, bis 32 kbit/s. Die kleinsten Dateien.' },
+  standard: { en: 'Standard', de: 'Standard' },
+  standardDetail: {
+    en: 'AAC, up to 64 kbps. Right for most dictations.',
+    de: 'AAC, bis 64 kbit/s. Passt für die meisten Diktate.',
+  },
+  high: { en: 'High', de: 'Hoch' },
+  highDetail: {
+    en: 'AAC, up to 128 kbps. For meetings and interviews.',
+    de: 'AAC, bis 128 kbit/s. Für Besprechungen und Interviews.',
+  },
+  wav: { en: 'WAVE', de: 'WAVE' },
+  wavDetail: {
+    en: '16-bit, 44.1 kHz. Uncompressed, about 5 MB a minute.',
+    de: '16 Bit, 44,1 kHz. Unkomprimiert, etwa 5 MB pro Minute.',
+  },
   defaultMode: { en: 'Default mode', de: 'Standardmodus' },
-  insert: { en: 'Insert', de: 'Einfügen' },
-  overwrite: { en: 'Overwrite', de: 'Überschreiben' },
+  insertDetail: {
+    en: 'New words go in at the playhead, and the rest moves back.',
+    de: 'Neues wird an der aktuellen Stelle eingeschoben, der Rest rückt nach hinten.',
+  },
+  overwriteDetail: {
+    en: 'New words replace what follows the playhead, as on a tape.',
+    de: 'Neues ersetzt das Diktat ab der aktuellen Stelle, wie auf einem Band.',
+  },
+  noiseReduction: { en: 'Noise reduction', de: 'Rauschunterdrückung' },
+  voiceAndSilence: { en: 'Voice and silence', de: 'Sprache und Stille' },
+  voiceActivationOn: { en: 'Voice activation is on', de: 'Sprachaktivierung ist eingeschaltet' },
+  autoPauseOn: { en: 'Pause on silence is on', de: 'Pause bei Stille ist eingeschaltet' },
+  voiceAndSilenceOff: { en: 'Voice activation is off', de: 'Sprachaktivierung ist ausgeschaltet' },
+
+  dictations: { en: 'Your dictations', de: 'Ihre Diktate' },
+  deleted: { en: 'Recently deleted', de: 'Zuletzt gelöscht' },
+
+  general: { en: 'General', de: 'Allgemein' },
   language: { en: 'Language', de: 'Sprache' },
   system: { en: 'As the device', de: 'Wie das Gerät' },
-  de: { en: 'Deutsch', de: 'Deutsch' },
-  en: { en: 'English', de: 'English' },
-  deleted: { en: 'Recently deleted', de: 'Zuletzt gelöscht' },
-  deletedNote: {
-    en: 'Deleted dictations stay here for 30 days.',
-    de: 'Gelöschte Diktate bleiben hier 30 Tage erhalten.',
-  },
-  putBack: { en: 'Put back', de: 'Zurückholen' },
+
+  about: { en: 'Help', de: 'Hilfe' },
+  version: { en: 'App version', de: 'App-Version' },
 });

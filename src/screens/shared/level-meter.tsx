@@ -3,21 +3,22 @@ import { useMessages } from '@/i18n';
 import { makeStyles } from '@/ui';
 import { messages } from './messages';
 
-const FLOOR_DB = -70;
-
-const shareOf = (db: number) => Math.max(0, Math.min(1, 1 - db / FLOOR_DB));
+const FULL_RANGE = { min: -70, max: 0 };
 
 interface LevelMeterProps {
   /** Null while the microphone is closed. */
   levelDb: number | null;
   thresholdDb: number;
   clipping?: boolean;
+  /** The levels at its two ends. */
+  range?: { min: number; max: number };
 }
 
-export function LevelMeter({ levelDb, thresholdDb, clipping }: LevelMeterProps) {
+export function LevelMeter({ levelDb, thresholdDb, clipping, range = FULL_RANGE }: LevelMeterProps) {
   const styles = useStyles();
   const t = useMessages(messages);
-  const level = levelDb ?? FLOOR_DB;
+  const level = levelDb ?? -Infinity;
+  const shareOf = (db: number) => Math.max(0, Math.min(1, (db - range.min) / (range.max - range.min)));
   return (
     <View accessible role="img" aria-label={t.levelMeter(thresholdDb)} style={styles.meter}>
       <View style={styles.track}>

@@ -34,6 +34,10 @@ export const messages = defineMessages({
   },
 
   deleteTitle: { en: (name: string) => `Delete “${name}”?`, de: (name: string) => `„${name}“ löschen?` },
+  deleteSeveral: {
+    en: (count: number) => plural(count, 'Delete # dictation?', 'Delete # dictations?'),
+    de: (count: number) => plural(count, '# Diktat löschen?', '# Diktate löschen?'),
+  },
   deleteMessage: {
     en: 'Recently deleted keeps a dictation for 30 days. Deleting for good removes it with all its versions and cannot be undone.',
     de: 'In „Zuletzt gelöscht“ bleibt ein Diktat 30 Tage erhalten. Endgültiges Löschen entfernt es mit allen Versionen und lässt sich nicht rückgängig machen.',
