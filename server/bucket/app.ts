@@ -98,7 +98,8 @@ export function createBucketApp({ storage, maxBytes, log }: BucketAppOptions): H
     const { code, message, status } =
       error instanceof Refusal ? error : new Refusal('storage-failed', 'The storage failed. Try again later.');
     if (status === 401) c.header('WWW-Authenticate', 'Bearer');
-    return c.json({ error: code, message }, status, { 'Cache-Control': 'no-store' });
+    // The limit is told early, because a sender seldom reads an answer that comes in the middle of its body.
+    return c.json({ error: code, message, maxBytes }, status, { 'Cache-Control': 'no-store' });
   });
 
   return app;

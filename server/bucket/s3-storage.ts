@@ -32,6 +32,8 @@ export function s3Storage({ bucket: Bucket, endpoint, region, ...credentials }: 
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
     expectContinueHeader: false,
+    // It would warn of each phone that loses its signal.
+    logger: { debug() {}, info() {}, warn() {}, error() {} },
     // Each upload holds a connection for as long as its phone takes.
     requestHandler: { connectionTimeout: 10_000, httpAgent: { maxSockets: 4096 }, httpsAgent: { maxSockets: 4096 } },
   });

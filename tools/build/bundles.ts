@@ -16,10 +16,10 @@ export async function bundleWorkers(): Promise<void> {
 }
 
 /** The command with all its libraries in one file, so that the installed package needs no others. */
-export async function bundleCommand(): Promise<void> {
+export async function bundleCommand(outfile = 'dist/command.mjs'): Promise<void> {
   await build({
     entryPoints: ['server/main.ts'],
-    outfile: 'dist/command.mjs',
+    outfile,
     bundle: true,
     platform: 'node',
     format: 'esm',

@@ -9,7 +9,8 @@ export const http: Http = {
   async send(request) {
     const transport = transportOf(request.body);
     try {
-      return await sendWithAxios(request, transport);
+      // Unlike browsers and phones, Node would not try again when a kept connection turns out to be dead.
+      return await sendWithAxios({ ...request, headers: { ...request.headers, Connection: 'close' } }, transport);
     } finally {
       // A server may refuse before it has read the body.
       if (transport.data instanceof Readable) transport.data.destroy();

@@ -1,19 +1,10 @@
-import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { makeCertificate } from './certificate';
 import { startFileServer } from './file-server';
 
 const MODULES = 'mpm_event authn_core authn_file authz_core authz_user auth_basic alias dav dav_fs ssl'.split(' ');
-
-/** Writes a self-signed certificate for 127.0.0.1 into the folder. */
-export function makeCertificate(folder: string): { cert: string; key: string } {
-  const [cert, key] = [join(folder, 'cert.pem'), join(folder, 'key.pem')];
-  const request = 'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -days 2 -subj /CN=loopback'.split(' ');
-  const rest = ['-addext', 'subjectAltName=IP:127.0.0.1', '-out', cert, '-keyout', key];
-  execFileSync('openssl', [...request, ...rest], { stdio: 'ignore' });
-  return { cert, key };
-}
 
 /** Apache's mod_dav over HTTPS, with the account's home at `/dav`. Its folder `read-only` takes no files. */
 export async function startApacheDav() {

@@ -18,6 +18,8 @@ function bucketRefusal(response: HttpResponse): DeliveryError {
 
 /** The app's own backend (`server/bucket`). */
 export function backendBucketStore({ http, url, token }: { http: Http; url: string; token: string }): BucketStore {
+  let maxBytes = Infinity;
+
   function send(path: string, request: Omit<HttpRequest, 'url'>): Promise<HttpResponse> {
     const address = `${secureAddress(url)}/buckets/${encodedPath(path)}`;
     const bearer = token.trim();
@@ -27,6 +29,7 @@ export function backendBucketStore({ http, url, token }: { http: Http; url: stri
 
   return {
     async put(bucket, objectName, file, transfer) {
+      if (file.size > maxBytes) throw new DeliveryError('too-large', `The bucket takes ${maxBytes} bytes at most`);
       const headers = { 'Content-Type': file.mimeType, 'Content-MD5': hexToBase64(await file.digest('md5')) };
       const response = await send(`${bucket}/objects/${objectName}`, {
         method: 'PUT',
@@ -39,6 +42,7 @@ export function backendBucketStore({ http, url, token }: { http: Http; url: stri
     async find(bucket, objectName, { signal, onProgress }) {
       const response = await send(`${bucket}/metadata/${objectName}`, { method: 'GET', signal });
       onProgress(0);
+      maxBytes = bodyOf(response, z.object({ maxBytes: z.number() }))?.maxBytes ?? maxBytes;
       return reasonOf(response) === 'no-such-object' ? null : resultOf(response, objectShape, bucketRefusal);
     },
   };
