@@ -1,5 +1,8 @@
+const { execFileSync } = require('node:child_process');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withSocketShims } = require('./src/platform/phone/shims/resolve');
+
+execFileSync(process.execPath, ['--import', 'tsx', 'tools/generate/main.ts'], { cwd: __dirname, stdio: 'inherit' });
 
 const config = getDefaultConfig(__dirname);
 

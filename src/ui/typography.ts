@@ -15,6 +15,7 @@ const variants = {
   heading: { fontFamily: heavy, size: 20, line: 25, maxScale: 1.5 },
   strong: { fontFamily: semibold, size: 17, line: 22, maxScale: 2 },
   body: { fontFamily: regular, size: 16, line: 23, maxScale: 2 },
+  bodyStrong: { fontFamily: semibold, size: 16, line: 23, maxScale: 2 },
   label: { fontFamily: semibold, size: 14, line: 18, maxScale: 2 },
   small: { fontFamily: regular, size: 14, line: 19, maxScale: 2 },
   caption: { fontFamily: semibold, size: 12, line: 15, maxScale: 1.3 },

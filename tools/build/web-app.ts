@@ -1,24 +1,14 @@
-import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { globSync } from 'tinyglobby';
 import { runExpo } from './expo';
+import { whenChanged } from './when-changed';
 
 const OUTPUT = 'dist/web';
-const STAMP = 'dist/web.inputs';
 const INPUTS = [
-  '{src,public,assets,tools/build}/**',
+  '{src,public,assets,tools/build,tools/generate}/**',
   '*.config.{js,ts}',
   'package-lock.json',
   'tsconfig.json',
   '.env*',
 ];
-
-function hashInputs(): string {
-  const hash = createHash('sha256');
-  for (const path of globSync(INPUTS, { ignore: ['**/*.test.*'] }).sort()) hash.update(path).update(readFileSync(path));
-  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-  return hash.update(JSON.stringify(settings.sort())).digest('hex');
-}
 
 async function writeServiceWorker(): Promise<void> {
   const { generateSW } = await import('workbox-build');
@@ -39,12 +29,12 @@ async function writeServiceWorker(): Promise<void> {
   if (warnings.length > 0) throw new Error(`The app would not be whole offline: ${warnings.join(' ')}`);
 }
 
-/** Does nothing if the last build had the same inputs. */
-export async function buildWebApp(): Promise<void> {
-  const inputs = hashInputs();
-  if (existsSync(OUTPUT) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === inputs) return;
-  rmSync(STAMP, { force: true });
-  runExpo('export', '--platform', 'web', '--output-dir', OUTPUT);
-  await writeServiceWorker();
-  writeFileSync(STAMP, inputs);
+export function buildWebApp(): Promise<void> {
+  const settings = Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort();
+  return whenChanged({ inputs: INPUTS, settings, outputs: [OUTPUT], stamp: 'dist/web.inputs' }, () => {
+    runExpo('export', '--platform', 'web', '--output-dir', OUTPUT);
+    return writeServiceWorker();
+  });
 }

@@ -1,0 +1,1 @@
+export { ContentsScreen as default } from '@/screens/manual/contents-screen';
