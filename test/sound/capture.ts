@@ -10,17 +10,20 @@ const ALL_OFF: CaptureOptions = {
   autoPauseDelaySec: 3,
 };
 
-/** A capture chain that keeps what it hands on. */
+/** A capture chain that keeps what it hands on, as it is. */
 export class Take {
   readonly frames: Float32Array[] = [];
   readonly chain: CaptureChain;
+  private readonly held: Float32Array[] = [];
   autoPauses = 0;
 
   constructor(options: Partial<CaptureOptions> = {}) {
-    this.chain = new CaptureChain(
-      { ...ALL_OFF, ...options },
-      { onFrame: (frame) => this.frames.push(frame.slice()), onAutoPause: () => this.autoPauses++ },
-    );
+    const queue = {
+      hold: (frame: Float32Array) => this.held.push(frame.slice()),
+      keep: (count: number) => this.frames.push(...this.held.splice(0, count)),
+      drop: (count: number) => this.held.splice(0, count),
+    };
+    this.chain = new CaptureChain({ ...ALL_OFF, ...options }, queue, () => this.autoPauses++);
   }
 
   /** Cuts the sound into buffers of the given sizes, in turn. */

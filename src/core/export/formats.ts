@@ -63,22 +63,15 @@ function encoding(take: Take, slice: Slice, reader: TakeReader): (first: number,
   const end = slice.offset + slice.frames;
   let next = slice.offset;
   return async (first, count) => {
-    const samples = new Float32Array((first + count - next) * FRAME_SAMPLES);
-    const inSlice = Math.min(first + count, end) - next;
-    samples.set(fromPcm16(await reader.pcm(take, next, inSlice)));
-    if (first + count > end) await continuePastEnd(samples, inSlice * FRAME_SAMPLES, take, end, reader);
+    const samples = fromPcm16(await reader.pcm(take, next, Math.min(first + count, end) - next));
     const packets: Uint8Array[] = [];
     for (let at = 0; at < samples.length; at += FRAME_SAMPLES) {
       const packet = encoder.encode(samples.subarray(at, at + FRAME_SAMPLES));
       if (next++ >= first) packets.push(packet);
     }
+    if (first + count > end) packets.push(encoder.finish());
     return { bytes: concatBytes(packets), sizes: new Uint16Array(packets.map(({ length }) => length)) };
   };
-}
-
-/** The last packet overlaps the frame behind the slice. Its mirror image continues the sound without a step. */
-async function continuePastEnd(samples: Float32Array, at: number, take: Take, end: number, reader: TakeReader) {
-  samples.set(fromPcm16(await reader.pcm(take, end - 1, 1)).reverse(), at);
 }
 
 async function writeWave({ sound, info, reader, decoder, output, pace }: Rendering): Promise<void> {

@@ -5,7 +5,7 @@ import { Resampler } from '../audio/dsp/resampler';
 import type { Stage } from '../audio/dsp/stage';
 import { msToFrames } from '../audio/grid';
 import { VoiceDetector } from './voice-detector';
-import { VoiceGate } from './voice-gate';
+import { VoiceGate, type FrameQueue } from './voice-gate';
 
 export interface CaptureOptions {
   noiseReduction: boolean;
@@ -13,13 +13,6 @@ export interface CaptureOptions {
   thresholdDb: number;
   autoPause: boolean;
   autoPauseDelaySec: number;
-}
-
-export interface CaptureListener {
-  /** 1,024 samples at 44.1 kHz, valid during the call only. */
-  onFrame(frame: Float32Array): void;
-  /** The chain has paused itself. */
-  onAutoPause(): void;
 }
 
 export interface InputReading {
@@ -30,7 +23,7 @@ export interface InputReading {
   /** Nothing but zeros for about 2 s. */
   dead: boolean;
   waitingForVoice: boolean;
-  /** Captured but not yet handed on, so that the clock and waveform keep moving. */
+  /** A pause that may yet stay, so that the clock and waveform keep moving. */
   heldFrames: number;
 }
 
@@ -43,8 +36,8 @@ export class CaptureChain {
   private resampler: Resampler | null = null;
   private readonly suppressor: Stage | null = null;
   private readonly framer = new Framer((frame) => this.route(frame));
-  /** Sees only what is kept, so it can smooth the places where sound was left out. */
-  private readonly output = new Framer((frame) => this.listener.onFrame(frame));
+  /** Sees nothing of what is heard during Pause, so it can smooth the join. */
+  private readonly output = new Framer((frame) => this.queue.hold(frame));
   private readonly gate: VoiceGate | null = null;
   private readonly autoPause: VoiceDetector | null = null;
   private paused = false;
@@ -54,12 +47,14 @@ export class CaptureChain {
 
   constructor(
     options: CaptureOptions,
-    private readonly listener: CaptureListener,
+    private readonly queue: FrameQueue,
+    /** The chain has paused itself. */
+    private readonly onAutoPause?: () => void,
   ) {
     if (options.noiseReduction) this.suppressor = new NoiseSuppressor((samples) => this.framer.push(samples));
     const delayFrames = msToFrames(options.autoPauseDelaySec * 1000);
     if (options.voiceActivation) {
-      this.gate = new VoiceGate(options.thresholdDb, delayFrames, this.output);
+      this.gate = new VoiceGate(options.thresholdDb, delayFrames, queue);
     } else if (options.autoPause) {
       this.autoPause = new VoiceDetector(options.thresholdDb, delayFrames, true);
     }
@@ -110,12 +105,13 @@ export class CaptureChain {
     limit(frame);
     this.levelDb = levelDb(frame);
     if (this.paused) return;
-    if (this.gate) return this.gate.push(frame, this.levelDb);
     this.output.push(frame);
+    if (this.gate) return this.gate.hear(this.levelDb);
+    this.queue.keep(1);
     this.autoPause?.hear(this.levelDb);
     if (this.autoPause?.speaking === false) {
       this.paused = true;
-      this.listener.onAutoPause();
+      this.onAutoPause?.();
     }
   }
 }

@@ -27,7 +27,7 @@ export class Monitor {
       this.release = async () => unsubscribe();
       return;
     }
-    const chain = new CaptureChain(settings.values, { onFrame: () => {}, onAutoPause: () => {} });
+    const chain = new CaptureChain(settings.values, { hold() {}, keep() {}, drop() {} });
     chain.setPaused(true);
     const opening: Promise<MicrophoneSession> = platform.microphone.open({
       onSamples: (samples, sampleRate) => {

@@ -120,10 +120,7 @@ export class Recorder {
       return platform.files.create(file.path);
     };
     const writer = new TakeWriter(file, quality, createFile, () => void this.finish(session));
-    const chain = new CaptureChain(settings.values, {
-      onFrame: (frame) => !writer.full && writer.write(frame),
-      onAutoPause: () => this.pause(true),
-    });
+    const chain = new CaptureChain(settings.values, writer, () => this.pause(true));
     const session = {
       intent,
       writer,

@@ -28,11 +28,6 @@ export class VoiceDetector {
     public speaking: boolean,
   ) {}
 
-  /** The last frame is at the threshold, or within the hysteresis. */
-  get voiced(): boolean {
-    return this.sinceVoice === 0;
-  }
-
   /** Starts the delay afresh. */
   restart(speaking: boolean): void {
     this.speaking = speaking;

@@ -1,4 +1,3 @@
-import type { Framer } from '../audio/dsp/framer';
 import { msToFrames } from '../audio/grid';
 import { SOFT_FRAMES, VoiceDetector } from './voice-detector';
 
@@ -7,33 +6,34 @@ const PRE_ROLL_FRAMES = msToFrames(500);
 const LONGEST_PRE_ROLL_FRAMES = msToFrames(2000);
 /** What stays on either side of a word when the silence around it is cut. */
 const MARGIN_FRAMES = msToFrames(400);
-/**
- * A pause that turns out to stay is handed on over this many frames: all at once would stall the encoder's thread,
- * and any slower would leave the words behind it unsaved for too long.
- */
-const CATCH_UP_FRAMES = 10;
 
-interface HeldFrame {
-  samples: Float32Array;
-  keep: boolean;
-  /** Frames were dropped right before this one. */
-  afterCut: boolean;
+/**
+ * Takes frames before their fate is known, so that they are encoded as they come. Keeping a long pause then costs one
+ * write, and the words behind it do not wait for the encoder.
+ */
+export interface FrameQueue {
+  /** 1,024 samples at 44.1 kHz, valid during the call only. */
+  hold(frame: Float32Array): void;
+  /** The oldest `count` held frames join the take. */
+  keep(count: number): void;
+  /** The oldest `count` held frames are left out. */
+  drop(count: number): void;
 }
 
-/** Voice activation: keeps speech and the pauses within it, and cuts a silence that reaches the delay. */
+/**
+ * Voice activation: keeps speech and the pauses within it, and cuts a silence that reaches the delay. It holds only
+ * what Stop would drop, so a kill loses no more than Stop does.
+ */
 export class VoiceGate {
   private readonly detector: VoiceDetector;
-  /** Frames that are sure to stay, in order, and behind them those whose fate is open. */
-  private readonly ready: HeldFrame[] = [];
-  private readonly pending: HeldFrame[] = [];
-  private cutPending = false;
+  /** For each held frame, whether it lies within the margin of a word. */
+  private readonly nearWord: boolean[] = [];
   private marginLeft = 0;
-  private pace = 1;
 
   constructor(
     thresholdDb: number,
     delayFrames: number,
-    private readonly output: Framer,
+    private readonly queue: FrameQueue,
   ) {
     this.detector = new VoiceDetector(thresholdDb, delayFrames, false);
   }
@@ -42,72 +42,38 @@ export class VoiceGate {
     return !this.detector.speaking;
   }
 
+  /** The length of a pause that may yet stay. */
   get heldFrames(): number {
-    return this.ready.length + (this.waiting ? 0 : this.pending.length);
+    return this.waiting ? 0 : this.nearWord.length;
   }
 
-  push(frame: Float32Array, levelDb: number): void {
-    const { detector } = this;
+  /** Takes the level of the frame that was just held. */
+  hear(levelDb: number): void {
+    const { detector, nearWord } = this;
     const wasSpeaking = detector.speaking;
     detector.hear(levelDb);
     this.marginLeft = detector.heard ? MARGIN_FRAMES : this.marginLeft - 1;
-    this.pending.push({ samples: frame.slice(), keep: this.marginLeft > 0, afterCut: false });
-    if (detector.heard) this.keepLast(MARGIN_FRAMES + SOFT_FRAMES);
+    nearWord.push(this.marginLeft > 0);
+    if (detector.heard) nearWord.fill(true, -(MARGIN_FRAMES + SOFT_FRAMES));
 
-    if (!detector.speaking) {
-      if (wasSpeaking) this.close();
-      if (this.pending.length > LONGEST_PRE_ROLL_FRAMES) this.drop(1);
-    } else {
-      if (!wasSpeaking) this.open();
-      if (detector.voiced) this.keepLast(this.pending.length);
-      const firstOpen = this.pending.findIndex((held) => !held.keep);
-      this.accept(firstOpen < 0 ? this.pending.length : firstOpen);
-    }
-    this.handOn(this.pace);
+    if (!detector.speaking) return this.drop(nearWord.length - LONGEST_PRE_ROLL_FRAMES);
+    if (!wasSpeaking) this.drop(this.preRollStart());
+    if (this.marginLeft > 0) this.queue.keep(nearWord.splice(0).length);
   }
 
   /** Ends the sound: an unfinished silence is cut like a whole one. */
   flush(): void {
-    if (!this.waiting) this.close();
-    this.drop(this.pending.length);
+    this.drop(this.nearWord.length);
     this.detector.restart(false);
-    this.handOn(this.ready.length);
   }
 
-  private open(): void {
-    let start = Math.max(0, this.pending.length - 1 - PRE_ROLL_FRAMES);
-    while (this.pending[start - 1]?.keep) start--;
-    this.drop(start);
-  }
-
-  /** Keeps the soft words of a long silence. What follows the last of them may yet become the next pre-roll. */
-  private close(): void {
-    for (let next; (next = this.pending.findIndex((held) => held.keep)) >= 0; this.accept(1)) this.drop(next);
-    this.drop(Math.max(0, this.pending.length - LONGEST_PRE_ROLL_FRAMES));
-  }
-
-  private keepLast(count: number): void {
-    for (const held of this.pending.slice(-count)) held.keep = true;
+  private preRollStart(): number {
+    let start = Math.max(0, this.nearWord.length - 1 - PRE_ROLL_FRAMES);
+    while (this.nearWord[start - 1]) start--;
+    return start;
   }
 
   private drop(count: number): void {
-    if (this.pending.splice(0, count).length > 0) this.cutPending = true;
-  }
-
-  private accept(count: number): void {
-    for (const held of this.pending.splice(0, count)) {
-      held.afterCut = this.cutPending;
-      this.cutPending = false;
-      this.ready.push(held);
-    }
-    this.pace = Math.max(this.pace, 1 + Math.ceil(this.ready.length / CATCH_UP_FRAMES));
-  }
-
-  private handOn(count: number): void {
-    for (let held; count-- > 0 && (held = this.ready.shift());) {
-      if (held.afterCut) this.output.seam();
-      this.output.push(held.samples);
-    }
-    if (this.ready.length === 0) this.pace = 1;
+    if (count > 0) this.queue.drop(this.nearWord.splice(0, count).length);
   }
 }

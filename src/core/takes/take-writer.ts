@@ -1,7 +1,7 @@
 import { AacEncoder } from '../audio/aac/encoder';
 import { concatBytes } from '../audio/bytes';
-import { FRAME_SAMPLES } from '../audio/grid';
-import { toPcm16 } from '../audio/pcm';
+import { crossfade, SEAM_CURVE } from '../audio/dsp/splice';
+import { fromPcm16, toPcm16 } from '../audio/pcm';
 import { peakOf, Peaks } from '../audio/peaks';
 import { toAppError, type AppError } from '../errors';
 import type { Quality } from '../library/settings';
@@ -18,7 +18,10 @@ export class TakeWriter {
   readonly peaks = new Peaks(new Uint8Array(MAX_TAKE_FRAMES));
   private readonly encoder: AacEncoder | null;
   private readonly packetSizes: number[] = [];
-  private readonly lastFrame = new Float32Array(FRAME_SAMPLES);
+  /** Encoded frames that are neither kept nor dropped yet. */
+  private readonly held: { bytes: Uint8Array; peak: number }[] = [];
+  /** The frame behind the last kept one, if it was dropped: how the sound would have gone on. */
+  private sequel: Uint8Array | null = null;
   private sizeBytes = 0;
   private unwritten: Uint8Array[] = [];
   private writing: Promise<void> | null = null;
@@ -41,9 +44,31 @@ export class TakeWriter {
 
   /** The caller checks `full` first. */
   write(frame: Float32Array): void {
-    this.peaks.values[this.frames++] = peakOf(frame);
-    this.lastFrame.set(frame);
-    this.append(this.encoder ? this.encoder.encode(frame) : toPcm16(frame));
+    this.hold(frame);
+    this.keep(1);
+  }
+
+  hold(frame: Float32Array): void {
+    this.held.push({ bytes: this.encoder ? this.encoder.encode(frame) : toPcm16(frame), peak: peakOf(frame) });
+  }
+
+  /** Appends the oldest held frames, as far as the take has room. */
+  keep(count: number): void {
+    const fitting = Math.min(count, MAX_TAKE_FRAMES - this.frames);
+    for (const { bytes, peak } of this.held.splice(0, fitting)) {
+      this.peaks.values[this.frames++] = peak;
+      // Between AAC packets the decoder's overlap is the crossfade.
+      this.append(this.sequel && !this.encoder ? fadedIn(bytes, this.sequel) : bytes);
+      this.sequel = null;
+    }
+    if (fitting < count) this.drop(count - fitting);
+  }
+
+  drop(count: number): void {
+    for (const { bytes } of this.held.splice(0, count)) {
+      if (this.frames > 0) this.sequel ??= bytes;
+      this.encoder?.discard(bytes);
+    }
   }
 
   /** Resolves when all frames so far are in the file. */
@@ -55,8 +80,7 @@ export class TakeWriter {
   /** Null if there was no frame. After a rejection the file holds whatever reached it. */
   async finish(): Promise<Take | null> {
     if (this.frames === 0) return null;
-    // The last packet overlaps what follows at a join. Silence there would be a step, and click; a mirror image is not.
-    if (this.encoder) this.append(this.encoder.encode(this.lastFrame.reverse()));
+    if (this.encoder) this.append(this.sequel ?? this.encoder.finish());
     try {
       await this.drained();
     } finally {
@@ -87,4 +111,10 @@ export class TakeWriter {
     }
     this.writing = null;
   }
+}
+
+function fadedIn(pcm: Uint8Array, outgoing: Uint8Array): Uint8Array {
+  const samples = fromPcm16(pcm);
+  crossfade(samples, fromPcm16(outgoing), SEAM_CURVE);
+  return toPcm16(samples);
 }

@@ -26,9 +26,9 @@ export class BitBudget {
     this.aimBytes = AIM_SHARE * frameBytes;
   }
 
-  /** The size that the next packet may have. */
+  /** The size that the next packet may have. Savings that were spent and then taken back are repaid by halves. */
   get limitBytes(): number {
-    return Math.min(this.savedBytes + this.ceilingBytes, LARGEST_PACKET_BYTES);
+    return Math.min(Math.max(this.savedBytes, -this.ceilingBytes / 2) + this.ceilingBytes, LARGEST_PACKET_BYTES);
   }
 
   /** How much more noise than ideal the next packet should allow. */
@@ -43,5 +43,9 @@ export class BitBudget {
     const debtDb = this.debtDb + (excess * STEERING_DB_PER_SECOND) / FRAMES_PER_SECOND + (starved ? squeezedDb / 8 : 0);
     this.debtDb = Math.min(Math.max(debtDb, -LARGEST_CREDIT_DB), LARGEST_COARSENESS_DB);
     this.savedBytes += this.ceilingBytes - bytes;
+  }
+
+  takeBack(bytes: number): void {
+    this.savedBytes -= this.ceilingBytes - bytes;
   }
 }

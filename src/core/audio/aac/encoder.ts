@@ -1,3 +1,4 @@
+import { FRAME_SAMPLES } from '../grid';
 import { BAND_START, bandsUpTo, measureBands } from './bands';
 import { BitBudget } from './bit-budget';
 import { Mdct } from './mdct';
@@ -17,11 +18,12 @@ const BYTES_PER_LINE_AND_SCALE = DB_PER_SCALE / 6 / 8;
 
 /**
  * A variable-rate AAC-LC encoder for mono speech. Packet k covers frames k − 1 and k, so the sound is one frame late
- * and one silent frame flushes it. Any packet may follow any other, also one from another encoder.
+ * and `finish` gives the last of it. Any packet may follow any other, also one from another encoder.
  */
 export class AacEncoder {
   private readonly mdct = new Mdct();
   private readonly shaper = new NoiseShaper();
+  private readonly lastFrame = new Float32Array(FRAME_SAMPLES);
   private readonly spectrum: Float32Array;
   private readonly power: Float64Array;
   private readonly allowance: NoiseAllowance;
@@ -45,6 +47,7 @@ export class AacEncoder {
   /** Turns one frame of samples in −1…1 into one ADTS packet. */
   encode(frame: Float32Array): Uint8Array {
     const { spectrum, power, allowance, quantizer, budget } = this;
+    this.lastFrame.set(frame);
     this.mdct.transform(frame, spectrum);
     measureBands(spectrum, power);
     allowance.update(power, budget.coarsenessDb);
@@ -62,5 +65,15 @@ export class AacEncoder {
       }
       coarser += Math.ceil(excess / (spectrum.length * BYTES_PER_LINE_AND_SCALE) + coarser / 4);
     }
+  }
+
+  /** The last packet overlaps what follows at a join. Silence there would be a step, and click; a mirror image is not. */
+  finish(): Uint8Array {
+    return this.encode(this.lastFrame.slice().reverse());
+  }
+
+  /** A packet that is left out must not count towards the average rate. */
+  discard(packet: Uint8Array): void {
+    this.budget.takeBack(packet.length);
   }
 }

@@ -1,11 +1,9 @@
 import { FRAME_SAMPLES } from '../grid';
 import { limit } from './levels';
-import { crossfade, fadeCurve } from './splice';
+import { crossfade, SEAM_CURVE } from './splice';
 import type { SampleSink, Stage } from './stage';
 
-/** About 6 ms. */
-const SEAM = 256;
-const FADE_IN = fadeCurve(SEAM);
+const SEAM = SEAM_CURVE.length;
 
 /**
  * Cuts a stream into whole frames and hides its seams. Sound before a seam has been handed on and cannot be faded,
@@ -57,7 +55,7 @@ export class Framer implements Stage {
   }
 
   private blend(samples: Float32Array): void {
-    crossfade(samples, this.reflection.subarray(this.sinceSeam), FADE_IN.subarray(this.sinceSeam));
+    crossfade(samples, this.reflection.subarray(this.sinceSeam), SEAM_CURVE.subarray(this.sinceSeam));
     this.sinceSeam += samples.length;
   }
 }

@@ -3,6 +3,9 @@ const COARSE = 8;
 /** The fine search compares every few samples only; neighbours add little. */
 const FINE_STRIDE = 4;
 
+/** About 6 ms, over which a cut or a pause is smoothed. */
+export const SEAM_CURVE = fadeCurve(256);
+
 /**
  * Where, from `earliest` to `latest`, the sound best resembles the `length` samples at `model`, so that a crossfade
  * between the two meets in phase.
