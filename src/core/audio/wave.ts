@@ -6,7 +6,7 @@ import { FRAME_SAMPLES, SAMPLE_RATE } from './grid';
 const u16 = (...values: number[]): Uint8Array => new Uint8Array(new Uint16Array(values).buffer);
 const u32 = (...values: number[]): Uint8Array => new Uint8Array(new Uint32Array(values).buffer);
 
-function chunk(name: string, ...content: Uint8Array[]): Uint8Array {
+export function riffChunk(name: string, ...content: Uint8Array[]): Uint8Array {
   const body = concatBytes(content);
   return concatBytes([strToU8(name), u32(body.length), body, new Uint8Array(body.length % 2)]);
 }
@@ -22,7 +22,7 @@ export function waveEnvelope(frames: number, info: FileInfo): { header: Uint8Arr
     strToU8('RIFF'),
     u32(36 + dataBytes + trailer.length),
     strToU8('WAVE'),
-    chunk('fmt ', u16(1, 1), u32(SAMPLE_RATE, SAMPLE_RATE * 2), u16(2, 16)),
+    riffChunk('fmt ', u16(1, 1), u32(SAMPLE_RATE, SAMPLE_RATE * 2), u16(2, 16)),
     strToU8('data'),
     u32(dataBytes),
   ]);
@@ -31,8 +31,8 @@ export function waveEnvelope(frames: number, info: FileInfo): { header: Uint8Arr
 
 function tags({ title, author, genre, collection, comment, keywords }: FileInfo): Uint8Array {
   const values = { INAM: title, IART: author, IGNR: genre, IPRD: collection, ICMT: comment, IKEY: keywords };
-  const items = Object.entries(values).flatMap(([name, text]) => (text ? chunk(name, strToU8(`${text}\0`)) : []));
-  return chunk('LIST', strToU8('INFO'), ...items);
+  const items = Object.entries(values).flatMap(([name, text]) => (text ? riffChunk(name, strToU8(`${text}\0`)) : []));
+  return riffChunk('LIST', strToU8('INFO'), ...items);
 }
 
 function cuePoints({ chapters }: FileInfo): Uint8Array[] {
@@ -41,9 +41,9 @@ function cuePoints({ chapters }: FileInfo): Uint8Array[] {
     const sample = frame * FRAME_SAMPLES;
     return concatBytes([u32(index + 1, sample), strToU8('data'), u32(0, 0, sample)]);
   });
-  const labels = chapters.map(({ title }, index) => chunk('labl', u32(index + 1), strToU8(`${title}\0`)));
+  const labels = chapters.map(({ title }, index) => riffChunk('labl', u32(index + 1), strToU8(`${title}\0`)));
   return [
-    chunk('cue ', u32(chapters.length), concatBytes(points)),
-    chunk('LIST', strToU8('adtl'), concatBytes(labels)),
+    riffChunk('cue ', u32(chapters.length), concatBytes(points)),
+    riffChunk('LIST', strToU8('adtl'), concatBytes(labels)),
   ];
 }

@@ -15,7 +15,7 @@ export const takeFormatOf = (quality: Quality): TakeFormat => (quality === 'wav'
 /** Encodes frames and appends them to a take as they come, so that any prefix of the file is playable. */
 export class TakeWriter {
   frames = 0;
-  readonly peaks = new Peaks(new Uint8Array(MAX_TAKE_FRAMES));
+  readonly peaks: Peaks;
   private readonly encoder: AacEncoder | null;
   private readonly packetSizes: number[] = [];
   /** Encoded frames that are neither kept nor dropped yet. */
@@ -34,12 +34,14 @@ export class TakeWriter {
     /** Called for the first frame, so that a take without sound leaves no trace. */
     private readonly createFile: () => Promise<FileWriter>,
     private readonly onFailure?: (error: AppError) => void,
+    private readonly maxFrames = MAX_TAKE_FRAMES,
   ) {
+    this.peaks = new Peaks(new Uint8Array(maxFrames));
     this.encoder = quality === 'wav' ? null : new AacEncoder(BITRATES_KBPS[quality]);
   }
 
   get full(): boolean {
-    return this.frames >= MAX_TAKE_FRAMES;
+    return this.frames >= this.maxFrames;
   }
 
   /** The caller checks `full` first. */

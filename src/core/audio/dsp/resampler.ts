@@ -3,8 +3,8 @@ import { SAMPLE_RATE } from '../grid';
 import { designKernel, TAP_GROUP, type Kernel } from './resampler-kernel';
 import type { SampleSink, Stage } from './stage';
 
-const MIN_RATE = 1000;
-const MAX_RATE = 384_000;
+export const MIN_RATE = 1000;
+export const MAX_RATE = 384_000;
 const BLOCK = 2048;
 
 /** Converts any rate to 44.1 kHz with no delay: n samples in give n × 44,100 / rate out, rounded up. */

@@ -12,7 +12,7 @@ export interface Mp4Content {
 }
 
 const SECONDS_FROM_1904_TO_1970 = 2_082_844_800;
-const IDENTITY_MATRIX = u32(0x10000, 0, 0, 0, 0x10000, 0, 0, 0, 0x40000000);
+export const IDENTITY_MATRIX = u32(0x10000, 0, 0, 0, 0x10000, 0, 0, 0, 0x40000000);
 const UNDETERMINED_LANGUAGE = 0x55c4;
 const AUDIO_TRACK = 1;
 const CHAPTER_TRACK = 2;
@@ -121,7 +121,7 @@ function textSamples(texts: ChapterText[], frames: number, at: number): Uint8Arr
   );
 }
 
-function oneChunk(sizeTable: Uint8Array, at: number): Uint8Array[] {
+export function oneChunk(sizeTable: Uint8Array, at: number): Uint8Array[] {
   const count = sizeTable.length / 4;
   return [
     ...fullBox('stsc', u32(1, 1, count, 1)),
@@ -130,7 +130,7 @@ function oneChunk(sizeTable: Uint8Array, at: number): Uint8Array[] {
   ];
 }
 
-function handler(kind: string, maker = '\0\0\0\0'): Uint8Array[] {
+export function handler(kind: string, maker = '\0\0\0\0'): Uint8Array[] {
   return fullBox('hdlr', u32(0), fourCc(kind), fourCc(maker), u32(0, 0), u8(0));
 }
 
