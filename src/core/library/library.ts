@@ -61,7 +61,7 @@ export class Library {
   change(plan: () => Change): Promise<void> {
     return this.turn(async () => {
       const { put: planned = [], remove = [], putTags = [], removeTag, statements = [] } = plan();
-      const put = planned.map((dictation) => ({ ...dictation, searchKey: searchKeyOf(dictation) }));
+      const put = planned.map((dictation) => ({ ...dictation, searchKey: this.searchKeyFor(dictation) }));
       const writes: Statement[] = [];
       if (putTags.length) writes.push(tagTable.put(putTags));
       if (removeTag) writes.push(['DELETE FROM tags WHERE id = ?', removeTag]);
@@ -76,6 +76,13 @@ export class Library {
 
   update(id: string, fields: Partial<Dictation>, statements: readonly Statement[] = []): Promise<void> {
     return this.change(() => ({ put: [{ ...this.get(id), ...fields }], statements }));
+  }
+
+  /** Tagging or deleting thousands at once must not fold all their names again. */
+  private searchKeyFor(dictation: Dictation): string {
+    const before = this.find(dictation.id);
+    const same = before?.name === dictation.name && before.details === dictation.details;
+    return same ? before.searchKey : searchKeyOf(dictation);
   }
 
   private show({ put = [], remove = [], putTags = [], removeTag }: Change): void {

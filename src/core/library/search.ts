@@ -1,4 +1,5 @@
 import type { Dictation } from './dictation';
+import { INVISIBLE, tidyLine } from './names';
 
 export interface Filter {
   /** Every word must occur in the name or the job details. */
@@ -9,11 +10,14 @@ export interface Filter {
   from?: number;
   /** Created before this time. */
   to?: number;
+  /** Only the urgent ones. */
+  urgent?: boolean;
   /** `unsent` is all that the office does not have in its current form. */
   delivery?: 'unsent' | 'queued' | 'sent' | 'failed';
 }
 
-const LETTERS_WITHOUT_ACCENT_FORM: Record<string, string> = {
+/** Letters that have no form with an accent, and the punctuation that keyboards and word processors swap in. */
+const PLAIN_FORMS = {
   ß: 'ss',
   ø: 'o',
   æ: 'ae',
@@ -21,22 +25,38 @@ const LETTERS_WITHOUT_ACCENT_FORM: Record<string, string> = {
   ł: 'l',
   đ: 'd',
   ı: 'i',
+  ς: 'σ',
+  '‘’‚ʼ´`': "'",
+  '“”„«»': '"',
+  '‐‑‒–—−': '-',
 };
+const plainForm = new Map(Object.entries(PLAIN_FORMS).flatMap(([signs, plain]) => [...signs].map((it) => [it, plain])));
+const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
 
 /** "Müller" is typed as "muller" and as "mueller", so text has up to two spellings. */
-export function spellingsOf(text: string): string[] {
+function spellingsOf(text: string): string[] {
   const decomposed = text
+    .replace(INVISIBLE, '')
     .toLowerCase()
-    .normalize('NFD')
-    .replace(/[ßøæœłđı]/g, (letter) => LETTERS_WITHOUT_ACCENT_FORM[letter]!);
+    .replace(HAS_PLAIN_FORM, (sign) => plainForm.get(sign)!)
+    .normalize('NFKD')
+    .toLowerCase();
   const spellings = [decomposed, decomposed.replace(/([aou])\u0308/g, '$1e')];
   return [...new Set(spellings.map((spelling) => spelling.replace(/[\u0300-\u036f]/g, '')))];
+}
+
+/** Tells whether a text holds what has been typed so far, in any spelling. */
+export function fitsTyped(typed: string): (text: string) => boolean {
+  const wanted = spellingsOf(tidyLine(typed));
+  return (text) => spellingsOf(text).some((spelling) => wanted.some((part) => spelling.includes(part)));
 }
 
 export function searchKeyOf({ name, details }: Dictation): string {
   const fields = [name, details.author, details.workType, details.reference, details.note];
   return spellingsOf(fields.filter(Boolean).join('\n')).join('\n');
 }
+
+export const isUrgent = ({ details }: Dictation): boolean => details.priority === 'urgent';
 
 export function changedSinceSent({ sentVersion, version }: Dictation): boolean {
   return sentVersion !== null && sentVersion !== version;
@@ -49,13 +69,14 @@ function hasDelivery(dictation: Dictation, wanted: NonNullable<Filter['delivery'
 }
 
 export function filterDictations(dictations: readonly Dictation[], filter: Filter): readonly Dictation[] {
-  const { text = '', tagIds = [], from, to, delivery } = filter;
+  const { text = '', tagIds = [], from, to, urgent, delivery } = filter;
   let found = dictations;
   if (from !== undefined) found = found.filter(({ createdAt }) => createdAt >= from);
   if (to !== undefined) found = found.filter(({ createdAt }) => createdAt < to);
   for (const id of tagIds) found = found.filter((dictation) => dictation.tagIds.includes(id));
+  if (urgent) found = found.filter(isUrgent);
   if (delivery) found = found.filter((dictation) => hasDelivery(dictation, delivery));
-  for (const word of new Set(text.split(/\s+/).filter(Boolean))) {
+  for (const word of new Set(tidyLine(text).split(' ').filter(Boolean))) {
     const [plain = '', spelledOut] = spellingsOf(word);
     found = found.filter(
       ({ searchKey }) => searchKey.includes(plain) || (spelledOut !== undefined && searchKey.includes(spelledOut)),

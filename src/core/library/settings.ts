@@ -1,8 +1,9 @@
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { checked } from '../checked';
 import type { Store } from '../store/store';
-import { detailsSchema } from './details';
+import { detailsSchema, type JobDetails } from './details';
 
 export const SETTING_RANGES = {
   thresholdDb: { min: -60, max: -10 },
@@ -26,6 +27,8 @@ const settingsSchema = z.strictObject({
   autoBackspaceSec: within(SETTING_RANGES.autoBackspaceSec),
   holdToTalk: z.boolean(),
   appLock: z.boolean(),
+  /** How long the app may be left before it asks again. */
+  lockAfter: z.enum(['atOnce', 'minute', 'quarterHour']),
   /** What a new dictation starts with. */
   defaultDetails: detailsSchema,
   /** The keys that the user has reassigned, by action. */
@@ -49,11 +52,14 @@ const DEFAULTS: SettingValues = {
   autoBackspaceSec: 0,
   holdToTalk: false,
   appLock: false,
+  lockAfter: 'atOnce',
   defaultDetails: {},
   shortcuts: {},
 };
 
 export class Settings {
+  private readonly turn = pLimit(1);
+
   private constructor(
     private readonly store: Store,
     readonly state: StoreApi<SettingValues>,
@@ -71,6 +77,11 @@ export class Settings {
 
   get values(): SettingValues {
     return this.state.getState();
+  }
+
+  /** Changes the given fields and keeps the others, also those that are still being saved. */
+  setDefaultDetails(changes: JobDetails): Promise<void> {
+    return this.turn(() => this.update({ defaultDetails: { ...this.values.defaultDetails, ...changes } }));
   }
 
   async update(changes: Partial<SettingValues>): Promise<void> {

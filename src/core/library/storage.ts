@@ -36,6 +36,16 @@ export class Storage {
     return this.state.getState().room;
   }
 
+  /** The dictations in the list whose earlier versions hold the most audio. */
+  mostHistory(limit: number): Promise<{ id: string; bytes: number }[]> {
+    return this.store.read(
+      `SELECT dictationId AS id, round(total(sizeBytes * (1 - currentFrames * 1.0 / takes.frames))) AS bytes
+      FROM takeUses JOIN takes ON takeId = takes.id JOIN dictations ON dictations.id = dictationId
+      WHERE deletedAt IS NULL GROUP BY dictationId HAVING bytes > 0 ORDER BY bytes DESC LIMIT ?`,
+      limit,
+    );
+  }
+
   async use(): Promise<StorageUse> {
     const [sums] = await this.store.read<{ total: number; kept: number; current: number }>(`
       SELECT total(sizeBytes) AS total, total(sizeBytes * kept) AS kept, round(total(sizeBytes * share)) AS current

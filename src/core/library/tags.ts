@@ -1,11 +1,18 @@
 import { AppError } from '../errors';
 import type { Dictation, Tag } from './dictation';
 import type { Library } from './library';
-import { checkedTagLabel } from './names';
-import { spellingsOf } from './search';
+import { checkedTagLabel, tidyLine } from './names';
+import { fitsTyped } from './search';
 
 /** Labels are unique, ignoring case. */
 export const sameLabel = (a: string, b: string): boolean => a.toLowerCase() === b.toLowerCase();
+
+/** How many of these dictations carry each tag, by its id. */
+export function countTags(dictations: readonly Dictation[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { tagIds } of dictations) for (const id of tagIds) counts.set(id, (counts.get(id) ?? 0) + 1);
+  return counts;
+}
 
 export class Tags {
   constructor(
@@ -22,8 +29,14 @@ export class Tags {
     return this.assign(dictationIds, [label], ({ tagIds }) => tagIds);
   }
 
-  takeOff(dictationId: string, tagId: string): Promise<void> {
-    return this.library.change(() => ({ put: [replaced(this.library.get(dictationId), tagId)] }));
+  takeOff(dictationIds: readonly string[], tagId: string): Promise<void> {
+    return this.library.change(() => ({ put: dictationIds.map((id) => replaced(this.library.get(id), tagId)) }));
+  }
+
+  /** The other tag into which this one would merge under that label. */
+  twinOf(tagId: string, typed: string): Tag | undefined {
+    const wanted = tidyLine(typed);
+    return this.all().find(({ id, label }) => id !== tagId && sameLabel(label, wanted));
   }
 
   /** Renaming to the label of another tag merges the two. */
@@ -31,7 +44,7 @@ export class Tags {
     return this.library.change(() => {
       const label = checkedTagLabel(typed);
       if (!this.all().some(({ id }) => id === tagId)) throw new AppError('not-found', 'There is no such tag');
-      const twin = this.all().find((tag) => tag.id !== tagId && sameLabel(tag.label, label));
+      const twin = this.twinOf(tagId, label);
       if (!twin) return { putTags: [{ id: tagId, label }] };
       return { removeTag: tagId, put: this.carriers(tagId).map((dictation) => replaced(dictation, tagId, twin.id)) };
     });
@@ -46,8 +59,7 @@ export class Tags {
 
   /** The tags that fit what has been typed so far, without those that are on already. */
   suggest(typed: string, taken: readonly string[] = []): Tag[] {
-    const wanted = spellingsOf(typed.trim());
-    const fits = (label: string) => spellingsOf(label).some((text) => wanted.some((part) => text.includes(part)));
+    const fits = fitsTyped(typed);
     return this.all().filter(({ id, label }) => !taken.includes(id) && fits(label));
   }
 

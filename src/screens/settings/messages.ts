@@ -36,6 +36,12 @@ export const messages = defineMessages({
   voiceAndSilenceOff: { en: 'Voice activation is off', de: 'Sprachaktivierung ist ausgeschaltet' },
 
   dictations: { en: 'Your dictations', de: 'Ihre Diktate' },
+  defaultDetails: { en: 'Default job details', de: 'Vorgaben für Aufträge' },
+  defaultDetailsNote: {
+    en: 'Every new dictation starts with these. They are saved as you type.',
+    de: 'Jedes neue Diktat beginnt mit diesen Angaben. Sie werden beim Tippen gespeichert.',
+  },
+  storage: { en: 'Storage', de: 'Speicher' },
   deleted: { en: 'Recently deleted', de: 'Zuletzt gelöscht' },
 
   general: { en: 'General', de: 'Allgemein' },

@@ -22,6 +22,9 @@ export const messages = defineMessages({
   newTag: { en: 'Find or add a tag', de: 'Schlagwort suchen oder anlegen' },
   addTag: { en: 'Add tag', de: 'Schlagwort hinzufügen' },
 
+  unsaved: { en: 'What you typed is not saved yet.', de: 'Ihre Eingabe ist noch nicht gespeichert.' },
+  discard: { en: 'Discard', de: 'Verwerfen' },
+
   exportFile: { en: 'Export file', de: 'Datei exportieren' },
   exporting: { en: 'Preparing the file', de: 'Datei wird erstellt' },
   exported: { en: (name: string) => `Exported “${name}”.`, de: (name: string) => `„${name}“ wurde exportiert.` },
@@ -39,8 +42,8 @@ export const messages = defineMessages({
     de: (count: number) => plural(count, '# Diktat löschen?', '# Diktate löschen?'),
   },
   deleteMessage: {
-    en: 'Recently deleted keeps a dictation for 30 days. Deleting for good removes it with all its versions and cannot be undone.',
-    de: 'In „Zuletzt gelöscht“ bleibt ein Diktat 30 Tage erhalten. Endgültiges Löschen entfernt es mit allen Versionen und lässt sich nicht rückgängig machen.',
+    en: 'Recently deleted keeps dictations for 30 days. Deleting for good removes all versions at once and cannot be undone.',
+    de: 'In „Zuletzt gelöscht“ bleiben Diktate 30 Tage erhalten. Endgültiges Löschen entfernt sofort alle Versionen und lässt sich nicht rückgängig machen.',
   },
   moveToDeleted: { en: 'Move to Recently deleted', de: 'In „Zuletzt gelöscht“ verschieben' },
   deleteForGood: { en: 'Delete for good', de: 'Endgültig löschen' },

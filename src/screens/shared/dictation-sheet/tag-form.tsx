@@ -1,31 +1,40 @@
 import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import type { Dictation } from '@/core/library/dictation';
+import { countTags } from '@/core/library/tags';
 import { common, describeError, useMessages } from '@/i18n';
 import { Button, Chip, IconButton, Line, TextField } from '@/ui';
+import { useUnsaved } from '../draft-sheet';
 import { useEngine } from '../engine';
 import { messages } from '../messages';
 
 const SUGGESTIONS = 24;
 
-export function TagForm({ dictation, onDone }: { dictation: Dictation; onDone(): void }) {
+/** The content of a sheet that puts tags on one dictation or several, and takes them off. */
+export function TagForm({ dictations, onDone }: { dictations: readonly Dictation[]; onDone(): void }) {
   const { tags, library } = useEngine();
   const t = useMessages(messages);
   const { done } = useMessages(common);
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string | null>(null);
-  const suggested = new Set(tags.suggest(typed, dictation.tagIds).slice(0, SUGGESTIONS));
-  const isOn = (id: string) => dictation.tagIds.includes(id);
-  const shown = useStore(library.state, (state) => state.tags).filter((tag) => isOn(tag.id) || suggested.has(tag));
+  useUnsaved(typed.trim() !== '');
+  const ids = dictations.map(({ id }) => id);
+  const carried = countTags(dictations);
+  const suggested = new Set(tags.suggest(typed, [...carried.keys()]).slice(0, SUGGESTIONS));
+  const isOn = (id: string) => carried.get(id) === ids.length;
+  const shown = useStore(library.state, (state) => state.tags).filter(
+    (tag) => carried.has(tag.id) || suggested.has(tag),
+  );
 
   function type(text: string) {
     setTyped(text);
     setError(null);
   }
   const showFailure = (cause: unknown) => setError(describeError(cause));
-  const add = (label: string, then = () => type('')) => void tags.add([dictation.id], label).then(then, showFailure);
+  const add = (label: string, then = () => type('')) => void tags.add(ids, label).then(then, showFailure);
 
   return (
     <>
@@ -46,9 +55,10 @@ export function TagForm({ dictation, onDone }: { dictation: Dictation; onDone():
             <Chip
               key={id}
               label={label}
-              icon={isOn(id) ? Check : Plus}
+              icon={isOn(id) ? Check : carried.has(id) ? Minus : Plus}
               selected={isOn(id)}
-              onPress={() => (isOn(id) ? void tags.takeOff(dictation.id, id).catch(showFailure) : add(label))}
+              aria-checked={isOn(id) || (carried.has(id) && 'mixed')}
+              onPress={() => (isOn(id) ? void tags.takeOff(ids, id).catch(showFailure) : add(label))}
             />
           ))}
         </Line>

@@ -1,0 +1,1 @@
+export { DefaultDetailsScreen as default } from '@/screens/settings/default-details-screen';
