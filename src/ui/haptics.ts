@@ -10,6 +10,9 @@ import { Platform } from 'react-native';
 const patterns = {
   start: () => impactAsync(ImpactFeedbackStyle.Heavy),
   pause: () => impactAsync(ImpactFeedbackStyle.Light),
+  rewind: () => impactAsync(ImpactFeedbackStyle.Rigid),
+  listen: () => impactAsync(ImpactFeedbackStyle.Soft),
+  mark: () => impactAsync(ImpactFeedbackStyle.Medium),
   stop: () => notificationAsync(NotificationFeedbackType.Success),
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
   error: () => notificationAsync(NotificationFeedbackType.Error),

@@ -25,4 +25,4 @@ export { showToast } from './toast';
 export * from './tokens';
 export { type Tone, tones, Touchable, type TouchableProps } from './touchable';
 export { useLargeText } from './typography';
-export { useWideWindow } from './window';
+export { useScreenWidth, useWideWindow } from './window';

@@ -30,6 +30,8 @@ export interface ScreenProps {
   fullWidth?: boolean;
   /** A pane beside the navigator and outside it. */
   aside?: boolean;
+  /** For content that ends in keys, which must keep their places. */
+  toastOnTop?: boolean;
   children: ReactNode;
 }
 
@@ -63,6 +65,7 @@ export function Screen(props: ScreenProps) {
         {actions && <View style={styles.actions}>{actions}</View>}
       </Line>
       <View style={styles.fill}>
+        {props.toastOnTop && <FrontToast />}
         {scroll ? (
           <ScrollView
             ref={scrollRef}
@@ -76,7 +79,7 @@ export function Screen(props: ScreenProps) {
         ) : (
           <View style={[styles.fill, limit]}>{children}</View>
         )}
-        {!aside && <FrontToast />}
+        {!aside && !props.toastOnTop && <FrontToast />}
       </View>
       {footer && (
         <Column gap="xs" style={[styles.footer, limit]}>

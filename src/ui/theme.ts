@@ -1,7 +1,12 @@
-import { type ImageStyle, StyleSheet, type TextStyle, useColorScheme, type ViewStyle } from 'react-native';
+import { Appearance, type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import { create } from 'zustand';
 import { type Colors, palettes } from './tokens';
 
-export const useScheme = (): 'light' | 'dark' => (useColorScheme() === 'dark' ? 'dark' : 'light');
+const systemScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+/** One listener for all. The web's `useColorScheme` subscribes at each render, so parts of a screen miss a change. */
+export const useScheme = create<'light' | 'dark'>(systemScheme);
+Appearance.addChangeListener(() => useScheme.setState(systemScheme(), true));
 
 export const useColors = (): Colors => palettes[useScheme()];
 

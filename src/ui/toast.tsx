@@ -30,6 +30,7 @@ export function showToast(message: string, options: Omit<Toast, 'message'> = {})
   useToast.setState({ message, ...options }, true);
 }
 
+/** Takes its own room, so that it never covers a control. */
 export function ToastHost() {
   const styles = useStyles();
   const t = useMessages(common);
@@ -45,7 +46,7 @@ export function ToastHost() {
   const failed = toast?.tone === 'error';
   const tone = failed ? 'record' : 'inverse';
   return (
-    <View style={styles.host} {...announcement}>
+    <View style={toast && styles.host} {...announcement}>
       {toast && (
         <Line gap="xs" role={failed ? 'alert' : 'status'} style={[styles.toast, failed && styles.failed]}>
           <Line wrap gap="xs" style={styles.content}>
@@ -72,7 +73,7 @@ export function ToastHost() {
 }
 
 const useStyles = makeStyles((colors) => ({
-  host: { position: 'absolute', left: GUTTER, right: GUTTER, bottom: space.sm, pointerEvents: 'box-none' },
+  host: { paddingHorizontal: GUTTER, paddingVertical: space.xs },
   toast: { maxWidth: 520, padding: space.xs, paddingLeft: space.md, borderRadius: RADIUS, backgroundColor: colors.ink },
   failed: { backgroundColor: colors.record },
   content: { flex: 1 },

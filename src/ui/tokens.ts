@@ -57,3 +57,4 @@ export const KEY_HEIGHT = 56;
 export const READING_WIDTH = 720;
 /** From this window width, two panes stand side by side. */
 export const WIDE_WINDOW = 900;
+export const LIST_PANE_WIDTH = 380;

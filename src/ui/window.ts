@@ -1,4 +1,7 @@
 import { useWindowDimensions } from 'react-native';
-import { WIDE_WINDOW } from './tokens';
+import { LIST_PANE_WIDTH, WIDE_WINDOW } from './tokens';
 
 export const useWideWindow = (): boolean => useWindowDimensions().width >= WIDE_WINDOW;
+
+/** What is left for a screen beside the list. */
+export const useScreenWidth = (): number => useWindowDimensions().width - (useWideWindow() ? LIST_PANE_WIDTH : 0);

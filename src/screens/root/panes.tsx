@@ -1,12 +1,10 @@
 import { Stack } from 'expo-router';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { makeStyles, useWideWindow } from '@/ui';
+import { LIST_PANE_WIDTH, makeStyles, useWideWindow } from '@/ui';
 import { DictationList } from '../list/dictation-list';
 import { useRecordingFeedback } from './recording-feedback';
 import { StatusArea } from './status-area';
-
-const LIST_WIDTH = 380;
 
 /** The navigator, with the list beside it in a wide window. */
 export function Panes() {
@@ -32,6 +30,6 @@ export function Panes() {
 
 const useStyles = makeStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row' },
-  list: { width: LIST_WIDTH, borderRightWidth: 1, borderColor: colors.rule },
+  list: { width: LIST_PANE_WIDTH, borderRightWidth: 1, borderColor: colors.rule },
   main: { flex: 1, backgroundColor: colors.ground },
 }));
