@@ -68,6 +68,7 @@ function hasDelivery(dictation: Dictation, wanted: NonNullable<Filter['delivery'
   return sent === (wanted === 'sent');
 }
 
+/** Gives the very same array if the filter asks for nothing. */
 export function filterDictations(dictations: readonly Dictation[], filter: Filter): readonly Dictation[] {
   const { text = '', tagIds = [], from, to, urgent, delivery } = filter;
   let found = dictations;

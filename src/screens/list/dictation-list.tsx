@@ -1,24 +1,22 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { usePathname } from 'expo-router';
-import AudioLines from 'lucide-react-native/icons/audio-lines';
-import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
+import X from 'lucide-react-native/icons/x';
 import { useCallback, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Dictation } from '@/core/library/dictation';
-import { defaultName } from '@/core/library/names';
 import { common, useMessages } from '@/i18n';
-import { Button, EmptyState, GUTTER, IconButton, Screen, space, Text, useAnnouncement } from '@/ui';
-import { attempt } from '../shared/attempt';
+import { Button, IconButton, Screen, Text } from '@/ui';
 import { DictationSheet, type DictationStep } from '../shared/dictation-sheet/dictation-sheet';
-import { useEngine } from '../shared/engine';
-import { messages as sharedMessages } from '../shared/messages';
 import { recorderPath, useOpenOverList } from '../shared/routes';
 import { DictationRow } from './dictation-row';
 import { FilterBar } from './filter-bar';
+import { DeletedLink, MatchCount, NoDictations, NoMatches } from './list-notes';
 import { messages } from './messages';
+import { NewDictationKey } from './new-dictation-key';
+import { SelectionKeys } from './selection-keys';
 import { useFilter } from './use-filter';
+import { type Selection, useSelection } from './use-selection';
 
 const idOf = ({ id }: Dictation) => id;
 
@@ -27,15 +25,13 @@ const STAY_AT_OFFSET = { disabled: true };
 
 /** The start screen, or with `aside` the pane that stays beside the other screens. */
 export function DictationList({ aside }: { aside?: boolean }) {
-  const { dictations } = useEngine();
   const t = useMessages(messages);
-  const shared = useMessages(sharedMessages);
   const words = useMessages(common);
   const open = useOpenOverList();
   const pathname = usePathname();
-  const { filter, tags, found, total, change, clear } = useFilter();
+  const { filter, filtering, found, total, change, clear, ...choices } = useFilter();
+  const selection = useSelection(found);
   const list = useRef<FlashListRef<Dictation>>(null);
-  const creating = useRef(false);
   const [sheet, setSheet] = useState<{ dictationId: string; firstStep: DictationStep } | null>(null);
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const onSwipe = useCallback(
@@ -43,43 +39,54 @@ export function DictationList({ aside }: { aside?: boolean }) {
     [],
   );
   const isOpen = (id: string) => !!aside && pathname.startsWith(recorderPath(id));
+  const leaveDeleted = (ids: readonly string[]) => ids.some(isOpen) && open('/');
   const toTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
 
-  async function create() {
-    // A double tap makes one dictation.
-    if (creating.current) return;
-    creating.current = true;
-    const { id } = await dictations
-      .create(defaultName(shared.dictation, Date.now()))
-      .finally(() => (creating.current = false));
+  function showNew(id: string) {
     clear();
     toTop();
     open(recorderPath(id));
   }
 
+  const actions = (
+    <>
+      {total > 0 && <IconButton label={t.select} icon={ListChecks} onPress={selection.start} />}
+      <IconButton label={words.settings} icon={Settings} onPress={() => open('/settings')} />
+    </>
+  );
+
   return (
     <Screen
-      title={t.title}
+      title={selection.active ? <SelectionTitle count={selection.chosen.length} aside={aside} /> : t.title}
       onBack={null}
       aside={aside}
       scroll={total === 0}
       fullWidth
-      actions={<IconButton label={words.settings} icon={Settings} onPress={() => open('/settings')} />}
-      footer={<Button tone="primary" icon={Plus} label={t.newDictation} onPress={() => attempt(create())} />}
+      actions={selection.active ? <SelectionActions selection={selection} /> : actions}
+      footer={
+        selection.active ? (
+          <SelectionKeys selection={selection} onDelete={leaveDeleted} />
+        ) : (
+          <NewDictationKey onCreated={showNew} />
+        )
+      }
     >
       {total === 0 ? (
-        <EmptyState icon={AudioLines} title={t.empty} message={t.emptyDetail} />
+        <>
+          <NoDictations />
+          <DeletedLink />
+        </>
       ) : (
         <>
           <FilterBar
             filter={filter}
-            tags={tags}
+            {...choices}
             onChange={(changes) => {
               change(changes);
               toTop();
             }}
           />
-          <MatchCount count={found.length > 0 && found.length < total ? found.length : null} />
+          <MatchCount count={filtering ? found.length : null} onClear={clear} />
           <FlashList
             ref={list}
             data={found}
@@ -92,48 +99,47 @@ export function DictationList({ aside }: { aside?: boolean }) {
               <DictationRow
                 dictation={item}
                 current={isOpen(item.id)}
-                swiped={item.id === swipedId}
+                swiped={item.id === swipedId && !selection.active}
+                ticked={selection.has(item.id)}
+                onTick={selection.toggle}
                 onSwipe={onSwipe}
                 onOpen={open}
                 onSheet={setSheet}
               />
             )}
-            ListEmptyComponent={
-              <View style={styles.gutter}>
-                <EmptyState
-                  icon={SearchX}
-                  title={t.noMatches}
-                  message={t.noMatchesDetail}
-                  action={{ label: t.showAll, onPress: clear }}
-                />
-              </View>
-            }
+            ListEmptyComponent={<NoMatches onClear={clear} />}
+            ListFooterComponent={selection.active ? null : <DeletedLink inset />}
           />
         </>
       )}
       {sheet && (
-        <DictationSheet
-          {...sheet}
-          onClose={() => setSheet(null)}
-          onDelete={() => isOpen(sheet.dictationId) && open('/')}
-        />
+        <DictationSheet {...sheet} onClose={() => setSheet(null)} onDelete={() => leaveDeleted([sheet.dictationId])} />
       )}
     </Screen>
   );
 }
 
-function MatchCount({ count }: { count: number | null }) {
+function SelectionTitle({ count, aside }: { count: number; aside?: boolean }) {
   const t = useMessages(messages);
-  const text = count === null ? null : t.matches(count);
   return (
-    <View style={styles.gutter} {...useAnnouncement(text)}>
-      {text && (
-        <Text variant="label" color="quiet" style={styles.count}>
-          {text}
-        </Text>
-      )}
-    </View>
+    <Text variant="heading" maxScale={1.1} level={aside ? 2 : 1} aria-live="polite">
+      {t.selected(count)}
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({ gutter: { paddingHorizontal: GUTTER }, count: { paddingTop: space.xs } });
+function SelectionActions({ selection: { all, toggleAll, end } }: { selection: Selection }) {
+  const t = useMessages(messages);
+  return (
+    <>
+      <Button
+        compact
+        tone="link"
+        label={all ? t.none : t.all}
+        aria-label={all ? t.selectNone : t.selectAll}
+        onPress={toggleAll}
+      />
+      <IconButton label={t.endSelection} icon={X} onPress={end} />
+    </>
+  );
+}

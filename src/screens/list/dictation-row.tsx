@@ -5,37 +5,40 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { Dictation } from '@/core/library/dictation';
-import { common, useFormats, useMessages } from '@/i18n';
-import { GUTTER, IconButton, Line, makeStyles, space, type SwipeAction, SwipeRow, Text, Touchable } from '@/ui';
+import { isUrgent } from '@/core/library/search';
+import { common, useMessages } from '@/i18n';
+import { CheckMark, GUTTER, haptic, IconButton, makeStyles, space, type SwipeAction, SwipeRow, Touchable } from '@/ui';
 import { attempt } from '../shared/attempt';
 import { duplicate, openSendSheet } from '../shared/dictation-sheet/actions';
 import type { DictationStep } from '../shared/dictation-sheet/dictation-sheet';
 import { useEngine } from '../shared/engine';
 import { messages as sharedMessages } from '../shared/messages';
 import { recorderPath } from '../shared/routes';
-import { TagBadges } from '../shared/tag-badges';
-import { formatFrames } from '../shared/time';
 import { messages } from './messages';
+import { RowSummary } from './row-summary';
 
 interface DictationRowProps {
   dictation: Dictation;
   /** It is open beside the list. */
   current: boolean;
   swiped: boolean;
+  /** Undefined unless dictations are being selected. */
+  ticked: boolean | undefined;
+  onTick(id: string): void;
   onSwipe(id: string, swiped: boolean): void;
   onOpen(path: string): void;
   onSheet(sheet: { dictationId: string; firstStep: DictationStep }): void;
 }
 
 export const DictationRow = memo(function DictationRow(props: DictationRowProps) {
-  const { dictation, current, swiped, onSwipe, onOpen, onSheet } = props;
+  const { dictation, current, swiped, ticked, onTick, onSwipe, onOpen, onSheet } = props;
   const { id, name } = dictation;
   const styles = useStyles();
   const engine = useEngine();
   const t = useMessages(messages);
   const shared = useMessages(sharedMessages);
   const words = useMessages(common);
-  const format = useFormats();
+  const selecting = ticked !== undefined;
   const openSheet = (firstStep: DictationStep) => onSheet({ dictationId: id, firstStep });
 
   const actions: SwipeAction[] = [
@@ -44,31 +47,32 @@ export const DictationRow = memo(function DictationRow(props: DictationRowProps)
     { label: words.delete, icon: Trash, tone: 'record', onPress: () => openSheet('delete') },
   ];
 
+  function tick() {
+    haptic('tick');
+    onTick(id);
+  }
+
   // A swipe with a mouse ends in a click, which must open nothing.
+  const press = selecting
+    ? ({ role: 'checkbox', 'aria-checked': ticked, onPress: tick } as const)
+    : { onPress: () => !swiped && onOpen(recorderPath(id)), onLongPress: () => !swiped && tick() };
+
   return (
-    <SwipeRow actions={actions} open={swiped} onOpenChange={(open) => onSwipe(id, open)}>
-      <View testID="dictation-row" style={[styles.row, current && styles.current]}>
-        <Touchable
-          aria-current={current || undefined}
-          style={styles.main}
-          onPress={() => !swiped && onOpen(recorderPath(id))}
-        >
-          <View style={styles.firstLine}>
-            <Text variant="strong" numberOfLines={2} style={styles.name}>
-              {name}
-            </Text>
-            <Text variant="strong" tabular style={styles.duration}>
-              {formatFrames(dictation.frames)}
-            </Text>
-          </View>
-          <Line wrap gap="xs">
-            <Text variant="small" color="quiet" tabular style={styles.date}>
-              {format.dateTime(dictation.createdAt)}
-            </Text>
-            {dictation.tagIds.length > 0 && <TagBadges dictation={dictation} limit={3} />}
-          </Line>
+    <SwipeRow actions={actions} enabled={!selecting} open={swiped} onOpenChange={(open) => onSwipe(id, open)}>
+      <View testID="dictation-row" style={[styles.row, (ticked ?? current) && styles.marked]}>
+        <Touchable aria-current={current || undefined} style={[styles.main, selecting && styles.alone]} {...press}>
+          {selecting && <CheckMark checked={ticked} />}
+          <RowSummary dictation={dictation} />
         </Touchable>
-        <IconButton label={t.actionsFor(name)} icon={EllipsisVertical} onPress={() => !swiped && openSheet('menu')} />
+        {!selecting && (
+          <IconButton
+            label={t.actionsFor(name)}
+            icon={EllipsisVertical}
+            style={styles.menu}
+            onPress={() => !swiped && openSheet('menu')}
+          />
+        )}
+        {isUrgent(dictation) && <View style={styles.urgent} />}
         <View style={styles.rule} />
       </View>
     </SwipeRow>
@@ -76,12 +80,19 @@ export const DictationRow = memo(function DictationRow(props: DictationRowProps)
 });
 
 const useStyles = makeStyles((colors) => ({
-  row: { flexDirection: 'row', paddingRight: space.xs },
-  current: { backgroundColor: colors.signalWash },
-  main: { flex: 1, gap: space.xs, paddingVertical: space.md, paddingLeft: GUTTER, paddingRight: space.xs },
-  firstLine: { flexDirection: 'row', gap: space.md },
-  name: { flex: 1 },
-  duration: { flexShrink: 0 },
-  date: { marginRight: space.xs },
+  row: { flexDirection: 'row' },
+  marked: { backgroundColor: colors.signalWash },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+    paddingLeft: GUTTER,
+    paddingRight: space.xs,
+  },
+  alone: { paddingRight: GUTTER },
+  menu: { marginRight: space.xs },
+  urgent: { position: 'absolute', left: 0, top: 0, bottom: 1, width: 6, backgroundColor: colors.signal },
   rule: { position: 'absolute', left: GUTTER, right: GUTTER, bottom: 0, height: 1, backgroundColor: colors.rule },
 }));

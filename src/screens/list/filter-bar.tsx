@@ -1,22 +1,27 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import Zap from 'lucide-react-native/icons/zap';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Tag } from '@/core/library/dictation';
 import type { Filter } from '@/core/library/search';
 import { useMessages } from '@/i18n';
 import { Chip, GUTTER, IconButton, space, TextField } from '@/ui';
+import { messages as detailMessages } from '../shared/job-details/messages';
 import { DateFilter } from './date-filter';
 import { messages } from './messages';
+import { StatusFilter } from './status-filter';
 
 interface FilterBarProps {
   filter: Filter;
   tags: readonly Tag[];
+  offerUrgent: boolean;
   onChange(changes: Filter): void;
 }
 
-export function FilterBar({ filter, tags, onChange }: FilterBarProps) {
+export function FilterBar({ filter, tags, offerUrgent, onChange }: FilterBarProps) {
   const t = useMessages(messages);
-  const { text = '', tagIds = [], from, to } = filter;
+  const details = useMessages(detailMessages);
+  const { text = '', tagIds = [], from, to, delivery, urgent = false } = filter;
   const toggle = (id: string) =>
     onChange({ tagIds: tagIds.includes(id) ? tagIds.filter((other) => other !== id) : [...tagIds, id] });
 
@@ -26,7 +31,7 @@ export function FilterBar({ filter, tags, onChange }: FilterBarProps) {
         <TextField
           hideLabel
           label={t.search}
-          placeholder={t.search}
+          placeholder={t.searchIn}
           icon={Search}
           value={text}
           onChangeText={(typed) => onChange({ text: typed })}
@@ -44,6 +49,10 @@ export function FilterBar({ filter, tags, onChange }: FilterBarProps) {
         contentContainerStyle={styles.chips}
       >
         <DateFilter from={from} to={to} onChange={onChange} />
+        <StatusFilter delivery={delivery} onChange={onChange} />
+        {offerUrgent && (
+          <Chip icon={Zap} label={details.urgent} selected={urgent} onPress={() => onChange({ urgent: !urgent })} />
+        )}
         {tags.map(({ id, label }) => (
           <Chip key={id} label={label} selected={tagIds.includes(id)} onPress={() => toggle(id)} />
         ))}

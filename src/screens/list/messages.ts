@@ -1,4 +1,4 @@
-import { defineMessages, plural } from '@/i18n';
+import { defineMessages, formats, plural } from '@/i18n';
 
 export const messages = defineMessages({
   title: { en: 'Dictations', de: 'Diktate' },
@@ -10,8 +10,8 @@ export const messages = defineMessages({
   },
   noMatches: { en: 'No dictation matches.', de: 'Kein Diktat gefunden.' },
   noMatchesDetail: {
-    en: 'Try fewer words, other dates or other tags.',
-    de: 'Versuchen Sie es mit weniger Wörtern, einem anderen Zeitraum oder anderen Schlagwörtern.',
+    en: 'Try fewer words or fewer filters.',
+    de: 'Versuchen Sie es mit weniger Wörtern oder weniger Filtern.',
   },
   showAll: { en: 'Show all', de: 'Alle anzeigen' },
   matches: {
@@ -20,6 +20,7 @@ export const messages = defineMessages({
   },
   choose: { en: 'Choose a dictation, or start a new one.', de: 'Wählen Sie ein Diktat oder beginnen Sie ein neues.' },
   search: { en: 'Search', de: 'Suchen' },
+  searchIn: { en: 'Name or job details', de: 'Name oder Auftragsdaten' },
   clearSearch: { en: 'Clear search', de: 'Suche leeren' },
   filters: { en: 'Filters', de: 'Filter' },
   date: { en: 'Date', de: 'Zeitraum' },
@@ -33,6 +34,28 @@ export const messages = defineMessages({
   endBeforeStart: {
     en: 'The last day lies before the first. Change one of them.',
     de: 'Der letzte Tag liegt vor dem ersten. Ändern Sie eines der beiden Daten.',
+  },
+  status: { en: 'Delivery', de: 'Versand' },
+  anyStatus: { en: 'Any status', de: 'Jeder Status' },
+  unsent: { en: 'Not sent yet', de: 'Noch nicht gesendet' },
+  unsentDetail: { en: 'Also those changed after sending', de: 'Auch nach dem Senden geänderte' },
+  queued: { en: 'On its way', de: 'Unterwegs' },
+  failed: { en: 'Failed', de: 'Fehlgeschlagen' },
+  sent: { en: 'Sent', de: 'Gesendet' },
+
+  select: { en: 'Select dictations', de: 'Diktate auswählen' },
+  selected: {
+    en: (count: number) => `${formats().number(count)} selected`,
+    de: (count: number) => `${formats().number(count)} ausgewählt`,
+  },
+  all: { en: 'All', de: 'Alle' },
+  selectAll: { en: 'Select all', de: 'Alle auswählen' },
+  none: { en: 'None', de: 'Keine' },
+  selectNone: { en: 'Select none', de: 'Keine auswählen' },
+  endSelection: { en: 'End selection', de: 'Auswahl beenden' },
+  tagSeveral: {
+    en: (count: number) => plural(count, 'Tags of # dictation', 'Tags of # dictations'),
+    de: (count: number) => plural(count, 'Schlagwörter für # Diktat', 'Schlagwörter für # Diktate'),
   },
   actionsFor: { en: (name: string) => `Actions for ${name}`, de: (name: string) => `Aktionen für ${name}` },
 });

@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { type Filter, filterDictations } from '@/core/library/search';
+import { type Filter, filterDictations, isUrgent } from '@/core/library/search';
+import { countTags } from '@/core/library/tags';
 import { useEngine } from '../shared/engine';
 
 /** The list's filter and the dictations that pass it. Typing never waits for the rows. */
@@ -14,11 +15,15 @@ export function useFilter() {
   );
   const applied = useDeferredValue(filter);
   const found = useMemo(() => filterDictations(dictations, applied), [dictations, applied]);
+  const used = useMemo(() => ({ tags: countTags(dictations), urgent: dictations.some(isUrgent) }), [dictations]);
 
   return {
     filter,
-    tags,
+    /** Only chips that can find something are offered, and those that are on. */
+    tags: tags.filter(({ id }) => used.tags.has(id) || filter.tagIds?.includes(id)),
+    offerUrgent: used.urgent || !!filter.urgent,
     found,
+    filtering: found !== dictations,
     total: dictations.length,
     change: (changes: Filter) => setChosen((before) => ({ ...before, ...changes })),
     clear: () => setChosen({}),

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import type { Dictation } from '@/core/library/dictation';
+import { isUrgent } from '@/core/library/search';
+import { useFormats, useMessages } from '@/i18n';
+import { Badge, Line, space, Text, useLargeText } from '@/ui';
+import { messages as detailMessages } from '../shared/job-details/messages';
+import { TagBadges } from '../shared/tag-badges';
+import { formatFrames } from '../shared/time';
+
+/** The words of a row. Large text gives the name the whole width. */
+export function RowSummary({ dictation }: { dictation: Dictation }) {
+  const { name, details, frames, createdAt, tagIds } = dictation;
+  const { urgent } = useMessages(detailMessages);
+  const format = useFormats();
+  const large = useLargeText();
+  const job = [details.reference, details.workType].filter(Boolean).join(' · ');
+  const duration = (
+    <Text variant={large ? 'label' : 'strong'} tabular style={styles.duration}>
+      {formatFrames(frames)}
+    </Text>
+  );
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.firstLine}>
+        <Text variant="strong" numberOfLines={large ? 3 : 2} style={styles.name}>
+          {name}
+        </Text>
+        {!large && duration}
+      </View>
+      {job !== '' && (
+        <Text variant="small" numberOfLines={1}>
+          {job}
+        </Text>
+      )}
+      <Line wrap gap="xs">
+        <Text variant="small" color="quiet" tabular style={styles.date}>
+          {format.dateTime(createdAt)}
+        </Text>
+        {large && duration}
+        {isUrgent(dictation) && <Badge tone="primary" label={urgent} />}
+        {tagIds.length > 0 && <TagBadges dictation={dictation} limit={3} />}
+      </Line>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, gap: space.xs },
+  firstLine: { flexDirection: 'row', gap: space.md },
+  name: { flex: 1 },
+  duration: { flexShrink: 0 },
+  date: { marginRight: space.xs },
+});

@@ -1,0 +1,41 @@
+import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
+import type { Filter } from '@/core/library/search';
+import { useMessages } from '@/i18n';
+import { Chip, RadioGroup, Sheet } from '@/ui';
+import { messages } from './messages';
+
+type Choice = Pick<Filter, 'delivery'>;
+
+export function StatusFilter({ delivery, onChange }: Choice & { onChange(choice: Choice): void }) {
+  const t = useMessages(messages);
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        icon={Send}
+        label={delivery ? t[delivery] : t.status}
+        aria-label={delivery && `${t.status}: ${t[delivery]}`}
+        tone={delivery ? 'primary' : 'neutral'}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet flush title={t.status} onClose={() => setOpen(false)}>
+          <RadioGroup
+            label={t.status}
+            value={delivery ?? 'any'}
+            options={[
+              { value: 'any', label: t.anyStatus },
+              { value: 'unsent', label: t.unsent, detail: t.unsentDetail },
+              ...(['queued', 'failed', 'sent'] as const).map((value) => ({ value, label: t[value] })),
+            ]}
+            onChange={(value) => {
+              setOpen(false);
+              onChange({ delivery: value === 'any' ? undefined : value });
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
