@@ -1,3 +1,5 @@
+import { Presets } from './delivery/presets/presets';
+import { Deliveries } from './delivery/queue/deliveries';
 import { Editors } from './editing/editors';
 import { Exporter } from './export/exporter';
 import { Dictations } from './library/dictations';
@@ -18,15 +20,18 @@ export interface EngineOptions {
 /** The whole product without a screen. */
 export class Engine extends Parts {
   readonly editors: Editors = new Editors(this);
-  readonly dictations: Dictations = new Dictations(this, this.editors);
+  readonly dictations: Dictations = new Dictations(this, this.editors, () => this.deliveries);
   readonly tags = new Tags(this.library, () => this.platform.newId());
   readonly exporter: Exporter = new Exporter(this, this.dictations);
+  readonly presets: Presets = new Presets(this);
+  readonly deliveries: Deliveries = new Deliveries(this, this.presets, this.exporter);
 
   async close(): Promise<void> {
     await this.turn(async () => {
       this.player.stop();
       await Promise.all([this.recorder.stop(), this.monitor.stop()]);
     });
+    await this.deliveries.close();
     await this.backgroundDone();
     await this.store.close();
   }
@@ -34,19 +39,22 @@ export class Engine extends Parts {
 
 /** Opening is recovery: whatever a crash left unfinished is finished here. */
 export async function openEngine(platform: Platform, { recoveredWord = 'Recovered' }: EngineOptions = {}) {
-  const { loaded: engine, repaired } = await openStore(
-    platform,
-    async (store) => new Engine(platform, store, await Library.load(store), await Settings.load(store)),
-  );
+  const { loaded: engine, repaired } = await openStore(platform, async (store) => {
+    const loaded = new Engine(platform, store, await Library.load(store), await Settings.load(store));
+    await loaded.presets.load();
+    await loaded.deliveries.load();
+    return loaded;
+  });
   // On a full disk these fail, and the user must still get in to make room.
   await rebuildLibrary(engine, recoveredWord, repaired).catch(engine.notices.failed);
   await engine.recovery.retry().catch(engine.notices.failed);
   await tidyUp(engine).catch(engine.notices.failed);
+  await engine.deliveries.start();
   return engine;
 }
 
 /** Only after a complete, good load. */
-async function tidyUp({ store, platform, dictations, exporter }: Engine): Promise<void> {
+async function tidyUp({ store, platform, dictations, exporter, presets }: Engine): Promise<void> {
   const abandoned = `state <> 'saved' AND state = 'open' AND intent IS NULL`;
   if ((await store.read(`SELECT 1 FROM takes WHERE ${abandoned}`)).length > 0) {
     await store.commit([[`UPDATE takes SET state = 'unused' WHERE ${abandoned}`]]);
@@ -54,4 +62,5 @@ async function tidyUp({ store, platform, dictations, exporter }: Engine): Promis
   await exporter.clear();
   await dictations.deleteExpired();
   await sweepTakes(store, platform.files);
+  await presets.tidyUp();
 }

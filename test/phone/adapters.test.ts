@@ -1,6 +1,7 @@
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { openEngine } from '@/core/engine';
 import { contracts } from '@/core/ports/contracts';
+import { createDeliveryPorts as nodeDeliveryPorts } from '@/platform/node/delivery';
 import { createDatabaseFile } from '@/platform/phone/database';
 import { createPhonePlatform } from '@/platform/phone/platform';
 import { system } from './fakes/audio-api';
@@ -10,6 +11,7 @@ vi.mock('expo-file-system', () => import('./fakes/file-system'));
 vi.mock('expo-sqlite', () => import('./fakes/sqlite'));
 vi.mock('react-native-audio-api', () => import('./fakes/audio-api'));
 vi.mock('react-native-quick-crypto', () => import('node:crypto'));
+vi.mock('@/platform/phone/delivery', () => ({ createDeliveryPorts: () => nodeDeliveryPorts() }));
 vi.mock('@/platform/phone/shell', () => ({ shell: {} }));
 vi.stubGlobal('requestIdleCallback', (run) => setImmediate(run));
 

@@ -14,6 +14,9 @@ const RETRIES = {
   'too-large': false,
   'insecure-address': false,
   'not-available-here': false,
+  'no-mail-account': false,
+  'mail-interrupted': false,
+  'preset-removed': false,
 } as const;
 
 export type DeliveryErrorCode = keyof typeof RETRIES;

@@ -1,7 +1,7 @@
 import { checked } from '../checked';
+import type { Deliveries } from '../delivery/queue/deliveries';
 import { clearHistory, planClearing, type HistoryCost } from '../editing/clear-history';
 import type { Editors } from '../editing/editors';
-import { AppError } from '../errors';
 import type { Parts } from '../parts';
 import type { Statement } from '../ports/database';
 import { sweepTakes } from '../takes/sweep';
@@ -21,7 +21,7 @@ export class Dictations {
   constructor(
     private readonly parts: Parts,
     private readonly editors: Editors,
-    private readonly isBeingSent: (id: string) => Promise<boolean> | boolean = () => false,
+    private readonly deliveries: () => Pick<Deliveries, 'keepAudio' | 'forgetDeleted'>,
   ) {}
 
   /** Screens pass `defaultName`. */
@@ -80,7 +80,7 @@ export class Dictations {
   async clearHistory(id: string): Promise<void> {
     const editor = await this.editors.get(id);
     await editor.transport.atRest(async () => {
-      if (await this.isBeingSent(id)) throw new AppError('busy', 'A delivery still needs this history');
+      await this.deliveries().keepAudio([id], 'clear-history');
       await clearHistory(editor, this.parts);
     });
     await this.parts.storage.checkRoom();
@@ -102,10 +102,12 @@ export class Dictations {
 
   async deleteForGood(ids: readonly string[]): Promise<void> {
     const { library, store, platform, notices, storage, recovery } = this.parts;
+    await this.deliveries().keepAudio(ids, 'delete');
     await this.whenSilent(ids, () => library.change(() => ({ remove: ids })));
     for (const id of ids) this.editors.forget(id);
     notices.dismissWhere((notice) => 'dictationId' in notice && ids.includes(notice.dictationId));
     // The dictations are gone either way. What cannot be removed now goes at the next launch.
+    await this.deliveries().forgetDeleted().catch(notices.failed);
     await sweepTakes(store, platform.files).then(() => recovery.retry(), notices.failed);
     await storage.checkRoom();
   }

@@ -1,11 +1,12 @@
 import type { Decoder, Microphone, Speaker } from './audio';
 import type { Clock } from './clock';
 import type { DatabaseFile } from './database';
+import type { DeliveryPorts } from './delivery';
 import type { Files } from './files';
 import type { Shell } from './shell';
 
 /** All that differs between the phone, the browser and Node. */
-export interface Platform {
+export interface Platform extends DeliveryPorts {
   files: Files;
   database: DatabaseFile;
   microphone: Microphone;

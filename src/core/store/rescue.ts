@@ -3,7 +3,7 @@ import type { Database, DatabaseFile, SqlValue, Statement } from '../ports/datab
 type Row = Record<string, SqlValue>;
 
 /** In the order in which they refer to each other. */
-const SHARED_TABLES = ['settings', 'tags', 'presets'];
+const SHARED_TABLES = ['settings', 'tags', 'presets', 'jobs', 'looseSecrets'];
 const TABLES_BY_DICTATION = ['versions', 'takeUses', 'marks'];
 
 const WITHOUT_HISTORY = { version: null, redoTip: null, frames: 0, sentVersion: null };
@@ -22,9 +22,7 @@ export async function rescueRows(file: DatabaseFile): Promise<Statement[]> {
     }
     for (const dictation of await rowsOf(database, 'dictations')) {
       const history = await historyOf(database, dictation.id!).catch(() => null);
-      // The queue is not rescued, and the user must see that these never went out.
-      const deliveryStatus = dictation.deliveryStatus === 'queued' ? 'failed' : dictation.deliveryStatus!;
-      statements.push(insert('dictations', { ...dictation, deliveryStatus, ...(history ? {} : WITHOUT_HISTORY) }));
+      statements.push(insert('dictations', { ...dictation, ...(history ? {} : WITHOUT_HISTORY) }));
       for (const statement of history ?? []) statements.push(statement);
     }
     return statements;

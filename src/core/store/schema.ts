@@ -41,6 +41,11 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     // A new database may stand where a lost one stood, beside that one's audio.
     `INSERT INTO chores VALUES ('adopt-takes')`,
   ],
+  [
+    `CREATE TABLE presets (id TEXT PRIMARY KEY, body TEXT NOT NULL)`,
+    `CREATE TABLE jobs (id TEXT PRIMARY KEY, body TEXT NOT NULL)`,
+    `CREATE TABLE looseSecrets (ref TEXT PRIMARY KEY) WITHOUT ROWID`,
+  ],
 ];
 
 export const FORMAT_VERSION = MIGRATIONS.length;

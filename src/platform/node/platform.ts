@@ -5,6 +5,7 @@ import type { Platform } from '@/core/ports/platform';
 import { timerClock } from '../shared/timer-clock';
 import { nodeDatabase } from './database';
 import { nodeDecoder } from './decoder';
+import { createDeliveryPorts } from './delivery';
 import { nodeFiles } from './files';
 import { FileMicrophone } from './microphone';
 import { PathShell } from './shell';
@@ -26,6 +27,7 @@ export function nodePlatform(folder: string): NodePlatform {
     decoder: nodeDecoder,
     clock: { ...timerClock, breathe: () => nextTurn() },
     shell: new PathShell(folder),
+    ...createDeliveryPorts(),
     newId: randomUUID,
   };
 }

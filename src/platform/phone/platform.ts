@@ -3,6 +3,7 @@ import type { Platform } from '@/core/ports/platform';
 import { clock } from './clock';
 import { createDatabaseFile } from './database';
 import { decoder } from './decoder';
+import { createDeliveryPorts } from './delivery';
 import { files } from './files';
 import { microphone } from './microphone';
 import { shell } from './shell';
@@ -17,6 +18,7 @@ export function createPhonePlatform(): Platform {
     decoder,
     clock,
     shell,
+    ...createDeliveryPorts(),
     newId: () => randomUUID(),
   };
 }

@@ -12,7 +12,7 @@ export function clearSharedCopies(): void {
   if (outbox().exists) outbox().delete();
 }
 
-async function namedCopy({ path, name }: NamedFile): Promise<File> {
+export async function namedCopy({ path, name }: NamedFile): Promise<File> {
   const folder = new Directory(outbox(), String(Date.now()));
   folder.create({ intermediates: true, idempotent: true });
   const copy = new File(folder, name);

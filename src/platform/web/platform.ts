@@ -2,6 +2,7 @@ import type { Platform } from '@/core/ports/platform';
 import { clock } from './clock';
 import { createDatabaseFile } from './database';
 import { decoder } from './decoder';
+import { createDeliveryPorts } from './delivery';
 import { createFiles } from './files';
 import { createMicrophone } from './microphone';
 import { shell } from './shell';
@@ -16,6 +17,7 @@ export function createWebPlatform(): Platform {
     decoder,
     clock,
     shell,
+    ...createDeliveryPorts(),
     newId: () => crypto.randomUUID(),
   };
 }

@@ -1,0 +1,122 @@
+import { strToU8 } from 'fflate';
+import { loadMarks, placeMarks } from '../../editing/marks';
+import { AppError } from '../../errors';
+import type { Exporter } from '../../export/exporter';
+import { FORMATS } from '../../export/formats';
+import { withReader, writeWhole } from '../../file-access';
+import type { LongWork } from '../../pace';
+import type { Parts } from '../../parts';
+import type { NamedFile } from '../../ports/shell';
+import type { Job } from './job';
+import type { JobList } from './job-list';
+import { jobSheetText } from './job-sheet';
+
+export const OUTBOX_FOLDER = 'outbox';
+
+export const audioOf = ({ id, format, fileName }: Job): NamedFile => ({
+  path: `${OUTBOX_FOLDER}/${id}.${format}`,
+  name: fileName,
+  mimeType: FORMATS[format].mimeType,
+});
+
+/** Has the name that the audio got, so that the two stay a pair after a collision. */
+export function sheetOf({ id, jobSheet, fileName, receipt }: Job): NamedFile | null {
+  if (jobSheet === 'none') return null;
+  const name = (receipt?.remoteName ?? fileName).replace(/\.[^.]*$/, '.txt');
+  return { path: `${OUTBOX_FOLDER}/${id}.${jobSheet}.txt`, name, mimeType: 'text/plain' };
+}
+
+export const filesOf = (job: Job): NamedFile[] => [audioOf(job), sheetOf(job)].filter((file) => file !== null);
+
+/** Half an upload can be finished only with the same bytes. Any other failed job is rendered again. */
+const keepsFiles = ({ status, isOnlyCopy, checkpoints }: Job): boolean =>
+  status === 'pending' || (status === 'failed' && (isOnlyCopy || checkpoints.audio !== undefined));
+
+/** The jobs' rendered files. */
+export class Outbox {
+  /** By job, the end of the line of those who work on its files. */
+  private readonly lines = new Map<string, Promise<unknown>>();
+  private readonly readers = new Map<string, number>();
+
+  constructor(
+    private readonly parts: Parts,
+    private readonly exporter: Exporter,
+    private readonly jobs: JobList,
+  ) {}
+
+  /** Renders what is missing, and keeps the files until `use` ends. */
+  async with<Result>(id: string, work: LongWork, use: (job: Job) => Promise<Result>): Promise<Result> {
+    this.readers.set(id, (this.readers.get(id) ?? 0) + 1);
+    try {
+      await this.inLine(id, () => this.render(this.jobs.get(id), work));
+      return await use(this.jobs.get(id));
+    } finally {
+      const left = this.readers.get(id)! - 1;
+      if (left > 0) this.readers.set(id, left);
+      else this.readers.delete(id);
+    }
+  }
+
+  /** Removes every file that no job needs. */
+  async sweep(): Promise<void> {
+    const { files } = this.parts.platform;
+    for (const { name } of await files.list(OUTBOX_FOLDER)) {
+      const [id, path] = [name.split('.')[0]!, `${OUTBOX_FOLDER}/${name}`];
+      const isNeeded = () => {
+        const job = this.jobs.find(id);
+        return this.readers.has(id) || (!!job && keepsFiles(job) && filesOf(job).some((file) => file.path === path));
+      };
+      if (!isNeeded()) await this.inLine(id, async () => isNeeded() || files.remove(path));
+    }
+  }
+
+  private inLine(id: string, step: () => Promise<unknown>): Promise<unknown> {
+    const done = (this.lines.get(id) ?? Promise.resolve()).then(step);
+    const end: Promise<unknown> = done.catch(() => {}).then(() => this.lines.get(id) === end && this.lines.delete(id));
+    this.lines.set(id, end);
+    return done;
+  }
+
+  private async render(job: Job, work: LongWork): Promise<void> {
+    const { files } = this.parts.platform;
+    const { path } = audioOf(job);
+    if (!job.rendered || job.rendered.size !== (await this.sizeOf(path))) {
+      if (job.isOnlyCopy) throw new AppError('not-found', 'The audio has been deleted');
+      const { dictationId, version, format } = job;
+      await this.whole(path, (draft) => this.exporter.render({ ...work, dictationId, version, format, path: draft }));
+      const rendered = { size: (await this.sizeOf(path))!, md5: await files.digest(path, 'md5') };
+      const isSame = rendered.md5 === job.rendered?.md5;
+      await this.jobs.update(job.id, ({ checkpoints: { audio, sheet } }) => ({
+        rendered,
+        checkpoints: { audio: isSame ? audio : undefined, sheet },
+      }));
+    }
+    const sheet = sheetOf(job);
+    if (sheet && job.jobSheet !== 'none' && !(await this.sizeOf(sheet.path))) {
+      const text = jobSheetText(job.facts, job.isOnlyCopy ? [] : await this.marksOf(job), job.jobSheet);
+      await this.whole(sheet.path, (draft) => writeWhole(files, draft, (writer) => writer.append(strToU8(text))));
+      await this.jobs.update(
+        job.id,
+        ({ checkpoints }) => !!checkpoints.sheet && { checkpoints: { audio: checkpoints.audio } },
+      );
+    }
+  }
+
+  /** So that a crash leaves no half file that passes for a whole one. */
+  private async whole(path: string, write: (draft: string) => Promise<void>): Promise<void> {
+    await write(`${path}.part`);
+    await this.parts.platform.files.move(`${path}.part`, path);
+  }
+
+  private async marksOf({ dictationId, version }: Job) {
+    const history = await this.parts.histories.read(dictationId);
+    return placeMarks(await loadMarks(this.parts.store, dictationId), history.soundOf(history.version(version)));
+  }
+
+  private sizeOf(path: string): Promise<number | null> {
+    return withReader(this.parts.platform.files, path, async ({ size }) => size).catch((error: unknown) => {
+      if (error instanceof AppError && error.code === 'not-found') return null;
+      throw error;
+    });
+  }
+}
