@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-export type AwakeReason = 'recording' | 'uploading';
+export type AwakeReason = 'recording' | 'uploading' | 'transferring';
 
 /** Whether the screen has to stay on. Each platform follows `state`. */
 export class Awake {

@@ -11,6 +11,7 @@ import { Parts } from './parts';
 import type { Platform } from './ports/platform';
 import { openStore } from './store/open-store';
 import { sweepTakes } from './takes/sweep';
+import { Transfers } from './transfers';
 
 export interface EngineOptions {
   /** Names the dictations that are rebuilt from their audio, in the device's language. */
@@ -25,6 +26,7 @@ export class Engine extends Parts {
   readonly exporter: Exporter = new Exporter(this, this.dictations);
   readonly presets: Presets = new Presets(this);
   readonly deliveries: Deliveries = new Deliveries(this, this.presets, this.exporter);
+  readonly transfers: Transfers = new Transfers(this, this.dictations);
 
   async close(): Promise<void> {
     await this.turn(async () => {

@@ -16,6 +16,9 @@ export type ErrorCode =
   | 'invalid-tag'
   | 'invalid-input'
   | 'not-found'
+  | 'not-a-backup'
+  | 'backup-damaged'
+  | 'backup-repacked'
   | 'busy'
   | 'cancelled'
   | 'unexpected';

@@ -68,6 +68,18 @@ export const errorMessages = defineMessages({
     en: 'This item no longer exists. Go back and choose another.',
     de: 'Dieser Eintrag ist nicht mehr vorhanden. Gehen Sie zurück und wählen Sie einen anderen.',
   },
+  'not-a-backup': {
+    en: 'This file is not a backup of this app. Choose the zip file that “Save a backup” made.',
+    de: 'Diese Datei ist keine Sicherung dieser App. Wählen Sie die ZIP-Datei, die mit „Sicherung speichern“ erstellt wurde.',
+  },
+  'backup-damaged': {
+    en: 'This backup is damaged or incomplete, and nothing was changed. Copy the file again, or choose another backup.',
+    de: 'Diese Sicherung ist beschädigt oder unvollständig. Es wurde nichts geändert. Kopieren Sie die Datei erneut oder wählen Sie eine andere Sicherung.',
+  },
+  'backup-repacked': {
+    en: 'This zip file has a password or an unusual compression. Unpack it and zip it again without either.',
+    de: 'Diese ZIP-Datei hat ein Passwort oder eine unübliche Komprimierung. Entpacken Sie sie und packen Sie sie ohne beides neu.',
+  },
   busy: {
     en: 'A recording or another task is still running. Finish it, then try again.',
     de: 'Eine Aufnahme oder ein anderer Vorgang läuft noch. Beenden Sie diesen und versuchen Sie es erneut.',

@@ -8,8 +8,9 @@ import { nodePlatform } from '@/platform/node/platform';
 import { editingSteps } from './editing-steps';
 import { librarySteps } from './library-steps';
 import { Session, type Step } from './session';
+import { transferSteps } from './transfer-steps';
 
-const steps: Record<string, Step> = { ...librarySteps, ...editingSteps };
+const steps: Record<string, Step> = { ...librarySteps, ...editingSteps, ...transferSteps };
 const lineSchema = z.looseObject({ do: z.enum(Object.keys(steps)) });
 
 const print = (line: object): void => console.log(JSON.stringify(line));

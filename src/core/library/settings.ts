@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { checked } from '../checked';
+import type { Statement } from '../ports/database';
 import type { Store } from '../store/store';
 import { detailsSchema, type JobDetails } from './details';
 
@@ -14,7 +15,7 @@ export const SETTING_RANGES = {
 
 const within = ({ min, max }: { min: number; max: number }) => z.number().min(min).max(max);
 
-const settingsSchema = z.strictObject({
+export const settingsSchema = z.strictObject({
   quality: z.enum(['low', 'standard', 'high', 'wav']),
   noiseReduction: z.boolean(),
   voiceActivation: z.boolean(),
@@ -57,6 +58,10 @@ const DEFAULTS: SettingValues = {
   shortcuts: {},
 };
 
+export function putSetting([key, value]: readonly [string, unknown]): Statement {
+  return ['INSERT OR REPLACE INTO settings VALUES (?, ?)', key, JSON.stringify(value)];
+}
+
 export class Settings {
   private readonly turn = pLimit(1);
 
@@ -87,9 +92,7 @@ export class Settings {
   async update(changes: Partial<SettingValues>): Promise<void> {
     const values = checked(settingsSchema.partial(), changes);
     const entries = Object.entries(values).filter(([, value]) => value !== undefined);
-    await this.store.commit(
-      entries.map(([key, value]) => ['INSERT OR REPLACE INTO settings VALUES (?, ?)', key, JSON.stringify(value)]),
-    );
+    await this.store.commit(entries.map(putSetting));
     this.state.setState(Object.fromEntries(entries));
   }
 }

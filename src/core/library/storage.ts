@@ -3,7 +3,7 @@ import type { Files } from '../ports/files';
 import type { Store } from '../store/store';
 
 const WARN_BELOW_BYTES = 50_000_000;
-const STOP_BELOW_BYTES = 10_000_000;
+export const STOP_BELOW_BYTES = 10_000_000;
 
 export type Room = 'enough' | 'low' | 'full';
 

@@ -12,6 +12,12 @@ export interface PickedFile extends FileReader {
   readonly name: string;
 }
 
+export interface DropListener {
+  /** Whether files are being dragged over the window. */
+  onOver(isOver: boolean): void;
+  onDrop(files: PickedFile[]): void;
+}
+
 /** The system's own sheets and pickers. */
 export interface Shell {
   /** Opens the share sheet; a browser that cannot share files downloads instead. */
@@ -20,6 +26,8 @@ export interface Shell {
   save(file: NamedFile): Promise<boolean>;
   /** Null if the user cancels. */
   pick(kind: 'audio' | 'backup' | 'key'): Promise<PickedFile | null>;
+  /** Absent where nothing can be dropped. Returns the function that stops listening. */
+  listenForDrops?: (listener: DropListener) => () => void;
   /** Absent where a page cannot open the system's settings. */
   openSystemSettings?: () => Promise<void>;
 }

@@ -56,7 +56,7 @@ export class TakeWriter {
 
   /** Appends the oldest held frames, as far as the take has room. */
   keep(count: number): void {
-    const fitting = Math.min(count, MAX_TAKE_FRAMES - this.frames);
+    const fitting = Math.min(count, this.maxFrames - this.frames);
     for (const { bytes, peak } of this.held.splice(0, fitting)) {
       this.peaks.values[this.frames++] = peak;
       // Between AAC packets the decoder's overlap is the crossfade.

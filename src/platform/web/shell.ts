@@ -1,8 +1,13 @@
 import type { NamedFile, PickedFile, Shell } from '@/core/ports/shell';
+import { listenForDrops } from './drop';
 import { browserFileAt } from './files';
 import { throwStorageError } from './storage-worker';
 
-const ACCEPTED = { audio: 'audio/*,.m4a,.mp4,.aac,.3gp,.amr,.opus', backup: '.zip,application/zip', key: '' };
+const ACCEPTED = {
+  audio: 'audio/*,.m4a,.mp4,.aac,.3gp,.amr,.opus,.webm,.mov,.dss,.ds2',
+  backup: '.zip,application/zip',
+  key: '',
+};
 /** A page never learns that its download has begun. */
 const DOWNLOAD_URL_LIFE_MS = 60_000;
 
@@ -45,6 +50,8 @@ export const shell: Shell = {
     download(await detachedCopy(named));
     return true;
   },
+
+  listenForDrops: (listener) => listenForDrops(listener, picked),
 
   pick: (kind) =>
     new Promise((resolve) => {

@@ -1,0 +1,54 @@
+import Import from 'lucide-react-native/icons/import';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { PickedFile } from '@/core/ports/shell';
+import { useMessages } from '@/i18n';
+import { Banner, Button, EmptyState, IconButton, Sheet, Text } from '@/ui';
+import { attempt } from '../shared/attempt';
+import { useEngine } from '../shared/engine';
+import { LongTaskStatus } from '../shared/long-task';
+import { messages } from './messages';
+import { useImport } from './use-import';
+
+/** Opens the file picker. While it is mounted, files can also be dropped anywhere on a browser's window. */
+export function ImportButton() {
+  const { shell } = useEngine().platform;
+  const t = useMessages(messages);
+  const { task, current, failures, start, dismiss } = useImport();
+  const [over, setOver] = useState(false);
+  const pick = () => attempt(shell.pick('audio').then((file) => file && start([file])));
+  const onDrop = useEffectEvent((files: PickedFile[]) => start(files));
+  useEffect(() => shell.listenForDrops?.({ onOver: setOver, onDrop }), [shell]);
+
+  return (
+    <>
+      <IconButton label={t.importAudio} icon={Import} onPress={pick} />
+      {task.fraction !== null ? (
+        <Sheet title={t.importAudio} onClose={task.cancel}>
+          <Text variant="strong" numberOfLines={3}>
+            {current.name}
+          </Text>
+          <LongTaskStatus
+            task={task}
+            label={current.count > 1 ? t.fileOf(current.number, current.count) : t.importing}
+          />
+        </Sheet>
+      ) : over ? (
+        <Sheet title={t.importAudio} onClose={() => setOver(false)}>
+          <EmptyState icon={Import} title={t.dropHere} message={t.dropDetail} />
+        </Sheet>
+      ) : (
+        failures.length > 0 && (
+          <Sheet
+            title={t.importAudio}
+            onClose={dismiss}
+            footer={<Button icon={Import} label={t.anotherFile} onPress={pick} />}
+          >
+            {failures.map(({ name, message }, index) => (
+              <Banner key={index} tone="error" title={name} message={message} />
+            ))}
+          </Sheet>
+        )
+      )}
+    </>
+  );
+}
