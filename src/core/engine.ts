@@ -26,7 +26,7 @@ export class Engine extends Parts {
   readonly exporter: Exporter = new Exporter(this, this.dictations);
   readonly presets: Presets = new Presets(this);
   readonly deliveries: Deliveries = new Deliveries(this, this.presets, this.exporter);
-  readonly transfers: Transfers = new Transfers(this, this.dictations);
+  readonly transfers: Transfers = new Transfers(this, this.dictations, this.presets);
 
   async close(): Promise<void> {
     await this.turn(async () => {

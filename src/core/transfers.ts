@@ -1,5 +1,6 @@
 import { backUp, type Backup } from './backup/back-up';
 import { restore, type Restored } from './backup/restore';
+import type { Presets } from './delivery/presets/presets';
 import { AppError } from './errors';
 import { importAudio } from './import/import-audio';
 import type { Dictation } from './library/dictation';
@@ -15,6 +16,7 @@ export class Transfers {
   constructor(
     private readonly parts: Parts,
     private readonly dictations: Dictations,
+    private readonly presets: Presets,
   ) {}
 
   importAudio(file: PickedFile, work?: LongWork): Promise<Dictation> {
@@ -22,7 +24,7 @@ export class Transfers {
   }
 
   restore(file: PickedFile, work?: LongWork): Promise<Restored> {
-    return this.alone(() => restore(this.parts, file, work)).finally(() => closeQuietly(file));
+    return this.alone(() => restore(this.parts, this.presets, file, work)).finally(() => closeQuietly(file));
   }
 
   /** Saves an open take, and hands the backup to `shell.save`. Null if the user chooses no place for it. */
@@ -30,7 +32,7 @@ export class Transfers {
     const { platform, recorder, notices } = this.parts;
     return this.alone(async () => {
       await this.dictations.closeTakes([recorder.live()?.dictationId ?? []].flat());
-      const backup = await backUp(this.parts, word, work);
+      const backup = await backUp(this.parts, this.presets, word, work);
       try {
         return (await platform.shell.save(backup)) ? backup : null;
       } finally {

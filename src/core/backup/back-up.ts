@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import type { Presets } from '../delivery/presets/presets';
 import { markTable } from '../editing/marks';
 import { versionTable } from '../editing/version';
 import { AppError, hasCode } from '../errors';
@@ -29,7 +30,7 @@ const VOLUME_BYTES = 500_000;
 const IN_VOLUME = 'IN (SELECT value FROM json_each(?))';
 
 /** The whole library as a zip file for `shell.save`. It leaves the whole file or none. */
-export async function backUp(parts: Parts, word: string, work: LongWork = {}): Promise<Backup> {
+export async function backUp(parts: Parts, presets: Presets, word: string, work: LongWork = {}): Promise<Backup> {
   const { platform, store, library } = parts;
   const { files, clock } = platform;
   const createdAt = clock.now();
@@ -86,6 +87,7 @@ export async function backUp(parts: Parts, word: string, work: LongWork = {}): P
       volumes: volumes.length,
       tags: [...library.state.getState().tags],
       settings: await portableSettings(store),
+      presets: presets.portable(),
     });
     await zip.finish();
   });

@@ -35,6 +35,7 @@ export const manifestSchema = formatSchema.extend({
   volumes: count,
   tags: z.array(z.object({ id, label: label(TAG_LIMIT) })),
   settings: z.record(z.string(), z.unknown()),
+  presets: z.array(z.unknown()).max(1000),
 });
 
 const takeSchema = z.object({

@@ -1,3 +1,4 @@
+import type { Presets } from '../delivery/presets/presets';
 import { paceOf, type LongWork } from '../pace';
 import type { Parts } from '../parts';
 import type { FileReader } from '../ports/files';
@@ -14,6 +15,8 @@ export interface Restored {
   copies: number;
   /** Dictations that were here already. */
   present: number;
+  /** Presets that came in, and lack their password, key or sign-in. */
+  presetsToSignIn: number;
   /** Takes that were missing or cut short here, and are back. */
   mendedTakes: number;
   /** Takes that the backup itself lacks in part. They show as gaps. */
@@ -21,7 +24,12 @@ export interface Restored {
 }
 
 /** Adds what a backup has and the library lacks: checks all its rows, copies the audio, and commits once. */
-export async function restore(parts: Parts, file: FileReader, work: LongWork = {}): Promise<Restored> {
+export async function restore(
+  parts: Parts,
+  presets: Presets,
+  file: FileReader,
+  work: LongWork = {},
+): Promise<Restored> {
   const { platform, store, library, settings, storage } = parts;
   const pace = paceOf(platform.clock, work);
   const archive = await Archive.open(file, pace);
@@ -34,14 +42,17 @@ export async function restore(parts: Parts, file: FileReader, work: LongWork = {
   }
   await ensureRoom(platform.files, takes.bytes);
 
+  const knownPresets = new Set(presets.all.map(({ id }) => id));
   try {
     await takes.copy(byteCounter(takes.bytes, pace));
     const unset = await settingsToAdd(store, manifest.settings);
     await pace(1);
-    await library.change(() => {
-      const change = dictations.change(manifest.tags);
-      return { ...change, statements: [takes.save(), ...change.statements, ...unset.statements] };
-    });
+    await presets.restore(manifest.presets, (ofPresets) =>
+      library.change(() => {
+        const change = dictations.change(manifest.tags);
+        return { ...change, statements: [takes.save(), ...change.statements, ...unset.statements, ...ofPresets] };
+      }),
+    );
     settings.state.setState(unset.values);
   } catch (error) {
     // What cannot be removed now goes at the next launch.
@@ -49,5 +60,11 @@ export async function restore(parts: Parts, file: FileReader, work: LongWork = {
     throw error;
   }
   await storage.checkRoom();
-  return { ...dictations.counts, mendedTakes: takes.mendedCount, incompleteTakes: takes.incomplete };
+  const loggedOut = presets.all.filter((preset) => !knownPresets.has(preset.id) && presets.needsLogin(preset));
+  return {
+    ...dictations.counts,
+    presetsToSignIn: loggedOut.length,
+    mendedTakes: takes.mendedCount,
+    incompleteTakes: takes.incomplete,
+  };
 }

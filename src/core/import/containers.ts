@@ -25,6 +25,8 @@ const TAIL_BYTES = 2 ** 14;
 export async function openContainer(file: FileReader, decoder: Decoder): Promise<ImportSource | null> {
   // It is large, and most launches import nothing.
   const library = await import('mediabunny');
+  // It would warn of the codecs that it has no name for, which are decoded here all the same.
+  library.Logging.level = library.LogLevel.Silent;
   const { MP4, QTFF, MATROSKA, WEBM, OGG, FLAC, MP3, ADTS } = library;
   const input = inputOf(library, file, [MP4, QTFF, MATROSKA, WEBM, OGG, FLAC, MP3, ADTS]);
   if (!(await input.canRead())) return null;

@@ -67,6 +67,9 @@ function Outcome({ outcome }: { outcome: Backup | Restored }) {
       ) : (
         <Banner tone="success" title={t.restored} message={summary(outcome) || t.noDictations} />
       )}
+      {'presetsToSignIn' in outcome && outcome.presetsToSignIn > 0 && (
+        <Banner message={t.presetsToSignIn(outcome.presetsToSignIn)} />
+      )}
       {outcome.incompleteTakes > 0 && <Banner tone="warning" message={t.incompleteTakes(outcome.incompleteTakes)} />}
     </>
   );

@@ -53,6 +53,12 @@ export const messages = defineMessages({
     de: (count: number) =>
       plural(count, '# beschädigte Aufnahme wurde repariert.', '# beschädigte Aufnahmen wurden repariert.'),
   },
+  presetsToSignIn: {
+    en: (count: number) =>
+      `A backup holds no passwords. Sign in again to ${plural(count, '# delivery preset', '# delivery presets')}.`,
+    de: (count: number) =>
+      `Eine Sicherung enthält keine Passwörter. Melden Sie sich bei ${plural(count, '# Versandprofil', '# Versandprofilen')} erneut an.`,
+  },
   noDictations: { en: 'It holds no dictations.', de: 'Sie enthält keine Diktate.' },
   incompleteTakes: {
     en: (count: number) =>

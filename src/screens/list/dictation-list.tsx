@@ -7,6 +7,7 @@ import { useCallback, useRef, useState } from 'react';
 import type { Dictation } from '@/core/library/dictation';
 import { common, useMessages } from '@/i18n';
 import { Button, IconButton, Screen, Text } from '@/ui';
+import { ImportButton } from '../import/imports';
 import { DictationSheet, type DictationStep } from '../shared/dictation-sheet/dictation-sheet';
 import { recorderPath, useOpenOverList } from '../shared/routes';
 import { DictationRow } from './dictation-row';
@@ -51,6 +52,7 @@ export function DictationList({ aside }: { aside?: boolean }) {
   const actions = (
     <>
       {total > 0 && <IconButton label={t.select} icon={ListChecks} onPress={selection.start} />}
+      <ImportButton />
       <IconButton label={words.settings} icon={Settings} onPress={() => open('/settings')} />
     </>
   );

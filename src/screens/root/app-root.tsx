@@ -4,6 +4,7 @@ import type { Engine } from '@/core/engine';
 import { type ErrorCode, toAppError } from '@/core/errors';
 import { chooseLanguage, useMessages } from '@/i18n';
 import { AppFrame } from '@/ui';
+import { Imports } from '../import/imports';
 import { EngineContext } from '../shared/engine';
 import { Failure } from './failure';
 import { messages } from './messages';
@@ -24,7 +25,9 @@ export function AppRoot({ launch }: { launch: () => Promise<Engine> }) {
       {failure && <Failure title={t.cannotStart} code={failure} onRetry={() => setFailure(null)} />}
       {engine && (
         <EngineContext value={engine}>
-          <Panes />
+          <Imports>
+            <Panes />
+          </Imports>
         </EngineContext>
       )}
     </AppFrame>

@@ -1,5 +1,6 @@
 import { common, useMessages } from '@/i18n';
 import { Screen } from '@/ui';
+import { BackupSection } from '../backup/backup-section';
 import { AboutSection } from './about-section';
 import { DictationsSection } from './dictations-section';
 import { GeneralSection } from './general-section';
@@ -10,6 +11,7 @@ export function SettingsScreen() {
     <Screen title={useMessages(common).settings}>
       <RecordingSection />
       <DictationsSection />
+      <BackupSection />
       <GeneralSection />
       <AboutSection />
     </Screen>

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../errors';
 import type { Parts } from '../../parts';
+import type { Statement } from '../../ports/database';
 import { documentTable } from '../documents';
 import { kindOf, TARGET_TYPES, type TargetType } from '../kinds';
 import type { Access } from '../kinds/kind';
@@ -9,6 +10,9 @@ import { checkDraft, portablePresetShape } from './check-draft';
 import { typedFields, type PortablePreset, type Preset, type PresetSecrets, type SecretName } from './preset';
 import { PresetForm } from './preset-form';
 import { heldAccount, serverOf, Vault } from './vault';
+
+/** Stores the statements, and may store more in the same transaction. */
+type Commit = (statements: readonly Statement[]) => Promise<void>;
 
 const table = documentTable<Preset>('presets');
 
@@ -113,7 +117,7 @@ export class Presets {
   }
 
   /** Adds the presets of a backup that are valid and not here yet, and gives their number. */
-  async restore(stored: readonly unknown[]): Promise<number> {
+  async restore(stored: readonly unknown[], commit?: Commit): Promise<number> {
     let added = 0;
     await this.change(async (all) => {
       const list = [...all];
@@ -126,7 +130,7 @@ export class Presets {
       }
       added = list.length - all.length;
       return list;
-    });
+    }, commit);
     return added;
   }
 
@@ -150,11 +154,14 @@ export class Presets {
     return { secretRef: secretNames.length > 0 ? await this.vault.add(secrets) : null, secretNames };
   }
 
-  private change(plan: (all: readonly Preset[]) => Promise<readonly Preset[]>): Promise<void> {
+  private change(
+    plan: (all: readonly Preset[]) => Promise<readonly Preset[]>,
+    commit: Commit = (statements) => this.parts.store.commit(statements),
+  ): Promise<void> {
     return this.turn(async () => {
       const before = this.all;
       const presets = await plan(before);
-      await this.parts.store.commit([...table.changes(before, presets), ...this.vault.changes(before, presets)]);
+      await commit([...table.changes(before, presets), ...this.vault.changes(before, presets)]);
       this.state.setState({ presets });
       // The change is stored either way. What cannot be removed now goes at the next launch.
       await this.vault.sweep().catch(() => {});

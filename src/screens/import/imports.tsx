@@ -1,5 +1,5 @@
 import Import from 'lucide-react-native/icons/import';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import type { PickedFile } from '@/core/ports/shell';
 import { useMessages } from '@/i18n';
 import { Banner, Button, EmptyState, IconButton, Sheet, Text } from '@/ui';
@@ -9,8 +9,14 @@ import { LongTaskStatus } from '../shared/long-task';
 import { messages } from './messages';
 import { useImport } from './use-import';
 
-/** Opens the file picker. While it is mounted, files can also be dropped anywhere on a browser's window. */
+const PickContext = createContext(() => {});
+
 export function ImportButton() {
+  return <IconButton label={useMessages(messages).importAudio} icon={Import} onPress={use(PickContext)} />;
+}
+
+/** Stands around all screens, so that a file can be dropped on any of them and an import outlives a change of layout. */
+export function Imports({ children }: { children: ReactNode }) {
   const { shell } = useEngine().platform;
   const t = useMessages(messages);
   const { task, current, failures, start, dismiss } = useImport();
@@ -20,8 +26,8 @@ export function ImportButton() {
   useEffect(() => shell.listenForDrops?.({ onOver: setOver, onDrop }), [shell]);
 
   return (
-    <>
-      <IconButton label={t.importAudio} icon={Import} onPress={pick} />
+    <PickContext value={pick}>
+      {children}
       {task.fraction !== null ? (
         <Sheet title={t.importAudio} onClose={task.cancel}>
           <Text variant="strong" numberOfLines={3}>
@@ -49,6 +55,6 @@ export function ImportButton() {
           </Sheet>
         )
       )}
-    </>
+    </PickContext>
   );
 }
