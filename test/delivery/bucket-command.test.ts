@@ -1,5 +1,4 @@
-import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFile } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { globalAgent } from 'node:https';
 import { tmpdir } from 'node:os';
@@ -10,6 +9,7 @@ import { createBucketTarget } from '@/core/delivery/targets/bucket';
 import { backendBucketStore } from '@/core/delivery/targets/bucket-backend';
 import { http } from '@/platform/node/http';
 import { bundleCommand } from '../../tools/build/bundles';
+import { startCommand } from '../support/command';
 import { makeCertificate } from '../support/servers/certificate';
 import { newUpload, outgoingFile, seededBytes } from '../support/uploads';
 
@@ -24,9 +24,9 @@ const run = async (args: string[], env = {}) =>
   (await promisify(execFile)(process.execPath, [program, 'bucket', ...args], { cwd: folder, env })).stdout.trim();
 
 async function serve(...args: string[]): Promise<string> {
-  const server = spawn(process.execPath, [program, 'bucket', ...args], { cwd: folder, env: { PORT: '0' } });
-  onTestFinished(() => void server.kill());
-  return /https?:\S+/.exec(String(await once(server.stdout, 'data')))![0];
+  const server = await startCommand(process.execPath, [program, 'bucket', ...args], { cwd: folder });
+  onTestFinished(server.stop);
+  return server.url;
 }
 
 test('two backends share a folder, and heed tokens that are made and revoked while they run', async () => {

@@ -1,0 +1,24 @@
+import { spawn, type SpawnOptions } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+
+/** Starts the command that users run, as `program` with `args`, on a free port unless `env` names one. */
+export async function startCommand(program: string, args: string[], { env, cwd }: SpawnOptions = {}) {
+  const child = spawn(program, args, {
+    cwd,
+    env: { PATH: process.env.PATH, PORT: '0', ...env },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  const [line] = await Promise.race([once(createInterface(child.stdout), 'line'), exited]);
+  const url = /https?:\S+/.exec(String(line))?.[0];
+  if (!url) throw new Error(`The server did not start: ${line}`);
+  return {
+    url,
+    pid: child.pid,
+    async stop() {
+      child.kill();
+      await exited;
+    },
+  };
+}
