@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { create } from 'zustand';
+import { useCovered } from './curtain';
 
 const useMuted = create(() => false);
 
@@ -9,9 +10,11 @@ export const muteAnnouncements = (muted: boolean): void => useMuted.setState(mut
 
 /** Props for the view that shows `text`, so that a screen reader speaks it when it appears or changes. */
 export function useAnnouncement(text: string | null | undefined): { 'aria-live': 'off' | 'polite' } {
+  const covered = useCovered();
   useEffect(() => {
     // iOS has no live regions.
-    if (text && Platform.OS === 'ios' && !useMuted.getState()) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    if (text && !covered && Platform.OS === 'ios' && !useMuted.getState())
+      AccessibilityInfo.announceForAccessibility(text);
+  }, [text, covered]);
   return { 'aria-live': useMuted() ? 'off' : 'polite' };
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common, useMessages } from '@/i18n';
 import type { Action } from './banner';
 import { Button, IconButton } from './button';
+import { Curtain, useCovered } from './curtain';
 import type { Glyph } from './icon';
 import { Column, Line } from './stack';
 import { Text } from './text';
@@ -32,6 +33,7 @@ export function Sheet({ title, onClose, footer, flush, children }: SheetProps) {
   const styles = useStyles();
   const t = useMessages(common);
   const insets = useSafeAreaInsets();
+  const covered = useCovered();
   const centred = useWindowDimensions().width > SHEET_WIDTH + 2 * space.huge;
 
   return (
@@ -40,36 +42,38 @@ export function Sheet({ title, onClose, footer, flush, children }: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
+      aria-label={covered ? t.appName : title}
+      onRequestClose={covered ? () => {} : onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.place, centred && styles.centred, { paddingTop: insets.top + space.xl }]}>
-          <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
-          <View
-            onAccessibilityEscape={onClose}
-            style={[styles.sheet, centred ? styles.framed : { paddingBottom: insets.bottom }]}
-          >
-            <Line style={styles.header}>
-              <Text variant="heading" level={2} numberOfLines={3} style={styles.title}>
-                {title}
-              </Text>
-              <IconButton label={t.close} icon={X} onPress={onClose} style={styles.close} />
-            </Line>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, flush && styles.flush]}
+      <Curtain style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <View style={[styles.place, centred && styles.centred, { paddingTop: insets.top + space.xl }]}>
+            <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+            <View
+              onAccessibilityEscape={onClose}
+              style={[styles.sheet, centred ? styles.framed : { paddingBottom: insets.bottom }]}
             >
-              {children}
-            </ScrollView>
-            {footer && (
-              <Column gap="xs" style={styles.footer}>
-                {footer}
-              </Column>
-            )}
+              <Line style={styles.header}>
+                <Text variant="heading" level={2} numberOfLines={3} style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton label={t.close} icon={X} onPress={onClose} style={styles.close} />
+              </Line>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.content, flush && styles.flush]}
+              >
+                {children}
+              </ScrollView>
+              {footer && (
+                <Column gap="xs" style={styles.footer}>
+                  {footer}
+                </Column>
+              )}
+            </View>
           </View>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Curtain>
     </Modal>
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { defaultName } from '@/core/library/names';
 import { translate } from '@/i18n';
+import { useCovered } from '@/ui';
 import { attempt } from '../shared/attempt';
 import { useEngine } from '../shared/engine';
 import { messages } from '../shared/messages';
@@ -11,9 +12,10 @@ import { recorderPath } from '../shared/routes';
 export function NewDictation() {
   const { dictations } = useEngine();
   const created = useRef(false);
+  const covered = useCovered();
 
   useEffect(() => {
-    if (created.current) return;
+    if (created.current || covered) return;
     created.current = true;
     const creating = dictations.create(defaultName(translate(messages).dictation, Date.now()));
     attempt(creating);
@@ -21,7 +23,7 @@ export function NewDictation() {
       ({ id }) => router.replace(recorderPath(id)),
       () => router.replace('/'),
     );
-  }, [dictations]);
+  }, [dictations, covered]);
 
   return null;
 }

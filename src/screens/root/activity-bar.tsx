@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { FRAMES_PER_SECOND } from '@/core/audio/grid';
 import type { Editor } from '@/core/editing/editor';
 import { formatDuration, useMessages } from '@/i18n';
-import { GUTTER, Icon, IconButton, KEY_HEIGHT, space, Text, tones, Touchable } from '@/ui';
+import { GUTTER, Icon, IconButton, KEY_HEIGHT, space, Text, tones, Touchable, useCovered } from '@/ui';
 import { isCapturing, useActivity, useMovingValue } from '../shared/activity';
 import { useActivityLook } from '../shared/activity-look';
 import { attempt } from '../shared/attempt';
@@ -20,7 +20,9 @@ export function ActivityBar() {
   const { take, playing } = useActivity();
   const pathname = usePathname();
   const dictationId = take?.dictationId ?? (playing?.kind === 'preview' ? undefined : playing?.dictationId);
-  return dictationId !== undefined && pathname !== recorderPath(dictationId) && <Bar dictationId={dictationId} />;
+  const covered = useCovered();
+  if (dictationId === undefined) return null;
+  return (covered || pathname !== recorderPath(dictationId)) && <Bar dictationId={dictationId} />;
 }
 
 function Bar({ dictationId }: { dictationId: string }) {
@@ -28,7 +30,8 @@ function Bar({ dictationId }: { dictationId: string }) {
   const t = useMessages(messages);
   const activity = useActivity(dictationId);
   const look = useActivityLook(activity);
-  const name = useDictation(dictationId)?.name;
+  const dictation = useDictation(dictationId);
+  const name = useCovered() ? t.dictation : dictation?.name;
   const open = useOpenOverList();
   const seconds = useMovingValue(() => {
     const take = recorder.live();

@@ -5,6 +5,7 @@ import { type ErrorCode, toAppError } from '@/core/errors';
 import { chooseLanguage, useMessages } from '@/i18n';
 import { AppFrame } from '@/ui';
 import { Imports } from '../import/imports';
+import { LockGate } from '../lock/lock-gate';
 import { EngineContext } from '../shared/engine';
 import { Failure } from './failure';
 import { messages } from './messages';
@@ -25,9 +26,11 @@ export function AppRoot({ launch }: { launch: () => Promise<Engine> }) {
       {failure && <Failure title={t.cannotStart} code={failure} onRetry={() => setFailure(null)} />}
       {engine && (
         <EngineContext value={engine}>
-          <Imports>
-            <Panes />
-          </Imports>
+          <LockGate>
+            <Imports>
+              <Panes />
+            </Imports>
+          </LockGate>
         </EngineContext>
       )}
     </AppFrame>

@@ -1,6 +1,7 @@
 import Languages from 'lucide-react-native/icons/languages';
 import { useMessages } from '@/i18n';
 import { Section } from '@/ui';
+import { LockRow } from '../lock/lock-settings';
 import { SettingChoice } from './controls';
 import { messages } from './messages';
 
@@ -18,6 +19,7 @@ export function GeneralSection() {
           { value: 'en', label: 'English' },
         ]}
       />
+      <LockRow />
     </Section>
   );
 }

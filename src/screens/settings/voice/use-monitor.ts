@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { type ErrorCode, toAppError } from '@/core/errors';
+import { useCovered } from '@/ui';
 import { useEngine } from '../../shared/engine';
 import { useInForeground } from '../../shared/foreground';
 
@@ -10,6 +11,7 @@ export function useMonitor() {
   const [failure, setFailure] = useState<ErrorCode | null>(null);
   const focused = useIsFocused();
   const inForeground = useInForeground();
+  const covered = useCovered();
   const start = useCallback(
     () =>
       void monitor.start().then(
@@ -20,7 +22,7 @@ export function useMonitor() {
   );
 
   // Android's permission question sends the app to the background, so a refusal must not ask again by itself.
-  const wanted = focused && inForeground && !failure;
+  const wanted = focused && inForeground && !covered && !failure;
   useEffect(() => {
     if (!wanted) return;
     start();

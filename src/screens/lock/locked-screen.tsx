@@ -1,0 +1,41 @@
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { common, useMessages } from '@/i18n';
+import { Button, Column, EmptyState, FieldError, GUTTER, space, Text } from '@/ui';
+import { ActivityBar } from '../root/activity-bar';
+import { deviceGuard } from './device-guard';
+import { useAppLock } from './lock-context';
+import { messages } from './messages';
+
+/** It is no `Screen`, because that shows toasts, and those can name a dictation. */
+export function LockedScreen() {
+  const t = useMessages(messages);
+  const { appName } = useMessages(common);
+  const lock = useAppLock();
+  const refused = useStore(lock.state, (state) => state.refused);
+  const { askAfresh } = deviceGuard;
+
+  return (
+    <>
+      <ActivityBar />
+      <ScrollView contentContainerStyle={styles.page}>
+        <Column gap="xs" style={styles.words}>
+          <Text variant="label" color="quiet" level={1}>
+            {appName}
+          </Text>
+          <EmptyState icon={Lock} title={t.locked} message={t.carriesOn} />
+        </Column>
+        {refused && <FieldError message={t.refused} />}
+        {refused && askAfresh && <Button label={t.unlockAfresh} onPress={() => void lock.unlock(askAfresh)} />}
+        <Button tone="primary" icon={LockOpen} label={t.unlock} onPress={() => void lock.unlock()} />
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 480, padding: GUTTER, gap: space.sm },
+  words: { flexGrow: 1, justifyContent: 'center' },
+});
