@@ -2,7 +2,7 @@ import Import from 'lucide-react-native/icons/import';
 import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import type { PickedFile } from '@/core/ports/shell';
 import { useMessages } from '@/i18n';
-import { Banner, Button, EmptyState, IconButton, Sheet, Text } from '@/ui';
+import { Banner, Button, EmptyState, IconButton, Sheet, Text, useCovered } from '@/ui';
 import { attempt } from '../shared/attempt';
 import { useEngine } from '../shared/engine';
 import { LongTaskStatus } from '../shared/long-task';
@@ -22,7 +22,8 @@ export function Imports({ children }: { children: ReactNode }) {
   const { task, current, failures, start, dismiss } = useImport();
   const [over, setOver] = useState(false);
   const pick = () => attempt(shell.pick('audio').then((file) => file && start([file])));
-  const onDrop = useEffectEvent((files: PickedFile[]) => start(files));
+  const covered = useCovered();
+  const onDrop = useEffectEvent((files: PickedFile[]) => void (covered || start(files)));
   useEffect(() => shell.listenForDrops?.({ onOver: setOver, onDrop }), [shell]);
 
   return (
