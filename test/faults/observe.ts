@@ -22,5 +22,14 @@ export async function observe(engine) {
       deleted: dictation.deletedAt !== null,
     };
   }
-  return { dictations: seen, tags: tags.map(({ label }) => label), settings: engine.settings.values };
+  const presets = engine.presets.all.map(({ name, config, isDefault, hostKey }) => ({
+    name,
+    config,
+    isDefault,
+    hostKey,
+  }));
+  const jobs = engine.deliveries.state
+    .getState()
+    .jobs.map(({ facts, version, presetName }) => [facts.name, version, presetName]);
+  return { dictations: seen, presets, jobs, tags: tags.map(({ label }) => label), settings: engine.settings.values };
 }

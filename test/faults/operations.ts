@@ -1,6 +1,7 @@
 import { cpSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { PLAIN } from '../support/device';
+import { LOCAL_BUCKET, savePreset } from '../support/sending';
 import { range, stamped } from '../support/stamps';
 
 export const voice = (frames, pitch = 20) =>
@@ -50,6 +51,8 @@ async function killInMidTake(device) {
   rmSync(frozen, { recursive: true });
 }
 
+const addPreset = (device) => savePreset(device, LOCAL_BUCKET);
+
 /** Without `run`, the operation is the launch itself. */
 export const OPERATIONS = {
   'insert PCM': take('wav', 'insert', stamped(range(500, 12))),
@@ -77,6 +80,16 @@ export const OPERATIONS = {
   'remove a tag': { run: (device) => device.engine.tags.remove(firstTag(device)) },
   settings: { run: ({ engine }) => engine.settings.update({ quality: 'high', language: 'de' }) },
   export: { run: async (device) => device.export(await letter(device), 'm4a') },
+  'save a preset': { prepare: addPreset, run: (device) => savePreset(device, { ...LOCAL_BUCKET, isDefault: true }) },
+  'remove a preset': { prepare: addPreset, run: ({ engine: { presets } }) => presets.remove(presets.default.id) },
+  send: {
+    prepare: addPreset,
+    async run(device) {
+      const { deliveries, presets } = device.engine;
+      await deliveries.send([find(device, 'Letter (2)')], presets.default.id);
+      await deliveries.runDue();
+    },
+  },
   'first launch': { prepare: (device) => device.close().then(() => rmSync(device.folder, { recursive: true })) },
   'recover a take': { prepare: killInMidTake },
   'rebuild a damaged database': {

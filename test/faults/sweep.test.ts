@@ -3,6 +3,7 @@ import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { afterAll, expect, test } from 'vitest';
 import { Device, scratchFolder } from '../support/device';
+import { expectEachDeliveredOnce } from '../support/sending';
 import { expectNoOrphans, filesIn } from '../support/stamps';
 import { Faults } from './faulty-platform';
 import { observe } from './observe';
@@ -25,6 +26,7 @@ async function afterRelaunch(folder) {
     expect(device.notices.filter(({ error }) => error)).toEqual([]);
     await expectNoOrphans(device);
     expect(filesIn(folder, 'exports')).toEqual([]);
+    await expectEachDeliveredOnce(device);
     return await observe(device.engine);
   } finally {
     await device.close();

@@ -5,12 +5,13 @@ import { checked } from '@/core/checked';
 import { openEngine } from '@/core/engine';
 import { AppError, messageOf } from '@/core/errors';
 import { nodePlatform } from '@/platform/node/platform';
+import { deliverySteps } from './delivery-steps';
 import { editingSteps } from './editing-steps';
 import { librarySteps } from './library-steps';
 import { Session, type Step } from './session';
 import { transferSteps } from './transfer-steps';
 
-const steps: Record<string, Step> = { ...librarySteps, ...editingSteps, ...transferSteps };
+const steps: Record<string, Step> = { ...librarySteps, ...editingSteps, ...deliverySteps, ...transferSteps };
 const lineSchema = z.looseObject({ do: z.enum(Object.keys(steps)) });
 
 const print = (line: object): void => console.log(JSON.stringify(line));

@@ -4,6 +4,7 @@ import { createDatabaseFile } from '@/platform/web/database';
 import { decoder } from '@/platform/web/decoder';
 import { createFiles } from '@/platform/web/files';
 import { createMicrophone } from '@/platform/web/microphone';
+import { secrets } from '@/platform/web/secrets';
 import { shell } from '@/platform/web/shell';
 import { createSpeaker } from '@/platform/web/speaker';
 
@@ -15,6 +16,7 @@ const ports = {
   decoder,
   clock,
   shell,
+  secrets,
 };
 
 Object.assign(globalThis, { contracts, ports });

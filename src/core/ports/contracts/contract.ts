@@ -2,7 +2,10 @@ import { AppError, messageOf, type ErrorCode } from '../../errors';
 import type { Platform } from '@/core/ports/platform';
 
 /** `database` must be a scratch file, because the checks set it aside. Of `files` they touch only their own folder. */
-export type ContractPorts = Pick<Platform, 'files' | 'database' | 'decoder' | 'microphone' | 'speaker' | 'clock'>;
+export type ContractPorts = Pick<
+  Platform,
+  'files' | 'database' | 'secrets' | 'decoder' | 'microphone' | 'speaker' | 'clock'
+>;
 
 /** Checks by name. Each rejects with what it found, and needs no test runner, so that a phone can run it too. */
 export type Contract = Record<string, (ports: ContractPorts) => Promise<void>>;

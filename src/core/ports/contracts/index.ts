@@ -2,6 +2,7 @@ import { databaseContract } from './database';
 import { decoderContract } from './decoder';
 import { filesContract } from './files';
 import { microphoneContract } from './microphone';
+import { secretsContract } from './secrets';
 import { speakerContract } from './speaker';
 
 export type { Contract, ContractPorts } from './contract';
@@ -10,6 +11,7 @@ export type { Contract, ContractPorts } from './contract';
 export const contracts = {
   files: filesContract,
   database: databaseContract,
+  secrets: secretsContract,
   decoder: decoderContract,
   microphone: microphoneContract,
   speaker: speakerContract,
