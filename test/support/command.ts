@@ -1,12 +1,13 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { bareEnv } from './bare-env';
 
 /** Starts the command that users run, as `program` with `args`, on a free port unless `env` names one. */
 export async function startCommand(program: string, args: string[], { env, cwd }: SpawnOptions = {}) {
   const child = spawn(program, args, {
     cwd,
-    env: { PATH: process.env.PATH, PORT: '0', ...env },
+    env: bareEnv({ PORT: '0', ...env }),
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

@@ -1,4 +1,4 @@
 import { startCommand } from '../../support/command';
 
 export const startServer = (command = 'dist/command.mjs', env = {}) =>
-  startCommand(process.execPath, [command, '--no-open'], { env: { ...process.env, PORT: '0', ...env } });
+  startCommand(process.execPath, [command, '--no-open'], { env });

@@ -6,6 +6,7 @@ import { type AddressInfo, connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { bareEnv } from '../bare-env';
 import { unpackDebian } from './debian';
 
 /** A real FTP or SFTP server on loopback, with one account. Its folder `small-disk` holds 256 kB. */
@@ -47,7 +48,7 @@ export async function startFileServer(
   const command = await prepare({ programs, folder, port, username: USERNAME, password: PASSWORD });
   const script = resolve('test/support/servers/as-test-account.sh');
   const server = spawn('unshare', ['--map-root-user', '--mount', 'bash', script, folder, ...command], {
-    env: { PATH: process.env.PATH, ...env },
+    env: bareEnv(env),
     detached: true,
   });
   let log = '';

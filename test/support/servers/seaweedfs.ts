@@ -7,6 +7,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { bareEnv } from '../bare-env';
 import { loopbackUrl, serveOnLoopback } from './web-server';
 
 const PROGRAM = resolve('.cache/seaweedfs/bin/weed');
@@ -37,7 +38,7 @@ export async function startSeaweedFs() {
   ];
   const server = spawn('setpriv', ['--pdeathsig', 'KILL', PROGRAM, `-logdir=${folder}`, 'server', ...flags], {
     cwd: folder,
-    env: { PATH: process.env.PATH, TMPDIR: folder },
+    env: bareEnv({ TMPDIR: folder }),
     stdio: 'ignore',
   });
   const exited = once(server, 'exit');
