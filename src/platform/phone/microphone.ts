@@ -6,6 +6,7 @@ import { claimAudio } from './audio-session';
 import { clock } from './clock';
 
 const FORMAT = { sampleRate: SAMPLE_RATE, bufferLength: 2048, channelCount: 1 };
+const LAST_BUFFER_MS = 60;
 
 let sharedRecorder: AudioRecorder | undefined;
 
@@ -14,18 +15,32 @@ async function ensurePermission(): Promise<void> {
   if ((await AudioManager.requestRecordingPermissions()) !== 'Granted') throw new AppError('microphone-denied');
 }
 
+/**
+ * Stopping sends what is left as one short buffer, if anything is. Events take a longer way than the answer to `stop`,
+ * and no timer can be waited for in Android's background. A stall of this thread does not count as waiting.
+ */
+async function awaitLastBuffer(hasArrived: () => boolean): Promise<void> {
+  for (let waitedMs = 0; waitedMs < LAST_BUFFER_MS && !hasArrived();) {
+    const before = clock.now();
+    await clock.breathe();
+    waitedMs += Math.min(Math.abs(clock.now() - before), LAST_BUFFER_MS / 10);
+  }
+}
+
 async function capture(listener: MicrophoneListener): Promise<MicrophoneSession> {
   const recorder = (sharedRecorder ??= new AudioRecorder());
   const release = await claimAudio('recording', () => listener.onInterrupted());
   // Android's notification pauses the native recorder itself. The engine does its own pausing and needs the buffers.
   const pauses = RecordingNotificationManager.addEventListener('recordingNotificationPause', () => recorder.resume());
 
+  let lastFrames = 0;
+
   async function close(): Promise<void> {
     pauses.remove();
     try {
+      lastFrames = FORMAT.bufferLength;
       await recorder.stop();
-      // Stopping sends the last, short buffer as an event.
-      await clock.breathe();
+      await awaitLastBuffer(() => lastFrames < FORMAT.bufferLength);
     } finally {
       recorder.clearOnAudioReady();
       recorder.clearOnError();
@@ -35,9 +50,10 @@ async function capture(listener: MicrophoneListener): Promise<MicrophoneSession>
 
   try {
     recorder.onError(() => listener.onInterrupted());
-    const listening = recorder.onAudioReady(FORMAT, ({ buffer, numFrames }) =>
-      listener.onSamples(buffer.getChannelData(0).subarray(0, numFrames), buffer.sampleRate),
-    );
+    const listening = recorder.onAudioReady(FORMAT, ({ buffer, numFrames }) => {
+      lastFrames = numFrames;
+      listener.onSamples(buffer.getChannelData(0).subarray(0, numFrames), buffer.sampleRate);
+    });
     const result = listening.status === 'error' ? listening : await recorder.start();
     if (result.status === 'error') throw new Error(result.message);
   } catch (error) {

@@ -1,8 +1,9 @@
-import { AudioContext, AudioManager } from 'react-native-audio-api';
+import { AudioContext } from 'react-native-audio-api';
 import { SAMPLE_RATE } from '@/core/audio/grid';
 import { toAppError } from '@/core/errors';
 import type { Speaker, SpeakerListener, SpeakerSession } from '@/core/ports/audio';
 import { claimAudio } from './audio-session';
+import { watchHeadset } from './headset';
 
 let sharedContext: AudioContext | undefined;
 
@@ -16,14 +17,13 @@ function play(context: AudioContext, listener: SpeakerListener, release: () => P
   let headStartedAt = 0;
   let closed = false;
 
-  const routes = AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
-    if (reason === 'OldDeviceUnavailable') listener.onInterrupted();
-  });
+  const headset = watchHeadset(() => listener.onInterrupted());
   source.onBufferEnded = () => {
     if (closed) return;
     const length = queuedLengths.shift() ?? 0;
     endedSamples += length;
     headStartedAt = Math.min(context.currentTime, headStartedAt + length / SAMPLE_RATE);
+    headset.check();
     listener.onBufferEnded();
   };
   source.connect(context.destination);
@@ -45,7 +45,7 @@ function play(context: AudioContext, listener: SpeakerListener, release: () => P
     close() {
       if (closed) return;
       closed = true;
-      routes.remove();
+      headset.stop();
       source.onBufferEnded = null;
       source.stop();
       source.disconnect();
