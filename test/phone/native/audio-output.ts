@@ -1,0 +1,70 @@
+import type { AppProcess } from '../device/app-process';
+import type { AudioEvents } from './audio-events';
+import { inert } from './react-native';
+
+const parameter = (value: number) => ({
+  value,
+  checkCurveExclusion: () => ({ status: 'success' }),
+  setValueAtTime() {},
+});
+
+/** An audio context with the one kind of source that the app uses. It plays by the phone's clock. */
+export function createContext(app: AppProcess, events: AudioEvents, sampleRate: number) {
+  const { phone } = app;
+  const { audio } = phone;
+  const sources = new Set<(seconds: number) => void>();
+  let running = false;
+  let lastTick = phone.now();
+
+  function setRunning(value: boolean) {
+    running = value;
+    if (phone.os === 'ios') app.keptAliveBy[running ? 'add' : 'delete']('speaker');
+  }
+
+  function createBufferQueueSource() {
+    const queue: { id: string; samples: Float32Array; left: number }[] = [];
+    let lastId = 0;
+    function play(seconds: number) {
+      while (queue.length > 0 && seconds >= queue[0].left) {
+        const { id, samples, left } = queue.shift()!;
+        seconds -= left;
+        audio.played.push(samples);
+        events.dispatch('bufferEnded', { bufferId: id, isLastBufferInQueue: !queue.length }, source.onBufferEnded);
+      }
+      if (queue[0]) queue[0].left -= seconds;
+      audio.playing ||= queue.length > 0;
+    }
+    const source = {
+      onBufferEnded: '0',
+      detune: parameter(0),
+      playbackRate: parameter(1),
+      ...inert('connect', 'disconnect'),
+      start: () => void sources.add(play),
+      stop() {
+        sources.delete(play);
+        audio.playing = false;
+      },
+      enqueueBuffer(buffer) {
+        queue.push({ id: String(lastId), samples: buffer.getChannelData(0).slice(), left: buffer.duration });
+        return String(lastId++);
+      },
+    };
+    return source;
+  }
+
+  const context = {
+    sampleRate,
+    currentTime: 0,
+    destination: {},
+    createBufferQueueSource,
+    ...app.promised({ resume: () => setRunning(true), suspend: () => setRunning(false) }),
+  };
+  phone.follow(app, 'tick', () => {
+    const seconds = -(lastTick - (lastTick = phone.now())) / 1000;
+    audio.playing = false;
+    if (!running) return;
+    context.currentTime += seconds;
+    for (const play of sources) play(seconds);
+  });
+  return context;
+}

@@ -1,0 +1,56 @@
+import type { EventEmitter } from 'node:events';
+import { basename } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { createTcpSockets } from '../../sockets/phone/tcp-sockets';
+import type { AppProcess } from '../device/app-process';
+import { defineExpoModule } from './expo';
+import { EMITTER } from './react-native';
+
+/** The network, sockets, the keychain and mail. */
+export function installDelivery(app: AppProcess) {
+  const { phone, turboModules } = app;
+
+  const networkState = () => ({ isConnected: phone.online, type: phone.online ? 'WIFI' : 'NONE' });
+  const emitNetwork = defineExpoModule(app, 'ExpoNetwork', app.promised({ getNetworkStateAsync: networkState }));
+  phone.follow(app, 'network', () => app.suspended || emitNetwork('onNetworkStateChanged', networkState()));
+
+  const sockets = createTcpSockets(app as unknown as EventEmitter, (error) => phone.faults.push(error));
+  turboModules.TcpSockets = {
+    ...EMITTER,
+    ...sockets,
+    connect(id, host, port) {
+      if (!phone.online || host !== '127.0.0.1') return app.emit('error', { id, error: 'Network is unreachable' });
+      sockets.connect(id, host, port);
+      app.onKill(() => setImmediate(sockets.destroy, id));
+    },
+  };
+
+  turboModules.RNKeychainManager = app.promised({
+    setGenericPasswordForOptions({ service, accessible }, username, password) {
+      if (!username || !password) throw new Error('you passed empty or null username/password');
+      phone.keychain.set(service, { service, username, password, accessible });
+      return { service, storage: 'keychain' };
+    },
+    getGenericPasswordForOptions({ service }) {
+      const item = phone.keychain.get(service);
+      const locked = phone.os === 'ios' && !phone.inFront && !/AfterFirstUnlock/.test(item?.accessible);
+      if (item && locked) throw new Error('User interaction is not allowed.');
+      return item ?? false;
+    },
+    resetGenericPasswordForOptions: ({ service }) => phone.keychain.delete(service) || true,
+  });
+
+  defineExpoModule(
+    app,
+    'ExpoMailComposer',
+    app.promised({
+      isAvailableAsync: () => true,
+      composeAsync(mail) {
+        phone.mails.push({ ...mail, attachments: mail.attachments.map((uri) => basename(fileURLToPath(uri))) });
+        return { status: 'sent' };
+      },
+    }),
+  );
+  for (const name of ['ExpoWebBrowser', 'ExpoCrypto', 'ExpoApplication']) defineExpoModule(app, name);
+  defineExpoModule(app, 'ExpoCryptoAES', { EncryptionKey: class {}, SealedData: class {} });
+}

@@ -1,0 +1,79 @@
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import type { AppProcess } from '../device/app-process';
+import { codedError, defineExpoModule, SharedObject } from './expo';
+
+/** Only the tests' own servers can be reached. */
+async function send({ phone }: AppProcess, url: string, request: RequestInit) {
+  if (!phone.online || new URL(url).hostname !== '127.0.0.1') throw codedError('ERR_NETWORK', 'No route to the host');
+  const response = await fetch(url, request);
+  return { response, body: await response.arrayBuffer() };
+}
+
+/** expo-file-system's upload. */
+export const uploadTaskOf = (app: AppProcess) =>
+  class extends SharedObject {
+    #abort = new AbortController();
+    start(url, file, { httpMethod: method, headers }) {
+      return app.later(async () => {
+        const bytes = readFileSync(fileURLToPath(file.uri));
+        const { response, body } = await send(app, url, { method, headers, body: bytes, signal: this.#abort.signal });
+        return {
+          status: response.status,
+          headers: Object.fromEntries(response.headers),
+          body: Buffer.from(body).toString(),
+        };
+      });
+    }
+    cancel() {
+      this.#abort.abort();
+    }
+  };
+
+/** The native half of Expo's `fetch`. */
+export function installFetch(app: AppProcess) {
+  const answers = new WeakMap<object, Awaited<ReturnType<typeof send>>>();
+
+  class NativeResponse extends SharedObject {
+    get _rawHeaders() {
+      return [...answers.get(this)!.response.headers];
+    }
+    arrayBuffer() {
+      return app.later(() => answers.get(this)!.body);
+    }
+    text() {
+      return app.later(() => Buffer.from(answers.get(this)!.body).toString());
+    }
+    startStreaming() {
+      return app.later(() => new Uint8Array(answers.get(this)!.body));
+    }
+    cancelStreaming() {}
+  }
+  for (const name of ['status', 'statusText', 'url', 'redirected']) {
+    Object.defineProperty(NativeResponse.prototype, name, {
+      get() {
+        return answers.get(this)?.response[name];
+      },
+    });
+  }
+
+  class NativeRequest extends SharedObject {
+    #abort = new AbortController();
+    constructor(private readonly response: NativeResponse) {
+      super();
+    }
+    start(url, { method, headers, redirect }, body) {
+      return app.later(async () => {
+        answers.set(
+          this.response,
+          await send(app, url, { method, headers, redirect, body, signal: this.#abort.signal }),
+        );
+      });
+    }
+    cancel() {
+      this.#abort.abort();
+    }
+  }
+
+  defineExpoModule(app, 'ExpoFetchModule', { NativeRequest, NativeResponse });
+}

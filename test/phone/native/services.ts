@@ -1,0 +1,65 @@
+import { copyFileSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import appConfig from '../../../app.config';
+import type { AppProcess } from '../device/app-process';
+import { codedError, defineExpoModule } from './expo';
+import { inert } from './react-native';
+
+const UNPLUGGED = 1;
+
+/** Expo's small modules. */
+export function installServices(app: AppProcess) {
+  const { phone } = app;
+  const define = (name: string, members?: object) => defineExpoModule(app, name, members);
+  const definePromised = (name: string, functions: object) => define(name, app.promised(functions));
+
+  define('ExponentConstants', { executionEnvironment: 'bare', manifest: JSON.stringify(appConfig) });
+  definePromised('ExpoAsset', { downloadAsync: (url) => url });
+  definePromised('ExpoSystemUI', inert('setBackgroundColorAsync'));
+  definePromised('ExpoHaptics', inert('impactAsync', 'notificationAsync', 'selectionAsync', 'performHapticsAsync'));
+  for (const name of ['ExpoFontUtils', 'ExpoRouter', 'ExpoGlassEffect', 'ExpoStatusBar']) define(name);
+
+  const fonts: string[] = [];
+  define('ExpoFontLoader', {
+    getLoadedFonts: () => fonts,
+    ...app.promised({ loadAsync: (name) => void fonts.push(name) }),
+  });
+
+  const emitLink = define('ExpoLinking', { getLinkingURL: () => phone.launchUrl, ...inert('clearInitialURL') });
+  phone.follow(app, 'link', (url) => emitLink('onURLReceived', { url }));
+
+  define('ExpoLocalization', {
+    getLocales: () => [{ languageTag: phone.language, languageCode: phone.language.slice(0, 2) }],
+    getCalendars: () => [{ calendar: 'gregory', uses24hourClock: true }],
+  });
+
+  definePromised('ExpoBattery', {
+    getBatteryLevelAsync: () => phone.battery,
+    getBatteryStateAsync: () => UNPLUGGED,
+    isLowPowerModeEnabledAsync: () => false,
+  });
+
+  definePromised('ExpoKeepAwake', {
+    activate: (tag) => void phone.awakeTags.add(tag),
+    deactivate: (tag) => void phone.awakeTags.delete(tag),
+  });
+  app.onKill(() => phone.awakeTags.clear());
+
+  definePromised('ExpoSharing', {
+    shareAsync(url, { mimeType }) {
+      const path = fileURLToPath(url);
+      if (!path.startsWith(phone.folder)) throw codedError('ERR_SHARING_INVALID_ARGS', 'Not allowed to read the file');
+      phone.shared.push({ name: basename(path), mimeType, bytes: readFileSync(path) });
+    },
+  });
+
+  definePromised('ExpoDocumentPicker', {
+    getDocumentAsync() {
+      if (!phone.picks) return { canceled: true, assets: null };
+      const copy = join(phone.cache, crypto.randomUUID());
+      copyFileSync(phone.picks, copy);
+      return { canceled: false, assets: [{ uri: pathToFileURL(copy).href, name: basename(phone.picks) }] };
+    },
+  });
+}
