@@ -8,7 +8,14 @@ export default defineConfig({
     hookTimeout: 120_000,
     projects: [
       { extends: true, test: { name: 'unit', include: ['src/**/*.test.ts'] } },
-      { extends: true, test: { name: 'integration', include: ['{test,server,tools}/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'integration', include: ['{test,server,tools}/**/*.test.ts'], exclude: ['test/phone'] },
+      },
+      {
+        extends: true,
+        test: { name: 'phone', include: ['test/phone/*.test.ts'], globalSetup: 'test/phone/device/bundle.ts' },
+      },
     ],
   },
 });
