@@ -15,7 +15,7 @@ export async function openFtpFolder(session: Session, login: FtpLogin): Promise<
   }
   if (/[\r\n\0]/.test(login.folder)) throw new DeliveryError('no-such-folder', 'The folder holds a line break');
 
-  // No time-outs of the library's own: they need Node's timers, and the queue watches for stalls.
+  // No time-outs of the library's own: the queue watches for stalls.
   const client = new Client(0);
   session.atEnd(() => client.close());
   const greeting = client.connect(login.host, login.port).catch(failAs('server-error'));

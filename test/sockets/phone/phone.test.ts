@@ -18,7 +18,7 @@ beforeAll(async () => {
 afterEach(() => expect(phone.crashes).toEqual([]));
 afterAll(() => bundler.stop());
 
-const fewer = { cuts: 20, awkwardNames: ['Diktat 🎙️ für Zoë.m4a'] };
+const fewer = { awkwardNames: ['Diktat 🎙️ für Zoë.m4a'] };
 describeTarget('SFTP as on the phone', async () => fixtureOf(await startOpenSsh(), phone.fileServers), fewer);
 describeTarget('FTP as on the phone', async () => fixtureOf(await startVsftpd(), phone.fileServers), fewer);
 
