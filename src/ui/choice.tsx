@@ -26,7 +26,11 @@ interface ChoiceProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
-function radioProps<Value>(option: Option<Value>, { value, onChange, disabled }: ChoiceProps<Value>) {
+/** What makes a `Touchable` one option of a group. */
+export function radioProps<Value>(
+  option: Option<Value>,
+  { value, onChange, disabled }: Pick<ChoiceProps<Value>, 'value' | 'onChange' | 'disabled'>,
+) {
   return {
     role: 'radio',
     'aria-checked': option.value === value,

@@ -4,7 +4,7 @@ export { AppFrame } from './app-frame';
 export { type Action, Banner, type BannerProps } from './banner';
 export { Button, IconButton } from './button';
 export { Badge, Chip } from './chip';
-export { type Option, RadioGroup, Segmented } from './choice';
+export { type Option, RadioGroup, radioProps, Segmented } from './choice';
 export { CoverContext, Curtain, useCovered } from './curtain';
 export { DateField } from './date-field';
 export { EmptyState } from './empty-state';

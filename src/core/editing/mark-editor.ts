@@ -1,12 +1,21 @@
 import { z } from 'zod';
 import { checked } from '../checked';
 import { AppError } from '../errors';
+import { tidyLine } from '../library/names';
 import type { Parts } from '../parts';
 import type { History } from './history';
-import { loadMarks, MARK_NOTE_LIMIT, markTable, placeMarks, type Mark, type PlacedMark } from './marks';
+import {
+  loadMarks,
+  MARK_NOTE_LIMIT,
+  marksAroundTake,
+  markTable,
+  placeMarks,
+  type Mark,
+  type PlacedMark,
+} from './marks';
 import { slicesOf } from './timeline';
 
-const noteSchema = z.string().trim().max(MARK_NOTE_LIMIT);
+const noteSchema = z.string().overwrite(tidyLine).max(MARK_NOTE_LIMIT);
 
 /** Sets and changes one dictation's marks. They are not versions: Undo moves them, and never takes them back. */
 export class MarkEditor {
@@ -29,8 +38,12 @@ export class MarkEditor {
     return placeMarks(this.marks, this.history.soundOf());
   }
 
-  inTake(takeId: string): Mark[] {
-    return this.marks.filter((mark) => mark.takeId === takeId);
+  /** The current version's marks, `saved`, together with those of a take that is still open. */
+  withOpenTake(saved: readonly PlacedMark[]): readonly PlacedMark[] {
+    const take = this.openTake();
+    if (!take || this.history.takes.has(take.id)) return saved;
+    const own = this.marks.filter(({ takeId }) => takeId === take.id);
+    return marksAroundTake(saved, own, take);
   }
 
   /** Marks what is being recorded or heard right now, or else the playhead. A place has one mark at most. */
@@ -56,9 +69,16 @@ export class MarkEditor {
     this.onChange();
   }
 
+  private openTake() {
+    const { recorder } = this.parts;
+    const [live, id] = [recorder.live(), recorder.state.getState().take?.id];
+    return id && live?.dictationId === this.history.dictationId ? { ...live, id } : null;
+  }
+
   private placeNow(): Pick<Mark, 'takeId' | 'frame'> {
-    const { take, frames } = this.parts.recorder.state.getState();
-    if (take?.dictationId === this.history.dictationId) return { takeId: take.id, frame: frames };
+    const take = this.openTake();
+    // A silence that the voice gate is holding may yet be cut, so a mark goes before it.
+    if (take) return { takeId: take.id, frame: take.storedFrames };
     const at = Math.min(Math.floor(this.position()), this.history.frames - 1);
     const [slice] = slicesOf(this.history.soundOf().timeline, at, at + 1);
     if (!slice) throw new AppError('empty-dictation', 'There is no audio to mark');

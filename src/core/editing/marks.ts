@@ -1,3 +1,4 @@
+import type { LiveTake } from '../recording/recorder';
 import { jsonTable } from '../store/json-table';
 import type { Store } from '../store/store';
 import type { Sound } from '../takes/sound';
@@ -46,4 +47,15 @@ export function placeMarks(marks: readonly Mark[], { timeline, takes }: Sound): 
     }
   }
   return placed.sort((a, b) => a.at - b.at);
+}
+
+/** Where the marks will stand once the open take is saved. `own` are those set in it. */
+export function marksAroundTake(saved: readonly PlacedMark[], own: readonly Mark[], take: LiveTake): PlacedMark[] {
+  const { at, frames, mode } = take;
+  const later = saved.filter((mark) => mark.at >= (mode === 'insert' ? at : at + frames));
+  return [
+    ...saved.filter((mark) => mark.at < at),
+    ...own.map((mark) => ({ ...mark, at: at + mark.frame })).sort((a, b) => a.at - b.at),
+    ...(mode === 'insert' ? later.map((mark) => ({ ...mark, at: mark.at + frames })) : later),
+  ];
 }

@@ -11,6 +11,8 @@ import { addedFrames } from './version';
 
 export type Direction = 1 | -1;
 
+export const LISTENING_SPEEDS = [0.5, 0.75, 1, 1.25, 1.5, 2];
+
 const NEXT_WIND_SPEED: Record<number, number> = { 2: 4, 4: 8, 8: 2 };
 const SKIP_SECONDS: Record<number, number> = { 2: 5, 4: 15, 8: 60 };
 const PREVIEW_LEAD_SECONDS = 2;
@@ -30,6 +32,20 @@ export class Transport {
 
   get resting(): boolean {
     return !this.liveTake() && !this.playing;
+  }
+
+  get playing(): boolean {
+    return this.parts.player.state.getState().playing?.dictationId === this.history.dictationId;
+  }
+
+  get listening(): boolean {
+    return this.playback()?.kind === 'listen';
+  }
+
+  /** A take is open and not paused. */
+  get capturing(): boolean {
+    const { status } = this.parts.recorder.state.getState();
+    return this.liveTake() !== null && (status === 'starting' || status === 'recording');
   }
 
   /** The playhead right now, between frames too. */
@@ -77,15 +93,21 @@ export class Transport {
 
   /** Plays the selection if there is one, and else from the playhead; from the start if that is at the end. */
   play(): Promise<void> {
-    const wasWinding = this.playback()?.kind === 'wind';
+    const resumes = this.playback() === null;
     return this.sound(() => {
       const { playhead, frames, selection } = this.editor.getState();
       const { playbackSpeed: speed, autoBackspaceSec } = this.parts.settings.values;
-      const backspace = this.pausedWhileListening && !wasWinding ? autoBackspaceSec * FRAMES_PER_SECOND : 0;
+      const backspace = this.pausedWhileListening && resumes ? autoBackspaceSec * FRAMES_PER_SECOND : 0;
       const { from, to } = selection ?? { from: 0, to: frames };
       const start = playhead < from || playhead >= to ? from : Math.max(from, playhead - backspace);
       return { kind: 'listen', from: start, to, speed };
     });
+  }
+
+  /** For all listening from now on, and at once for what is being heard. */
+  async setSpeed(playbackSpeed: number): Promise<void> {
+    await this.parts.settings.update({ playbackSpeed });
+    if (this.listening) await this.play();
   }
 
   /** Each tap in the same direction steps through 2x, 4x and 8x. */
@@ -150,10 +172,6 @@ export class Transport {
   place(frame: number): void {
     this.pausedWhileListening = false;
     this.editor.setState({ playhead: this.snap(frame) });
-  }
-
-  private get playing(): boolean {
-    return this.parts.player.state.getState().playing?.dictationId === this.history.dictationId;
   }
 
   /** What moves this playhead. */

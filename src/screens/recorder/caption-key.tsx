@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { type Glyph, Icon, Line, space, Text, type Tone, tones, Touchable } from '@/ui';
+import { useKeyScale } from './tool-key';
 
 interface CaptionKeyProps {
   label: string;
@@ -11,18 +12,19 @@ interface CaptionKeyProps {
   onPress(): void;
 }
 
-export function CaptionKey({ label, caption, icon, tone = 'neutral', ...props }: CaptionKeyProps) {
+export function CaptionKey({ label, caption, icon, tone = 'plain', ...props }: CaptionKeyProps) {
   const { ink } = tones[tone];
+  const maxScale = useKeyScale();
   return (
     <Touchable tone={tone} aria-label={label} accessibilityHint={caption} style={styles.key} {...props}>
       <Line gap="xs">
         <Icon glyph={icon} color={ink} size={16} />
-        <Text variant="label" color={ink} maxScale={1.4} numberOfLines={1}>
+        <Text variant="label" color={ink} maxScale={maxScale} numberOfLines={1}>
           {label}
         </Text>
       </Line>
       {caption !== undefined && (
-        <Text variant="caption" color="quiet" numberOfLines={1} tabular>
+        <Text variant="caption" color="quiet" maxScale={maxScale} numberOfLines={1} tabular>
           {caption}
         </Text>
       )}
@@ -31,5 +33,5 @@ export function CaptionKey({ label, caption, icon, tone = 'neutral', ...props }:
 }
 
 const styles = StyleSheet.create({
-  key: { flex: 1, justifyContent: 'center', paddingHorizontal: space.sm, paddingVertical: space.xs },
+  key: { flex: 1, minHeight: 48, justifyContent: 'center', paddingLeft: space.sm, paddingVertical: space.xs },
 });

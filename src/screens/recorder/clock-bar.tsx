@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { FRAMES_PER_SECOND } from '@/core/audio/grid';
 import type { Editor } from '@/core/editing/editor';
 import { formatDuration, useMessages } from '@/i18n';
-import { Icon, Line, RADIUS, space, Text, tones, useColors } from '@/ui';
+import { GUTTER, Icon, Line, space, Text, tones, useColors } from '@/ui';
 import { useActivity } from '../shared/activity';
 import { useActivityLook } from '../shared/activity-look';
 import { useEngine } from '../shared/engine';
@@ -20,7 +20,7 @@ export function ClockBar({ editor, small }: { editor: Editor; small: boolean }) 
   const readTotal = () => formatFrames(editor.waveform().frames);
   useStore(editor.state, readTotal);
   const total = useStore(useEngine().recorder.state, readTotal);
-  const { fill, ink } = tones[look?.tone ?? 'neutral'];
+  const { fill, ink } = tones[look && look.tone !== 'neutral' ? look.tone : 'plain'];
 
   return (
     <Line testID="clock-bar" style={[styles.bar, !small && styles.roomy, fill && { backgroundColor: colors[fill] }]}>
@@ -43,7 +43,7 @@ export function ClockBar({ editor, small }: { editor: Editor; small: boolean }) 
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: RADIUS },
+  bar: { paddingHorizontal: GUTTER, paddingVertical: space.xs },
   roomy: { paddingVertical: space.sm },
   elapsed: { flexShrink: 0 },
   end: { flex: 1, alignItems: 'flex-end' },

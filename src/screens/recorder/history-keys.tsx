@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
 import { useMessages } from '@/i18n';
-import { Button, IconButton, Line, useLargeText } from '@/ui';
+import { useLargeText } from '@/ui';
 import { useActivity } from '../shared/activity';
 import { attempt } from '../shared/attempt';
 import { useEditWords } from '../shared/edit-words';
@@ -14,6 +14,7 @@ import { messages as sharedMessages } from '../shared/messages';
 import { recorderPath } from '../shared/routes';
 import { CaptionKey } from './caption-key';
 import { messages } from './messages';
+import { ToolKey } from './tool-key';
 
 export function HistoryKeys({ editor }: { editor: Editor }) {
   const t = useMessages(messages);
@@ -25,14 +26,9 @@ export function HistoryKeys({ editor }: { editor: Editor }) {
   const largeText = useLargeText();
   const { width } = useWindowDimensions();
   const describe = largeText || width < 360 ? words.cause : words.summary;
-  const versions = {
-    label: shared.versions,
-    icon: History,
-    onPress: () => router.push(`${recorderPath(editor.dictationId)}/versions`),
-  };
 
   return (
-    <Line gap="xs" style={styles.keys}>
+    <>
       <CaptionKey
         label={shared.undo}
         icon={Undo2}
@@ -47,9 +43,11 @@ export function HistoryKeys({ editor }: { editor: Editor }) {
         disabled={!redo || takeOpen}
         onPress={() => attempt(editor.redo())}
       />
-      {width < 600 ? <IconButton tone="neutral" {...versions} /> : <Button compact style={styles.tall} {...versions} />}
-    </Line>
+      <ToolKey
+        icon={History}
+        label={shared.versions}
+        onPress={() => router.push(`${recorderPath(editor.dictationId)}/versions`)}
+      />
+    </>
   );
 }
-
-const styles = StyleSheet.create({ keys: { alignItems: 'stretch' }, tall: { alignSelf: 'stretch' } });

@@ -14,9 +14,17 @@ export const messages = defineMessages({
   overwrite: { en: 'Overwrite', de: 'Überschreiben' },
   redo: { en: 'Redo', de: 'Wiederholen' },
   more: { en: 'More', de: 'Mehr' },
-  addTags: { en: 'Add tags', de: 'Schlagwörter hinzufügen' },
+  details: { en: 'Details', de: 'Details' },
   total: { en: 'Total', de: 'Gesamt' },
   tooLoud: { en: 'Too loud – move the microphone away', de: 'Zu laut – mehr Abstand zum Mikrofon' },
+  waitingNote: { en: 'Nothing is kept until you speak', de: 'Aufgenommen wird erst, wenn Sie sprechen' },
+  autoPausedNote: { en: 'Not recording. Tap Record to go on.', de: 'Keine Aufnahme. Weiter mit „Aufnehmen“.' },
+  hold: { en: 'Hold', de: 'Halten' },
+  speak: { en: 'Speak', de: 'Sprechen' },
+  slideHint: {
+    en: 'Hold to record, slide down to rewind. A tap starts or pauses recording.',
+    de: 'Zum Aufnehmen halten, für den Rücklauf nach unten schieben. Tippen startet oder pausiert die Aufnahme.',
+  },
 
   waveform: { en: 'Waveform', de: 'Wellenform' },
   position: {
@@ -24,9 +32,11 @@ export const messages = defineMessages({
     de: (position: string, total: string) => `${position} von ${total}`,
   },
   firstTake: { en: 'Tap Record and speak.', de: 'Tippen Sie auf Aufnehmen und sprechen Sie.' },
+  firstTakeHeld: { en: 'Hold the red switch and speak.', de: 'Halten Sie den roten Schalter und sprechen Sie.' },
   zoomIn: { en: 'Zoom in', de: 'Vergrößern' },
   zoomOut: { en: 'Zoom out', de: 'Verkleinern' },
   speed: { en: 'Playback speed', de: 'Wiedergabetempo' },
+  speedShort: { en: 'Speed', de: 'Tempo' },
 
   select: { en: 'Select', de: 'Auswählen' },
   startHere: { en: 'Start here', de: 'Ab hier' },
@@ -43,5 +53,9 @@ export const messages = defineMessages({
     en: 'Less than 50 MB of storage are left. Recording stops at 10 MB, so delete what you no longer need.',
     de: 'Es sind weniger als 50 MB Speicher frei. Bei 10 MB endet die Aufnahme; löschen Sie daher nicht mehr Benötigtes.',
   },
-  damagedAt: { en: (at: string) => `Go to ${at}`, de: (at: string) => `Zu ${at} springen` },
+  gap: { en: 'Audio missing', de: 'Ton fehlt' },
+  selectGap: {
+    en: (at: string) => `Select the gap at ${at}`,
+    de: (at: string) => `Lücke bei ${at} auswählen`,
+  },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
 import { errorMessages, useMessages } from '@/i18n';
-import { Banner, type BannerProps, Column, space } from '@/ui';
+import { Banner, type BannerProps, Column, GUTTER, space } from '@/ui';
 import { attempt } from '../shared/attempt';
 import { useEngine } from '../shared/engine';
 import { clearRecordRefusal, useRecordRefusal } from '../shared/start-recording';
@@ -17,7 +17,7 @@ export function RecorderBanners({ editor }: { editor: Editor }) {
   const errors = useMessages(errorMessages);
   const refusal = useRecordRefusal();
   const room = useStore(storage.state, (state) => state.room);
-  const gapAt = useStore(editor.state, ({ gaps }) => gaps[0]?.from);
+  const gap = useStore(editor.state, ({ gaps }) => gaps[0]);
   useEffect(() => clearRecordRefusal, []);
 
   const banners: BannerProps[] = [];
@@ -34,8 +34,9 @@ export function RecorderBanners({ editor }: { editor: Editor }) {
   }
   if (room === 'low') banners.push({ tone: 'warning', message: t.storageLow });
   if (room === 'full') banners.push({ tone: 'error', message: errors['storage-full'] });
-  if (gapAt !== undefined) {
-    const goThere = { label: t.damagedAt(formatFrames(gapAt)), onPress: () => attempt(editor.transport.seek(gapAt)) };
+  if (gap) {
+    const onPress = () => attempt(editor.transport.seek(gap.from).then(() => editor.select(gap)));
+    const goThere = { label: t.selectGap(formatFrames(gap.from)), onPress };
     banners.push({ tone: 'error', message: errors['audio-damaged'], actions: [goThere] });
   }
 
@@ -50,4 +51,4 @@ export function RecorderBanners({ editor }: { editor: Editor }) {
   );
 }
 
-const styles = StyleSheet.create({ banners: { paddingTop: space.sm } });
+const styles = StyleSheet.create({ banners: { paddingTop: space.sm, paddingHorizontal: GUTTER } });

@@ -1,10 +1,9 @@
 import Scissors from 'lucide-react-native/icons/scissors';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
 import { useMessages } from '@/i18n';
-import { IconButton, Line } from '@/ui';
+import { IconButton } from '@/ui';
 import { attempt } from '../shared/attempt';
 import { formatFrames } from '../shared/time';
 import { CaptionKey } from './caption-key';
@@ -15,7 +14,7 @@ export function SelectionKeys({ editor }: { editor: Editor }) {
   const t = useMessages(messages);
   const selection = useStore(editor.state, (state) => state.selection);
   return (
-    <Line gap="xs" style={styles.keys}>
+    <>
       <CaptionKey
         tone="danger"
         icon={Scissors}
@@ -23,9 +22,7 @@ export function SelectionKeys({ editor }: { editor: Editor }) {
         caption={selection ? `${formatFrames(selection.from)} – ${formatFrames(selection.to)}` : undefined}
         onPress={() => attempt(editor.deleteSelection())}
       />
-      <IconButton tone="neutral" icon={X} label={t.clearSelection} onPress={() => editor.select(null)} />
-    </Line>
+      <IconButton icon={X} label={t.clearSelection} onPress={() => editor.select(null)} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({ keys: { alignItems: 'stretch' } });

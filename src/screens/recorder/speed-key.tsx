@@ -1,47 +1,42 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useState } from 'react';
-import type { ViewStyle } from 'react-native';
 import type { Editor } from '@/core/editing/editor';
 import { useFormats, useMessages } from '@/i18n';
-import { Chip, Segmented, Sheet } from '@/ui';
-import { useActivity } from '../shared/activity';
+import { Segmented, Sheet } from '@/ui';
+import { LISTENING_SPEEDS } from '@/core/editing/transport';
 import { attempt } from '../shared/attempt';
-import { useEngine, useSetting } from '../shared/engine';
+import { useSetting } from '../shared/engine';
 import { messages } from './messages';
+import { ToolKey } from './tool-key';
 
-const SPEEDS = [0.5, 0.75, 1, 1.25, 1.5, 2];
-
-export function SpeedKey({ editor, style }: { editor: Editor; style: ViewStyle }) {
-  const { settings } = useEngine();
+export function SpeedKey({ editor }: { editor: Editor }) {
   const t = useMessages(messages);
   const format = useFormats();
   const speed = useSetting('playbackSpeed');
-  const { playing } = useActivity(editor.dictationId);
   const [choosing, setChoosing] = useState(false);
   const labelOf = (value: number) => `${format.number(value)}×`;
 
-  async function choose(playbackSpeed: number) {
+  function choose(value: number) {
     setChoosing(false);
-    await settings.update({ playbackSpeed });
-    if (playing?.kind === 'listen') await editor.transport.play();
+    attempt(editor.transport.setSpeed(value));
   }
 
   return (
     <>
-      <Chip
+      <ToolKey
         icon={Gauge}
-        label={labelOf(speed)}
+        label={speed === 1 ? t.speedShort : labelOf(speed)}
         aria-label={`${t.speed} ${labelOf(speed)}`}
-        style={style}
+        tone={speed === 1 ? 'plain' : 'neutral'}
         onPress={() => setChoosing(true)}
       />
       {choosing && (
         <Sheet title={t.speed} onClose={() => setChoosing(false)}>
           <Segmented
             label={t.speed}
-            options={SPEEDS.map((value) => ({ value, label: labelOf(value) }))}
+            options={LISTENING_SPEEDS.map((value) => ({ value, label: labelOf(value) }))}
             value={speed}
-            onChange={(value) => attempt(choose(value))}
+            onChange={choose}
           />
         </Sheet>
       )}

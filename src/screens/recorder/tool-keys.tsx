@@ -1,5 +1,6 @@
 import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import Flag from 'lucide-react-native/icons/flag';
 import Scissors from 'lucide-react-native/icons/scissors';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -7,10 +8,13 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
 import { useMessages } from '@/i18n';
-import { Chip, IconButton, Line, space } from '@/ui';
+import { IconButton } from '@/ui';
 import { useActivity } from '../shared/activity';
+import { messages as markMessages } from './marks/messages';
+import { setMark } from './marks/set-mark';
 import { messages } from './messages';
 import { SpeedKey } from './speed-key';
+import { ToolKey } from './tool-key';
 import { clampZoom, framesIn, ZOOM } from './waveform/scale';
 
 /** A new selection is this wide on the screen, so that both of its handles are in view. */
@@ -25,6 +29,7 @@ interface ToolKeysProps {
 
 export function ToolKeys({ editor, selecting, framesPerBar, onZoom }: ToolKeysProps) {
   const t = useMessages(messages);
+  const { mark } = useMessages(markMessages);
   const { take, playing } = useActivity(editor.dictationId);
   const empty = useStore(editor.state, ({ frames }) => frames === 0);
 
@@ -37,46 +42,44 @@ export function ToolKeys({ editor, selecting, framesPerBar, onZoom }: ToolKeysPr
   }
 
   return (
-    <Line wrap gap="xs">
-      <Chip
-        icon={selecting ? ArrowLeftToLine : Scissors}
-        label={selecting ? t.startHere : t.select}
-        tone={selecting ? 'primary' : 'neutral'}
-        disabled={empty || take !== null}
-        style={styles.wide}
-        onPress={selecting ? () => editor.selectAtPlayhead('from') : select}
-      />
+    <>
       {selecting ? (
-        <Chip
-          endIcon={ArrowRightToLine}
-          label={t.endHere}
-          tone="primary"
-          style={styles.wide}
-          onPress={() => editor.selectAtPlayhead('to')}
-        />
+        <>
+          <ToolKey
+            tone="primary"
+            icon={ArrowLeftToLine}
+            label={t.startHere}
+            onPress={() => editor.selectAtPlayhead('from')}
+          />
+          <ToolKey
+            tone="primary"
+            icon={ArrowRightToLine}
+            label={t.endHere}
+            onPress={() => editor.selectAtPlayhead('to')}
+          />
+        </>
       ) : (
-        <SpeedKey editor={editor} style={styles.wide} />
+        <>
+          <ToolKey icon={Flag} label={mark} disabled={empty && !take} onPress={() => setMark(editor)} />
+          <ToolKey icon={Scissors} label={t.select} disabled={empty || take !== null} onPress={select} />
+        </>
       )}
-      <Line gap="xs">
-        <IconButton
-          tone="neutral"
-          icon={ZoomOut}
-          label={t.zoomOut}
-          disabled={framesPerBar >= ZOOM.widest}
-          onPress={() => onZoom(clampZoom(framesPerBar * 2))}
-        />
-        <IconButton
-          tone="neutral"
-          icon={ZoomIn}
-          label={t.zoomIn}
-          disabled={framesPerBar <= ZOOM.closest}
-          onPress={() => onZoom(clampZoom(framesPerBar / 2))}
-        />
-      </Line>
-    </Line>
+      <SpeedKey editor={editor} />
+      <IconButton
+        icon={ZoomOut}
+        label={t.zoomOut}
+        disabled={(empty && !take) || framesPerBar >= ZOOM.widest}
+        style={styles.zoom}
+        onPress={() => onZoom(clampZoom(framesPerBar * 2))}
+      />
+      <IconButton
+        icon={ZoomIn}
+        label={t.zoomIn}
+        disabled={(empty && !take) || framesPerBar <= ZOOM.closest}
+        onPress={() => onZoom(clampZoom(framesPerBar / 2))}
+      />
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  wide: { flexGrow: 1, justifyContent: 'flex-start', paddingHorizontal: space.sm, gap: space.xs },
-});
+const styles = StyleSheet.create({ zoom: { marginLeft: 'auto' } });

@@ -12,9 +12,11 @@ import { useMessages } from '@/i18n';
 import { haptic, space } from '@/ui';
 import { isCapturing, useActivity } from '../shared/activity';
 import { attempt } from '../shared/attempt';
+import { useSetting } from '../shared/engine';
 import { messages as sharedMessages } from '../shared/messages';
 import { startRecording } from '../shared/start-recording';
 import { messages } from './messages';
+import { ThumbSwitch } from './thumb-switch';
 import { RecordKey, TransportKey } from './transport-keys';
 
 const SKIP_EVERY_MS = 500;
@@ -29,9 +31,12 @@ export function Transport({ editor, small }: { editor: Editor; small: boolean })
   const capturing = isCapturing(take?.phase);
   const listening = playing?.kind === 'listen';
   const windSpeed = playing?.kind === 'wind' ? playing.speed : 0;
+  const recordLabel = capturing ? pause : t.record;
+  const holdToTalk = useSetting('holdToTalk');
+  const size = small ? 112 : 144;
 
   return (
-    <View style={[styles.block, !small && styles.roomy]}>
+    <View style={styles.block}>
       <View style={styles.side}>
         <WindKey editor={editor} direction={-1} speed={-windSpeed} disabled={silent} />
         <TransportKey
@@ -42,12 +47,16 @@ export function Transport({ editor, small }: { editor: Editor; small: boolean })
           onPress={() => attempt(listening ? transport.pause() : transport.play())}
         />
       </View>
-      <RecordKey
-        capturing={capturing}
-        label={capturing ? pause : t.record}
-        small={small}
-        onPress={() => (capturing ? attempt(transport.pause()) : startRecording(editor))}
-      />
+      {holdToTalk ? (
+        <ThumbSwitch editor={editor} capturing={capturing} label={recordLabel} size={size - space.lg} />
+      ) : (
+        <RecordKey
+          capturing={capturing}
+          label={recordLabel}
+          size={size}
+          onPress={() => (capturing ? attempt(transport.pause()) : startRecording(editor))}
+        />
+      )}
       <View style={styles.side}>
         <WindKey editor={editor} direction={1} speed={windSpeed} disabled={silent} />
         <TransportKey icon={Square} label={stop} onPress={() => attempt(transport.stop())} />
@@ -95,7 +104,6 @@ function WindKey({ editor: { transport }, direction, speed, disabled }: WindKeyP
 }
 
 const styles = StyleSheet.create({
-  block: { flexDirection: 'row', gap: space.xs, height: 116 },
-  roomy: { height: 148 },
-  side: { width: '28%', gap: space.xs },
+  block: { flexDirection: 'row', gap: space.sm },
+  side: { flex: 1, gap: space.xs },
 });

@@ -52,7 +52,7 @@ export const messages = defineMessages({
     de: 'Prüfen Sie, ob es stummgeschaltet oder belegt ist, und starten Sie die Aufnahme neu. Das bisher Gesprochene bleibt erhalten.',
   },
   nearLimit: {
-    en: 'Less than a minute is left of this take. Stop and record again to go on without a break.',
-    de: 'Diese Aufnahme endet in weniger als einer Minute. Stoppen Sie und nehmen Sie erneut auf, um fortzufahren.',
+    en: 'Less than a minute is left of this take. To stay in this dictation, stop and record again.',
+    de: 'Diese Aufnahme endet in weniger als einer Minute. Um in diesem Diktat zu bleiben, stoppen Sie und nehmen Sie erneut auf.',
   },
 });

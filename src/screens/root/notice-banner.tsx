@@ -5,17 +5,18 @@ import { type Action, Banner, type BannerProps } from '@/ui';
 import { attempt } from '../shared/attempt';
 import { useEngine } from '../shared/engine';
 import { recorderPath, useOpenOverList } from '../shared/routes';
-import { startRecording } from '../shared/start-recording';
 import { formatFrames } from '../shared/time';
+import { useContinueInNewPart } from './continue-in-new-part';
 import { messages } from './messages';
 
 /** Something that happened without the user asking, with the next step where there is one. */
 export function NoticeBanner({ notice }: { notice: Notice }) {
-  const { notices, library, dictations, editors, recovery } = useEngine();
+  const { notices, library, recovery } = useEngine();
   const t = useMessages(messages);
   const { tryAgain } = useMessages(common);
   const errors = useMessages(errorMessages);
   const open = useOpenOverList();
+  const continueAction = useContinueInNewPart();
   const pathname = usePathname();
   const dismiss = () => notices.dismiss(notice);
 
@@ -28,19 +29,11 @@ export function NoticeBanner({ notice }: { notice: Notice }) {
     return pathname === path ? [] : [{ label: t.open, onPress }];
   }
 
-  async function continueInNewPart(dictationId: string) {
-    dismiss();
-    const { id } = await dictations.continueInNewPart(dictationId);
-    open(recorderPath(id));
-    startRecording(await editors.get(id));
-  }
-
   function content(): BannerProps {
     switch (notice.kind) {
       case 'take-ended': {
         const { dictationId, reason } = notice;
-        const goOn = { label: t.continueInNewPart, onPress: () => attempt(continueInNewPart(dictationId)) };
-        const actions = reason === 'limit' ? [goOn] : openActions(dictationId);
+        const actions = reason === 'limit' ? [continueAction(dictationId, dismiss)] : openActions(dictationId);
         return { tone: 'warning', title: t.stopped, message: t[reason], actions };
       }
       case 'take-cut-short':

@@ -16,3 +16,6 @@ export function startRecording(editor: Editor): void {
     useRecordRefusal.setState(toAppError(error).code, true);
   });
 }
+
+/** True while the hold-to-talk switch is down at Rewind. */
+export const useSlidToRewind = create(() => false);

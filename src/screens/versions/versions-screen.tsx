@@ -6,13 +6,14 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
 import { useMessages } from '@/i18n';
-import { Button, EmptyState, GUTTER, Screen, showToast, space, Text } from '@/ui';
+import { Button, Column, EmptyState, GUTTER, Screen, showToast, space, Text } from '@/ui';
 import { useActivity } from '../shared/activity';
 import { attempt } from '../shared/attempt';
 import { useEngine } from '../shared/engine';
 import { messages as sharedMessages } from '../shared/messages';
 import { recorderPath } from '../shared/routes';
 import { WithEditor } from '../shared/with-editor';
+import { ClearHistory } from './clear-history';
 import { messages } from './messages';
 import { VersionRow } from './version-row';
 
@@ -71,7 +72,7 @@ function Versions({ editor }: { editor: Editor }) {
           tone="primary"
           icon={History}
           label={t.restore}
-          disabled={chosen === null || chosen === current}
+          disabled={chosen === current || !versions.some(({ number }) => number === chosen)}
           onPress={() => chosen !== null && attempt(restore(chosen))}
         />
       }
@@ -80,9 +81,12 @@ function Versions({ editor }: { editor: Editor }) {
         data={newestFirst}
         keyExtractor={({ number }) => String(number)}
         ListHeaderComponent={
-          <Text variant="small" color="quiet" style={styles.hint}>
-            {t.hint}
-          </Text>
+          <Column gap="sm" style={styles.hint}>
+            <Text variant="small" color="quiet">
+              {t.hint}
+            </Text>
+            {versions.length > 1 && <ClearHistory dictationId={editor.dictationId} />}
+          </Column>
         }
         renderItem={({ item }) => (
           <VersionRow

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import type { Editor } from '@/core/editing/editor';
+import type { Range } from '@/core/editing/timeline';
 import { makeStyles, RADIUS, space, TARGET } from '@/ui';
 import { usePlayhead } from '../use-playhead';
 import { Bars } from './bars';
@@ -9,6 +10,7 @@ import { useScrub } from './use-scrub';
 import { useWaveform } from './use-waveform';
 
 const REDRAW_FRAMES = 16;
+const MARK_SIZE = 8;
 
 interface OverviewProps {
   editor: Editor;
@@ -19,7 +21,7 @@ interface OverviewProps {
 /** The whole dictation at once, for long jumps. The waveform above offers the same to keyboards and screen readers. */
 export function Overview({ editor, width, enabled }: OverviewProps) {
   const styles = useStyles();
-  const { state, waveform, take } = useWaveform(editor, REDRAW_FRAMES);
+  const { state, waveform, marks, take } = useWaveform(editor, REDRAW_FRAMES);
   const { frames, peak } = waveform;
   const framesPerBar = Math.max(1, (frames * BAR_PITCH) / width);
   const scale: Scale = {
@@ -42,19 +44,22 @@ export function Overview({ editor, width, enabled }: OverviewProps) {
     onFinalize: scrub.end,
   });
   const { selection } = state;
+  const spanOf = ({ from, to }: Range) => ({ left: xOf(from, scale), right: width - xOf(to, scale) });
 
   return (
     <GestureDetector gesture={pan}>
       <View aria-hidden testID="overview" collapsable={false} style={styles.overview}>
-        {selection && (
-          <View
-            style={[styles.selection, { left: xOf(selection.from, scale), right: width - xOf(selection.to, scale) }]}
-          />
-        )}
+        {selection && <View style={[styles.span, styles.selection, spanOf(selection)]} />}
         <View style={styles.bars}>
           <Bars from={0} to={frames} peak={peak} scale={scale} color="faint" />
           {take && <Bars {...take} peak={peak} scale={scale} color="record" />}
         </View>
+        {state.gaps.map((gap) => (
+          <View key={gap.from} style={[styles.span, styles.gap, spanOf(gap)]} />
+        ))}
+        {marks.map(({ id, at }) => (
+          <View key={id} style={[styles.mark, { left: Math.min(xOf(at, scale), width - MARK_SIZE) }]} />
+        ))}
         {frames > 0 && <Marker editor={editor} scale={scale} />}
       </View>
     </GestureDetector>
@@ -76,6 +81,17 @@ const useStyles = makeStyles((colors) => ({
     cursor: 'pointer',
   },
   bars: { marginTop: space.sm, pointerEvents: 'none' },
-  selection: { position: 'absolute', top: 0, bottom: 0, minWidth: 2, backgroundColor: colors.signal },
+  span: { position: 'absolute', top: 0, bottom: 0, minWidth: 2 },
+  selection: { backgroundColor: colors.signal },
+  gap: { borderBottomWidth: space.xs, borderColor: colors.danger },
+  mark: {
+    position: 'absolute',
+    top: 0,
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    borderLeftWidth: 1,
+    borderColor: colors.ink,
+    backgroundColor: colors.signal,
+  },
   marker: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 3, backgroundColor: colors.info },
 }));

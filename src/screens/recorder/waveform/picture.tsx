@@ -1,10 +1,13 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Editor } from '@/core/editing/editor';
 import type { Range } from '@/core/editing/timeline';
-import { makeStyles, space } from '@/ui';
+import { useMessages } from '@/i18n';
+import { makeStyles, space, Text } from '@/ui';
+import { messages } from '../messages';
 import { usePlayhead } from '../use-playhead';
 import { Bars } from './bars';
+import { Flags } from './flags';
 import { Ruler, RULER_HEIGHT } from './ruler';
 import { framesIn, type Scale, xOf } from './scale';
 import { useWaveform } from './use-waveform';
@@ -14,7 +17,8 @@ const HANDLE = 20;
 /** The waveform around the playhead. It is the only part of the screen that renders at every drawn frame. */
 export function Picture({ editor, ...size }: { editor: Editor } & Omit<Scale, 'centre'>) {
   const styles = useStyles();
-  const { state, waveform, take } = useWaveform(editor, size.framesPerBar / 2);
+  const t = useMessages(messages);
+  const { state, waveform, marks, take } = useWaveform(editor, size.framesPerBar / 2);
   const halfPoint = framesIn(0.5, size.framesPerBar);
   const centre = usePlayhead(editor, halfPoint) * halfPoint;
   const scale = { ...size, centre, height: size.height - RULER_HEIGHT - 2 * space.xs };
@@ -30,7 +34,11 @@ export function Picture({ editor, ...size }: { editor: Editor } & Omit<Scale, 'c
     <View aria-hidden style={styles.picture}>
       {take && <Span range={take} scale={scale} style={styles.take} />}
       {gaps.map((gap) => (
-        <Span key={gap.from} range={gap} scale={scale} style={styles.gap} testID="gap" />
+        <Span key={gap.from} range={gap} scale={scale} style={styles.gap} testID="gap">
+          <Text variant="caption" color="danger" numberOfLines={1}>
+            {t.gap}
+          </Text>
+        </Span>
       ))}
       {selection && <Span range={selection} scale={scale} style={styles.selection} />}
       <View style={styles.bars}>
@@ -56,6 +64,7 @@ export function Picture({ editor, ...size }: { editor: Editor } & Omit<Scale, 'c
           </>
         )}
       </View>
+      <Flags marks={marks} scale={scale} />
       <Ruler scale={scale} />
       {selection &&
         (['from', 'to'] as const).map((end) => (
@@ -68,10 +77,10 @@ export function Picture({ editor, ...size }: { editor: Editor } & Omit<Scale, 'c
   );
 }
 
-function Span({ range, scale, style, testID }: { range: Range; scale: Scale; style: object; testID?: string }) {
+function Span({ range, scale, style, ...props }: { range: Range; scale: Scale } & ViewProps) {
   const left = Math.max(0, xOf(range.from, scale));
   const right = Math.min(scale.width, xOf(range.to, scale));
-  return right > left && <View testID={testID} style={[style, { left, width: Math.max(2, right - left) }]} />;
+  return right > left && <View style={[style, { left, width: Math.max(2, right - left) }]} {...props} />;
 }
 
 const useStyles = makeStyles((colors) => {
@@ -82,6 +91,9 @@ const useStyles = makeStyles((colors) => {
     take: { ...band, backgroundColor: colors.recordWash },
     gap: {
       ...band,
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      overflow: 'hidden',
       borderWidth: 2,
       borderStyle: 'dashed',
       borderColor: colors.danger,

@@ -11,6 +11,7 @@ export function useWaveform(editor: Editor, unit: number) {
   );
   return useMemo(() => {
     const waveform = editor.waveform();
-    return { state, waveform, take: takeUnits === null ? null : waveform.recording };
+    const marks = editor.marks.withOpenTake(state.marks);
+    return { state, waveform, marks, take: takeUnits === null ? null : waveform.recording };
   }, [editor, state, takeUnits]);
 }

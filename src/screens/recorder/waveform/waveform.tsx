@@ -1,18 +1,20 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { FRAMES_PER_SECOND } from '@/core/audio/grid';
 import type { Editor } from '@/core/editing/editor';
 import { formatDuration, useMessages } from '@/i18n';
-import { adjustable, makeStyles, RADIUS, space, Text } from '@/ui';
+import { adjustable, GUTTER, space, Text } from '@/ui';
 import { isCapturing, useActivity } from '../../shared/activity';
 import { attempt } from '../../shared/attempt';
+import { useSetting } from '../../shared/engine';
 import { formatFrames } from '../../shared/time';
 import { messages } from '../messages';
 import { Overview } from './overview';
 import { Picture } from './picture';
 import { ZOOM } from './scale';
+import { TakeNote } from './take-note';
 import { useWaveformGestures } from './use-gestures';
 
 interface WaveformProps {
@@ -23,7 +25,6 @@ interface WaveformProps {
 }
 
 export function Waveform({ editor, framesPerBar, withOverview, onZoom }: WaveformProps) {
-  const styles = useStyles();
   const t = useMessages(messages);
   const { transport } = editor;
   const [size, setSize] = useState({ width: 0, height: 0 });
@@ -31,6 +32,7 @@ export function Waveform({ editor, framesPerBar, withOverview, onZoom }: Wavefor
   // Where the playhead last rested. A value that ran along would have a screen reader talk over the sound.
   const seconds = useStore(editor.state, ({ playhead }) => Math.round(playhead / FRAMES_PER_SECOND));
   const { take } = useActivity(editor.dictationId);
+  const holdToTalk = useSetting('holdToTalk');
   const blank = frames === 0 && !take;
   // Moving the playhead ends the take, which a brush of the hand must not do in mid-sentence.
   const enabled = !blank && !isCapturing(take?.phase);
@@ -38,7 +40,7 @@ export function Waveform({ editor, framesPerBar, withOverview, onZoom }: Wavefor
   const step = framesPerBar / ZOOM.initial;
 
   return (
-    <>
+    <View style={styles.sound}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           {...adjustable({
@@ -56,28 +58,27 @@ export function Waveform({ editor, framesPerBar, withOverview, onZoom }: Wavefor
           }
         >
           {blank ? (
-            <Text color="quiet" maxScale={1.3} style={styles.hint}>
-              {t.firstTake}
+            <Text variant="heading" color="quiet" maxScale={1.1} style={styles.hint}>
+              {holdToTalk ? t.firstTakeHeld : t.firstTake}
             </Text>
           ) : (
             size.width > 0 && <Picture editor={editor} framesPerBar={framesPerBar} {...size} />
           )}
         </View>
       </GestureDetector>
-      {withOverview && size.width > 0 && <Overview editor={editor} width={size.width} enabled={enabled} />}
-    </>
+      {withOverview && !blank && size.width > 0 && (
+        <View style={styles.overview}>
+          <Overview editor={editor} width={size.width - 2 * GUTTER} enabled={enabled} />
+        </View>
+      )}
+      <TakeNote editor={editor} />
+    </View>
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  bed: {
-    flex: 1,
-    minHeight: 88,
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: RADIUS,
-    backgroundColor: colors.panel,
-    userSelect: 'none',
-  },
-  hint: { paddingHorizontal: space.md },
-}));
+const styles = StyleSheet.create({
+  sound: { flexGrow: 1, gap: space.xs },
+  bed: { flex: 1, minHeight: 64, justifyContent: 'center', overflow: 'hidden', userSelect: 'none' },
+  hint: { paddingHorizontal: GUTTER },
+  overview: { paddingHorizontal: GUTTER },
+});

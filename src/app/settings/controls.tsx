@@ -1,0 +1,1 @@
+export { ControlsScreen as default } from '@/screens/recorder/controls-settings/controls-screen';

@@ -1,0 +1,24 @@
+import { defineMessages } from '@/i18n';
+
+export const messages = defineMessages({
+  mark: { en: 'Mark', de: 'Marke' },
+  marks: { en: 'Marks', de: 'Marken' },
+  numbered: {
+    en: (number: number, at: string) => `Mark ${number} at ${at}`,
+    de: (number: number, at: string) => `Marke ${number} bei ${at}`,
+  },
+  previous: { en: 'Previous mark', de: 'Vorige Marke' },
+  next: { en: 'Next mark', de: 'Nächste Marke' },
+  addNote: { en: 'Add a note', de: 'Notiz anfügen' },
+  note: { en: 'Note for the typist', de: 'Notiz für das Sekretariat' },
+  edit: { en: (number: number) => `Edit mark ${number}`, de: (number: number) => `Marke ${number} bearbeiten` },
+  remove: { en: 'Remove mark', de: 'Marke entfernen' },
+  listHint: {
+    en: 'Marks move with their words, and go into the sent file with their notes.',
+    de: 'Marken wandern mit ihren Worten und stehen samt Notiz in der gesendeten Datei.',
+  },
+  tooLong: {
+    en: (limit: number) => `A note can have ${limit} characters at most.`,
+    de: (limit: number) => `Eine Notiz darf höchstens ${limit} Zeichen haben.`,
+  },
+});

@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+import { type Glyph, Icon, space, Text, tones, Touchable, type TouchableProps, useScreenWidth } from '@/ui';
+
+/** Keys keep their places, so their words grow only as far as the screen's width allows. */
+export const useKeyScale = (): number => Math.min(1.6, Math.max(1, useScreenWidth() / 320));
+
+interface ToolKeyProps extends Omit<TouchableProps, 'children' | 'style'> {
+  label: string;
+  icon: Glyph;
+}
+
+export function ToolKey({ label, icon, tone = 'plain', ...props }: ToolKeyProps) {
+  const { ink } = tones[tone];
+  return (
+    <Touchable tone={tone} aria-label={label} style={styles.key} {...props}>
+      <Icon glyph={icon} color={ink} size={20} />
+      <Text variant="caption" color={ink} maxScale={useKeyScale()} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: {
+    minWidth: 56,
+    minHeight: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: space.xs + 2,
+  },
+});
