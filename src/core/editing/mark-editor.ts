@@ -86,7 +86,7 @@ export class MarkEditor {
   }
 
   private async put(typed: Mark): Promise<Mark> {
-    const mark = { ...typed, note: checked(noteSchema, typed.note) };
+    const mark = { ...typed, note: checked(noteSchema, typed.note, 'invalid-note') };
     await this.parts.store.commit([markTable.put([mark])]);
     this.marks = [...this.marks.filter(({ id }) => id !== mark.id), mark];
     this.onChange();

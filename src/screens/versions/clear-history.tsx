@@ -1,7 +1,6 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState } from 'react';
 import type { HistoryCost } from '@/core/editing/clear-history';
-import { hasCode } from '@/core/errors';
 import { useFormats, useMessages } from '@/i18n';
 import { Button, Dialog, showToast } from '@/ui';
 import { attempt } from '../shared/attempt';
@@ -28,9 +27,6 @@ export function ClearHistory({ dictationId }: { dictationId: string }) {
     try {
       await dictations.clearHistory(dictationId);
       showToast(freedBytes > 0 ? `${t.cleared} ${t.freed(format.size(freedBytes))}` : t.cleared);
-    } catch (error) {
-      if (!hasCode(error, 'busy')) throw error;
-      showToast(t.beingSent, { tone: 'error' });
     } finally {
       setClearing(false);
     }

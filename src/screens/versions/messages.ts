@@ -29,10 +29,6 @@ export const messages = defineMessages({
   clearing: { en: 'Clearing…', de: 'Wird gelöscht …' },
   cleared: { en: 'History cleared.', de: 'Verlauf gelöscht.' },
   freed: { en: (size: string) => `${size} freed.`, de: (size: string) => `${size} freigegeben.` },
-  beingSent: {
-    en: 'This dictation is still being sent. Wait for that or cancel it, then clear the history.',
-    de: 'Dieses Diktat wird noch gesendet. Warten Sie den Versand ab oder brechen Sie ihn ab und löschen Sie dann den Verlauf.',
-  },
   empty: { en: 'No versions yet.', de: 'Noch keine Versionen.' },
   emptyDetail: {
     en: 'Every recording and every edit is kept here as a version.',

@@ -1,10 +1,65 @@
+import { execFileSync } from 'node:child_process';
 import { contactSheet } from '../support/contact-sheet';
-import { test } from '../support/fixtures';
-import { newDictation, record } from '../support/screens';
+import { expect, test } from '../support/fixtures';
+import { addTag, newDictation, press, record, rename, setPlayhead, transportState, turnOn } from '../support/screens';
+import { soundFile } from '../support/sounds';
 
-test('recorder', async ({ page }) => {
+const LETTER = 'Dear Ms Weber, thank you for your letter of the third of January. We have now reviewed the contract.';
+
+test.beforeEach(async ({ app, page }) => {
+  const speech = test.info().outputPath('letter.wav');
+  execFileSync('espeak-ng', ['-a', '70', '-w', speech, LETTER]);
+  app.setMicrophone(speech);
   await page.goto('/');
+});
+
+test('empty, then recording', async ({ page }) => {
   await newDictation(page);
+  const path = page.url();
+  await contactSheet(page, 'recorder-empty', path);
+  await record(page, 4);
+  await contactSheet(page, 'recorder-recording', path, () => press(page, 'Record'));
+});
+
+test('full, with a selection, and its versions', async ({ page }) => {
+  await newDictation(page);
+  const path = page.url();
+  await rename(page, 'Müller-Lüdenscheidt ./. Wohnungsbaugenossenschaft Süd eG, Klageerwiderung und Widerklage');
+  for (const tag of ['Landgericht', 'Fristsache', 'Mietrecht']) await addTag(page, tag);
+  await record(page, 9);
+  await page.getByRole('radio', { name: 'Overwrite' }).click();
+  await setPlayhead(page, 2);
   await record(page, 3);
-  await contactSheet(page, 'recorder', page.url());
+  await record(page, 4);
+  await press(page, 'Undo');
+  for (const second of [3, 6]) {
+    await setPlayhead(page, second);
+    await press(page, 'Mark');
+  }
+  await press(page, 'Edit mark 2');
+  await page.getByRole('textbox').fill('Aktenzeichen bitte aus der Akte ergänzen und fett setzen');
+  await press(page, 'Save');
+  await contactSheet(page, 'recorder-full', path, () => setPlayhead(page, 7));
+  await contactSheet(page, 'recorder-selection', path, async () => {
+    await page.getByRole('radio', { name: 'Overwrite' }).click();
+    await press(page, 'Select');
+  });
+  await contactSheet(page, 'marks', path, () => press(page, 'Marks'));
+  await contactSheet(page, 'versions', `${path}/versions`);
+  await contactSheet(page, 'clear-history', `${path}/versions`, () => press(page, 'Clear history'));
+});
+
+test('hold to talk, waiting for a voice', async ({ app, page }) => {
+  await newDictation(page);
+  const path = page.url();
+  await record(page, 4);
+  await turnOn(page, 'controls', 'Hold to talk');
+  await contactSheet(page, 'controls', '/settings/controls');
+  await contactSheet(page, 'recorder-switch', path);
+  await turnOn(page, 'voice', 'Voice activation');
+  app.setMicrophone(soundFile('0.001*random(0)', 5));
+  await contactSheet(page, 'recorder-waiting', path, async () => {
+    await press(page, 'Record');
+    await expect(transportState(page)).toHaveText('Waiting for voice');
+  });
 });

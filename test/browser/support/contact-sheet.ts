@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Dialog, Page } from '@playwright/test';
 
 const SIZES = {
   small: { width: 320, height: 568 },
@@ -55,6 +55,9 @@ async function compose(page: Page, views: string[], pictures: Map<string, Buffer
 export async function contactSheet(page: Page, name: string, path: string, arrange?: () => Promise<unknown>) {
   const session = await page.context().newCDPSession(page);
   await session.send('Page.enable');
+  // A take that is still open would ask before each load.
+  const leave = (dialog: Dialog) => dialog.accept();
+  page.on('dialog', leave);
   const pictures = new Map<string, Buffer>();
   for (const percent of [200, 100]) {
     await session.send('Page.setFontSizes', { fontSizes: { standard: (16 * percent) / 100 } });
@@ -67,6 +70,7 @@ export async function contactSheet(page: Page, name: string, path: string, arran
     }
     await show(page, 'phone en light');
   }
+  page.off('dialog', leave);
   await session.detach();
   const wide = VIEWS.filter((view) => view.startsWith('wide'));
   const narrow = VIEWS.filter((view) => !wide.includes(view));

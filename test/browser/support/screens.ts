@@ -71,3 +71,10 @@ export async function swipeRow(page: Page, name: string) {
   await page.mouse.up();
   await expect(button(page, 'Duplicate')).toBeVisible();
 }
+
+/** Opens a page of Settings, such as `voice`, and turns on one of its switches. */
+export async function turnOn(page: Page, settingsPage: string, name: string) {
+  await page.goto(`/settings/${settingsPage}`);
+  await page.getByRole('switch', { name }).click();
+  await expect(page.getByRole('switch', { name })).toBeChecked();
+}

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { Editor } from '@/core/editing/editor';
-import { MARK_NOTE_LIMIT, type PlacedMark } from '@/core/editing/marks';
+import type { PlacedMark } from '@/core/editing/marks';
 import { useMessages } from '@/i18n';
 import { Button, IconButton, Row, Text } from '@/ui';
 import { attempt } from '../../shared/attempt';
@@ -48,7 +48,6 @@ export function MarkSheet({ editor, marks, locked, editing, onClose }: MarkSheet
           <TextForm
             label={t.note}
             initial={mark.note}
-            faultOf={(typed) => (typed.trim().length > MARK_NOTE_LIMIT ? t.tooLong(MARK_NOTE_LIMIT) : undefined)}
             save={(note) => editor.marks.setNote(mark.id, note)}
             onDone={leaveForm}
           />

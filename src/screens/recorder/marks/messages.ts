@@ -17,8 +17,4 @@ export const messages = defineMessages({
     en: 'Marks move with their words, and go into the sent file with their notes.',
     de: 'Marken wandern mit ihren Worten und stehen samt Notiz in der gesendeten Datei.',
   },
-  tooLong: {
-    en: (limit: number) => `A note can have ${limit} characters at most.`,
-    de: (limit: number) => `Eine Notiz darf höchstens ${limit} Zeichen haben.`,
-  },
 });
