@@ -14,6 +14,7 @@ export type ErrorCode =
   | 'too-long'
   | 'invalid-name'
   | 'invalid-tag'
+  | 'invalid-note'
   | 'invalid-input'
   | 'not-found'
   | 'not-a-backup'

@@ -60,6 +60,10 @@ export const errorMessages = defineMessages({
     en: 'Enter a tag of 1 to 40 characters.',
     de: 'Geben Sie ein Schlagwort mit 1 bis 40 Zeichen ein.',
   },
+  'invalid-note': {
+    en: 'Shorten the note to 200 characters.',
+    de: 'Kürzen Sie die Notiz auf 200 Zeichen.',
+  },
   'invalid-input': {
     en: 'This entry is not valid. Check it and try again.',
     de: 'Diese Eingabe ist ungültig. Prüfen Sie sie und versuchen Sie es erneut.',

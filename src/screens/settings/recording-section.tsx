@@ -4,6 +4,7 @@ import Ear from 'lucide-react-native/icons/ear';
 import Wind from 'lucide-react-native/icons/wind';
 import { useMessages } from '@/i18n';
 import { Section } from '@/ui';
+import { ControlsRow } from '../recorder/controls-settings/controls-screen';
 import { messages as recorderMessages } from '../recorder/messages';
 import { useSetting } from '../shared/engine';
 import { LinkRow, SettingChoice, SettingSwitch } from './controls';
@@ -39,6 +40,7 @@ export function RecordingSection() {
         title={t.voiceAndSilence}
         detail={voiceActivation ? t.voiceActivationOn : autoPause ? t.autoPauseOn : t.voiceAndSilenceOff}
       />
+      <ControlsRow />
     </Section>
   );
 }
