@@ -5,7 +5,7 @@ import { availableParallelism } from 'node:os';
 const STAGES = [['build', 'typecheck', 'test:phone'], ['test:node'], ['test:browser', 'lint']];
 
 async function runStage(scripts: string[]): Promise<string[]> {
-  const commands = scripts.map((name) => ({ name, command: `npm run -s --if-present ${name}` }));
+  const commands = scripts.map((name) => ({ name, command: `npm run -s ${name}` }));
   const { result } = concurrently(commands, { maxProcesses: availableParallelism(), group: true, timings: true });
   const ends = await result.catch((ends: Awaited<typeof result>) => ends);
   return ends.filter(({ exitCode }) => exitCode !== 0).map(({ command }) => command.name);
