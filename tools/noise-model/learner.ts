@@ -1,9 +1,10 @@
 import { FEATURES, Features } from '@/core/audio/dsp/noise/features';
 import { LOOKAHEAD, SPEECH_BINS } from '@/core/audio/dsp/noise/layout';
-import { addWeighted, CURVES, MEMORY, Network, SUMMARY, type Layer } from '@/core/audio/dsp/noise/network';
+import { addWeighted, CURVES, MEMORY, Network, SUMMARY } from '@/core/audio/dsp/noise/network';
 import { createSpectrum } from '@/core/audio/dsp/stft';
 import { judge } from './loss';
 import { Scene, type Library } from './scenes';
+import { exactLayer, type Columns } from './weights';
 
 /** Errors are traced back through this many windows, about a second. */
 const SPAN = 40;
@@ -30,10 +31,10 @@ export class Listener {
 
   constructor(
     library: Library,
-    private readonly layers: Layer[],
+    private readonly layers: Columns[],
   ) {
     this.scene = new Scene(library);
-    this.network = new Network(layers);
+    this.network = new Network(layers.map(exactLayer));
   }
 
   get finished(): boolean {
@@ -41,7 +42,7 @@ export class Listener {
   }
 
   /** Hears the next span, adds to `gradient`, and returns the mean loss. */
-  learn(gradient: Layer[]): number {
+  learn(gradient: Columns[]): number {
     const loss = this.forward();
     this.backward();
     gradient.forEach((columns, layer) => accumulate(columns, inputs[layer]!, slopes[layer]!));
@@ -90,7 +91,7 @@ export class Listener {
   }
 }
 
-function traceBack(columns: Layer, byOutput: Float32Array, byInput: Float32Array): void {
+function traceBack(columns: Columns, byOutput: Float32Array, byInput: Float32Array): void {
   // prettier-ignore
   for (let i = 0; i < byInput.length; i += 4) {
     const a = columns[i]!, b = columns[i + 1]!, c = columns[i + 2]!, d = columns[i + 3]!;
@@ -103,7 +104,7 @@ function traceBack(columns: Layer, byOutput: Float32Array, byInput: Float32Array
   }
 }
 
-function accumulate(columns: Layer, given: Float32Array[], byOutput: Float32Array[]): void {
+function accumulate(columns: Columns, given: Float32Array[], byOutput: Float32Array[]): void {
   const overTime = new Float32Array(SPAN);
   columns.forEach((column, input) => {
     const isBias = input === columns.length - 1;

@@ -2,12 +2,12 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { splitIntoLayers, WEIGHT_COUNT } from '@/core/audio/dsp/noise/network';
 import { unpackDebian } from '../../test/support/servers/debian';
 import { Listener } from './learner';
 import { between } from './random';
 import { buildLibrary, type Library } from './scenes';
 import { loadVoices } from './voices';
+import { splitIntoLayers, WEIGHT_COUNT } from './weights';
 
 const PACKAGES = [
   ...['en', 'fr', 'it', 'ru'].map((language) => `asterisk-core-sounds-${language}-g722`),

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { levelDb } from '@/core/audio/dsp/levels';
+import { limitedLevelDb } from '@/core/audio/dsp/levels';
 import { FRAME_SAMPLES, SAMPLE_RATE } from '@/core/audio/grid';
 import { below, between, chance, fromDb, pick } from './random';
 
@@ -48,7 +48,7 @@ function decode(files: string[]): Voice {
 
 function trim(clip: Float32Array): Float32Array {
   const levels = Array.from({ length: Math.floor(clip.length / FRAME_SAMPLES) }, (_, frame) =>
-    levelDb(clip.subarray(frame * FRAME_SAMPLES, (frame + 1) * FRAME_SAMPLES)),
+    limitedLevelDb(clip.subarray(frame * FRAME_SAMPLES, (frame + 1) * FRAME_SAMPLES)),
   );
   const loudest = Math.max(...levels);
   const spoken = levels.map((level) => level > loudest - 32);

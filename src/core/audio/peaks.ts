@@ -6,7 +6,7 @@ export function peakOf(frame: Float32Array): number {
   let low = 0;
   // Speech peaks are broad, so every fourth sample draws the same picture.
   for (let index = 0, length = frame.length; index < length; index += 4) {
-    const sample = frame[index]!;
+    const sample = +frame[index]!;
     if (sample > high) high = sample;
     else if (sample < low) low = sample;
   }

@@ -1,5 +1,5 @@
 import { Framer } from '../audio/dsp/framer';
-import { levelDb, limit, SILENCE_DB } from '../audio/dsp/levels';
+import { limit, limitedLevelDb, SILENCE_DB } from '../audio/dsp/levels';
 import { NoiseSuppressor } from '../audio/dsp/noise/suppressor';
 import { Resampler } from '../audio/dsp/resampler';
 import type { Stage } from '../audio/dsp/stage';
@@ -102,8 +102,7 @@ export class CaptureChain {
 
   private route(frame: Float32Array): void {
     // Filters overshoot on input that is clipped already.
-    limit(frame);
-    this.levelDb = levelDb(frame);
+    this.levelDb = limitedLevelDb(frame);
     if (this.paused) return;
     this.output.push(frame);
     if (this.gate) return this.gate.hear(this.levelDb);

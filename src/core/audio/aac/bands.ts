@@ -23,8 +23,8 @@ export function measureBands(spectrum: Float32Array, power: Float64Array): void 
     const start = line;
     let sum = 0;
     for (const end = BAND_START[band + 1]!; line < end; line += 2) {
-      const first = spectrum[line]!;
-      const second = spectrum[line + 1]!;
+      const first = +spectrum[line]!;
+      const second = +spectrum[line + 1]!;
       sum += first * first + second * second;
     }
     power[band] = sum / (line - start);

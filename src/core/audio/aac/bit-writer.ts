@@ -1,3 +1,5 @@
+export const LONGEST_WRITE = 24;
+
 /** Packs bits, the highest first. */
 export class BitWriter {
   readonly bytes: Uint8Array;
@@ -14,7 +16,7 @@ export class BitWriter {
     this.pendingBits = 0;
   }
 
-  /** `value` must fit in `bits`, which is at most 24. */
+  /** `value` must fit in `bits`, which is at most LONGEST_WRITE. */
   write(value: number, bits: number): void {
     const pending = (this.pending << bits) | value;
     let left = this.pendingBits + bits;

@@ -98,7 +98,7 @@ export class NoiseAllowance {
   private spreadMask(power: Float64Array): void {
     const { mask, upward, downward } = this;
     const { max } = Math;
-    for (let band = 0, carried = FINEST_NOISE; band < mask.length; band++) {
+    for (let band = 0, carried = FINEST_NOISE, bands = mask.length; band < bands; band++) {
       mask[band] = carried = max(power[band]!, carried * upward[band]!, FINEST_NOISE);
     }
     for (let band = mask.length - 1, carried = 0; band >= 0; band--) {
@@ -110,7 +110,7 @@ export class NoiseAllowance {
     const { noise, mask, previousMask, share, heardLines } = this;
     const { min, max, pow } = Math;
     const nominalEnergy = this.tracker.energy * NOMINAL_ENERGY_SHARE;
-    for (let band = 0; band < noise.length; band++) {
+    for (let band = 0, bands = noise.length; band < bands; band++) {
       const masker = mask[band]!;
       const weakness = pow(nominalEnergy / (masker * heardLines[band]!), STRENGTH_EXPONENT);
       const allowed = masker * min(share[band]! * coarseness * weakness, LARGEST_SHARE);
@@ -127,7 +127,7 @@ export class NoiseAllowance {
     const speechEdge = level * dbToPower(-rangeDb);
     const backgroundEdge = level * dbToPower((pause - 1) * (rangeDb - BACKGROUND_PENALTY_DB) - pause * PAUSE_RANGE_DB);
     const fade = FADE_IN_SPEECH + pause * (FADE_IN_PAUSE - FADE_IN_SPEECH);
-    for (let band = 0; band < noise.length; band++) {
+    for (let band = 0, bands = noise.length; band < bands; band++) {
       const masker = mask[band]!;
       // The background is judged by its average, or bands near the edge would twitter on and off.
       const before = steadyMask[band]!;
@@ -140,7 +140,7 @@ export class NoiseAllowance {
   private countRisenBands(power: Float64Array): number {
     const { noise, previousMask } = this;
     let risen = 0;
-    for (let band = 0; band < noise.length; band++) {
+    for (let band = 0, bands = noise.length; band < bands; band++) {
       if (power[band]! > noise[band]! && power[band]! > previousMask[band]! * ONSET_RISE) risen++;
     }
     return risen;

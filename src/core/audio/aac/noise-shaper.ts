@@ -50,7 +50,7 @@ export class NoiseShaper {
     if (!this.active) return;
     this.applyFilter(spectrum);
     const lowering = gain ** NOISE_EXPONENT;
-    for (let band = FIRST_BAND; band < noise.length; band++) {
+    for (let band = FIRST_BAND, bands = noise.length; band < bands; band++) {
       power[band]! /= lowering;
       noise[band]! /= lowering;
     }
@@ -73,7 +73,7 @@ export class NoiseShaper {
   private correlate(spectrum: Float32Array, power: Float64Array, noise: Float64Array): void {
     let r0 = 0, r1 = 0, r2 = 0, r3 = 0, r4 = 0, r5 = 0, r6 = 0; // prettier-ignore
     let x1 = 0, x2 = 0, x3 = 0, x4 = 0, x5 = 0, x6 = 0; // prettier-ignore
-    for (let band = FIRST_BAND; band < power.length; band++) {
+    for (let band = FIRST_BAND, bands = power.length; band < bands; band++) {
       if (power[band]! <= noise[band]!) continue;
       const weight = 1 / Math.sqrt(power[band]!);
       for (let line = BAND_START[band]!, end = BAND_START[band + 1]!; line < end; line++) {

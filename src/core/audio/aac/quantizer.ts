@@ -32,15 +32,15 @@ export class Quantizer {
     const { compressed, wanted } = this;
     const { sqrt, log2 } = Math;
     let highest = 0;
-    for (let band = 0; band < wanted.length; band++) {
+    for (let band = 0, bands = wanted.length; band < bands; band++) {
       wanted[band] = UNUSED;
       if (power[band]! <= noise[band]!) continue;
-      const start = BAND_START[band]!;
-      const end = BAND_START[band + 1]!;
+      const start = +BAND_START[band]!;
+      const end = +BAND_START[band + 1]!;
       let roots = 0;
       for (let line = start; line < end; line++) {
-        const value = spectrum[line]!;
-        const root = sqrt(value < 0 ? -value : value);
+        const value = +spectrum[line]!;
+        const root = +sqrt(value < 0 ? -value : value);
         roots += root;
         compressed[line] = root * sqrt(root);
       }
@@ -50,7 +50,7 @@ export class Quantizer {
       if (scale > highest) highest = scale;
     }
     const lowest = highest - LARGEST_SCALE_STEP + 2;
-    for (let band = 0; band < wanted.length; band++) {
+    for (let band = 0, bands = wanted.length; band < bands; band++) {
       if (wanted[band] !== UNUSED && wanted[band]! < lowest) wanted[band] = lowest;
     }
   }
@@ -58,14 +58,15 @@ export class Quantizer {
   /** Quantises the prepared spectrum, `coarser` scale factors above the wanted ones. */
   quantize(coarser: number): void {
     const { compressed, wanted, magnitudes, scales, peaks } = this;
+    const { exp, LN2 } = Math;
     this.chooseScales(coarser);
-    for (let band = 0; band < wanted.length; band++) {
-      const start = BAND_START[band]!;
-      const end = BAND_START[band + 1]!;
+    for (let band = 0, bands = wanted.length; band < bands; band++) {
+      const start = +BAND_START[band]!;
+      const end = +BAND_START[band + 1]!;
       let peak = 0;
       if (wanted[band] === UNUSED) magnitudes.fill(0, start, end);
       else {
-        const gain = 2 ** (0.1875 * (UNIT_SCALE - scales[band]!));
+        const gain = +exp(0.1875 * LN2 * (UNIT_SCALE - scales[band]!));
         for (let line = start; line < end; line++) {
           let magnitude = (compressed[line]! * gain + ROUNDING) | 0;
           if (magnitude > peak) peak = magnitude = magnitude > LARGEST_LINE ? LARGEST_LINE : magnitude;
@@ -79,10 +80,10 @@ export class Quantizer {
   /** Repeating a scale factor costs one bit and changing it about five, so bands with like wishes share one. */
   private chooseScales(coarser: number): void {
     const { wanted, scales } = this;
-    for (let first = 0, end = 0; first < wanted.length; first = end) {
+    for (let first = 0, end = 0, bands = wanted.length; first < bands; first = end) {
       let lines = 0;
       let mean = 0;
-      for (; end < wanted.length; end++) {
+      for (; end < bands; end++) {
         const wish = wanted[end]!;
         if (wish === UNUSED) continue;
         const width = BAND_START[end + 1]! - BAND_START[end]!;

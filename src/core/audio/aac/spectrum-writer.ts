@@ -1,4 +1,4 @@
-import type { BitWriter } from './bit-writer';
+import { LONGEST_WRITE, type BitWriter } from './bit-writer';
 import { ESCAPE, type Codebook } from './codebooks';
 
 /** Huffman-codes the lines from `start` to `end`. Their signs are those of `spectrum`. */
@@ -10,38 +10,44 @@ export function writeLines(
   start: number,
   end: number,
 ): void {
-  for (let line = start; line < end;) {
-    const groupEnd = line + lines;
+  const escape = +ESCAPE;
+  // Codewords are gathered, because a call costs more than coding a line.
+  let gathered = 0;
+  let gatheredBits = 0;
+  for (let line = +start; line < end;) {
+    const groupEnd = line + +lines;
     let symbol = 0;
-    if (signed) {
-      for (; line < groupEnd; line++) {
-        const magnitude = magnitudes[line]!;
-        symbol = symbol * base + (magnitude > 0 && spectrum[line]! < 0 ? largest - magnitude : largest + magnitude);
-      }
-      writer.write(codes[symbol]!, lengths[symbol]!);
-      continue;
-    }
     let signs = 0;
     let signCount = 0;
     let escapes = false;
     for (; line < groupEnd; line++) {
-      let magnitude = magnitudes[line]!;
-      if (magnitude > 0) {
+      let digit = +magnitudes[line]!;
+      if (signed) digit = digit > 0 && spectrum[line]! < 0 ? largest - digit : +largest + digit;
+      else if (digit > 0) {
         signs += spectrum[line]! < 0 ? signs + 1 : signs;
         signCount++;
-        if (magnitude >= ESCAPE) {
-          magnitude = ESCAPE;
+        if (digit >= escape) {
+          digit = escape;
           escapes = true;
         }
       }
-      symbol = symbol * base + magnitude;
+      symbol = symbol * base + digit;
     }
-    writer.write((codes[symbol]! << signCount) + signs, lengths[symbol]! + signCount);
+    const bits = +lengths[symbol]! + signCount;
+    if (gatheredBits + bits > LONGEST_WRITE) {
+      writer.write(gathered, gatheredBits);
+      gathered = gatheredBits = 0;
+    }
+    gathered = (gathered << bits) + (codes[symbol]! << signCount) + signs;
+    gatheredBits += bits;
     if (escapes) {
+      writer.write(gathered, gatheredBits);
+      gathered = gatheredBits = 0;
       writeEscape(writer, magnitudes[line - 2]!);
       writeEscape(writer, magnitudes[line - 1]!);
     }
   }
+  writer.write(gathered, gatheredBits);
 }
 
 /** A one for each doubling past 16, a zero, and the magnitude without its top bit. */

@@ -22,13 +22,12 @@ export class Framer implements Stage {
 
   push(samples: Float32Array): void {
     const { buffer, frame } = this;
-    for (let at = 0; at < samples.length;) {
-      const part = samples.subarray(at, at + FRAME_SAMPLES - this.filled);
-      frame.set(part, this.filled);
-      if (this.sinceSeam < SEAM) this.blend(frame.subarray(this.filled, this.filled + part.length));
+    for (let at = 0, { length } = samples; at < length;) {
+      const count = Math.min(length - at, FRAME_SAMPLES - this.filled);
+      frame.set(samples.subarray(at, (at += count)), this.filled);
+      if (this.sinceSeam < SEAM) this.blend(frame.subarray(this.filled, this.filled + count));
       this.started = true;
-      this.filled += part.length;
-      at += part.length;
+      this.filled += count;
       if (this.filled < FRAME_SAMPLES) return;
       this.filled = 0;
       buffer.set(buffer.subarray(FRAME_SAMPLES));

@@ -15,8 +15,8 @@ export class HighPass {
 
   /** Filters in place. */
   apply(samples: Float32Array): void {
-    const [gain, a1, a2] = [GAIN, A1, A2];
-    let { first, second } = this;
+    const gain = +GAIN, a1 = +A1, a2 = +A2; // prettier-ignore
+    let first = +this.first, second = +this.second; // prettier-ignore
     for (let i = 0, { length } = samples; i < length; i++) {
       const input = samples[i]! * gain;
       const output = input + first;

@@ -1,15 +1,21 @@
 /** What digital silence reads as. */
 export const SILENCE_DB = -100;
 
-/** RMS level in dBFS. A microphone's DC offset is no sound and does not count. */
-export function levelDb(samples: Float32Array): number {
+/** Full scale for what lies beyond it, and silence for NaN. */
+export const clip = (sample: number): number => (sample > 0 ? 1 : sample < 0 ? -1 : 0);
+
+/** Clamps to full scale in place, and returns the RMS level in dBFS. A microphone's DC offset does not count. */
+export function limitedLevelDb(samples: Float32Array): number {
   const { length } = samples;
   let sum = 0;
   let squares = 0;
   for (let i = 0; i < length; i++) {
-    const sample = samples[i]!;
-    sum += sample;
-    squares += sample * sample;
+    const sample = +samples[i]!;
+    const square = sample * sample;
+    if (square <= 1) {
+      sum += sample;
+      squares += square;
+    } else samples[i--] = clip(sample); // and read it again
   }
   const power = squares / length - (sum / length) ** 2;
   return power > 0 ? Math.max(SILENCE_DB, 10 * Math.log10(power)) : SILENCE_DB;
@@ -17,16 +23,13 @@ export function levelDb(samples: Float32Array): number {
 
 /** Clamps to full scale and turns NaN into silence, in place. Returns the peak. */
 export function limit(samples: Float32Array): number {
-  const { length } = samples;
-  let high = 0;
-  let low = 0;
-  for (let i = 0; i < length; i++) {
-    const sample = samples[i]!;
-    if (sample <= high && sample >= low) continue;
-    const safe = Math.max(-1, Math.min(1, sample)) || 0;
-    samples[i] = safe;
-    high = Math.max(high, Math.abs(safe));
-    low = -high;
+  let highest = 0;
+  for (let i = 0, { length } = samples; i < length; i++) {
+    const sample = +samples[i]!;
+    const square = sample * sample;
+    if (square <= highest) continue;
+    if (square <= 1) highest = square;
+    else samples[i--] = clip(sample); // and read it again
   }
-  return high;
+  return Math.sqrt(highest);
 }

@@ -13,13 +13,22 @@ const PASS_SHARE = 0.87;
 const BETA = 6.2;
 const TRANSITION = 4;
 
+/** Named, because an interpreter reads a property in half the time of an array's element. */
+export type Taps = Record<`t${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9 | 10 | 11}`, number>;
+
+// prettier-ignore
+const tapsAt = (row: Float32Array, at: number): Taps => ({
+  t0: row[at++]!, t1: row[at++]!, t2: row[at++]!, t3: row[at++]!, t4: row[at++]!, t5: row[at++]!,
+  t6: row[at++]!, t7: row[at++]!, t8: row[at++]!, t9: row[at++]!, t10: row[at++]!, t11: row[at]!,
+});
+
 /** A windowed-sinc low-pass for the ratio up / down. */
 export interface Kernel {
   up: number;
   down: number;
   taps: number;
   /** For each group of taps, n + 1 rows. Row r interpolates r / n of a sample past the filter's middle. */
-  groups: Float32Array[][];
+  groups: Taps[][];
 }
 
 const gcd = (a: number, b: number): number => (b === 0 ? a : gcd(b, a % b));
@@ -37,7 +46,7 @@ export function designKernel(inputRate: number): Kernel {
     rows.push(mirrored ? mirrored.slice().reverse() : designRow(taps, phase / phases, cutoffHz / inputRate));
   }
   const groups = Array.from({ length: taps / TAP_GROUP }, (_, group) =>
-    rows.map((row) => row.subarray(group * TAP_GROUP, (group + 1) * TAP_GROUP)),
+    rows.map((row) => tapsAt(row, group * TAP_GROUP)),
   );
   return { up, down: inputRate / divisor, taps, groups };
 }

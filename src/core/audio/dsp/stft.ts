@@ -22,7 +22,7 @@ export class Stft {
   /** Transforms WINDOW samples. */
   analyse(samples: Float32Array, { re, im }: Spectrum): void {
     const { window, cos, sin } = this;
-    const hop = HOP;
+    const hop = +HOP;
     // The window is symmetric, so each weight is read once for both of its samples.
     for (let i = 0, j = hop - 1, early = 0, late = 2 * hop - 1; i < j; i++, j--) {
       const even = window[early]!;
@@ -35,7 +35,7 @@ export class Stft {
     this.fft.transform(re, im);
     re[0] = im[0] = 0;
     for (let k = 1, m = hop - 1; k <= m; k++, m--) {
-      const kRe = re[k]!, kIm = im[k]!, mRe = re[m]!, mIm = im[m]!, c = cos[k]!, s = sin[k]!; // prettier-ignore
+      const kRe = +re[k]!, kIm = +im[k]!, mRe = +re[m]!, mIm = +im[m]!, c = +cos[k]!, s = +sin[k]!; // prettier-ignore
       const evenRe = kRe + mRe, evenIm = kIm - mIm, oddRe = kIm + mIm, oddIm = mRe - kRe; // prettier-ignore
       const turnedRe = oddRe * c - oddIm * s, turnedIm = oddRe * s + oddIm * c; // prettier-ignore
       re[k] = evenRe + turnedRe;
@@ -51,10 +51,10 @@ export class Stft {
    */
   synthesise({ re, im }: Spectrum, gains: Float32Array, overlap: Float32Array, output: Float32Array): void {
     const { window, cos, sin } = this;
-    const hop = HOP;
+    const hop = +HOP;
     const scale = 1 / (4 * hop);
     for (let k = 1, m = hop - 1; k <= m; k++, m--) {
-      const kGain = gains[k]! * scale, mGain = gains[m]! * scale, c = cos[k]!, s = sin[k]!; // prettier-ignore
+      const kGain = gains[k]! * scale, mGain = gains[m]! * scale, c = +cos[k]!, s = +sin[k]!; // prettier-ignore
       const kRe = re[k]! * kGain, kIm = im[k]! * kGain, mRe = re[m]! * mGain, mIm = im[m]! * mGain; // prettier-ignore
       const evenRe = kRe + mRe, evenIm = kIm - mIm, turnedRe = kRe - mRe, turnedIm = kIm + mIm; // prettier-ignore
       const oddRe = turnedRe * c + turnedIm * s, oddIm = turnedIm * c - turnedRe * s; // prettier-ignore

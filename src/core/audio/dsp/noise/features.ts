@@ -58,9 +58,9 @@ export class Features {
       let stepRe = 0;
       let stepIm = 0;
       let bin = BAND_BINS[band]!;
-      for (let end = BAND_BINS[band + 1]!, lastRe = re[bin]!, lastIm = im[bin]!; ++bin < end;) {
-        const binRe = re[bin]!;
-        const binIm = im[bin]!;
+      for (let end = BAND_BINS[band + 1]!, lastRe = +re[bin]!, lastIm = +im[bin]!; ++bin < end;) {
+        const binRe = +re[bin]!;
+        const binIm = +im[bin]!;
         stepRe += binRe * lastRe + binIm * lastIm;
         stepIm += binIm * lastRe - binRe * lastIm;
         lastRe = binRe;
@@ -93,8 +93,8 @@ function measureCells({ re, im }: Spectrum, power: Float32Array): number {
   for (let cell = 0, bin = edges[0]!, { length } = re; bin < length; cell++) {
     let sum = 0;
     for (const end = edges[cell + 1]!; bin < end; bin++) {
-      const binRe = re[bin]!;
-      const binIm = im[bin]!;
+      const binRe = +re[bin]!;
+      const binIm = +im[bin]!;
       sum += binRe * binRe + binIm * binIm;
     }
     power[cell] = sum + TINY_POWER;

@@ -39,6 +39,8 @@ export function spreadOverBins(cellGains: Float32Array, binGains: Float32Array):
   const edges = CELL_BINS;
   for (let cell = 0, bin = edges[0]!; cell < CELLS; cell++) {
     const gain = cellGains[cell]!;
-    for (const end = edges[cell + 1]!; bin < end; bin++) binGains[bin] = gain;
+    const end = edges[cell + 1]!;
+    if (cell >= SPEECH_CELLS) binGains.fill(gain, bin, (bin = end));
+    while (bin < end) binGains[bin++] = gain;
   }
 }

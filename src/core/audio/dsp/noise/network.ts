@@ -12,17 +12,11 @@ export const LAYER_SIZES = [
   [SUMMARY + MEMORY, 2 * MEMORY],
   [SUMMARY + MEMORY, CURVES],
 ] as const;
-export const WEIGHT_COUNT = LAYER_SIZES.reduce((count, [inputs, outputs]) => count + (inputs + 1) * outputs, 0);
 
-/** One column of weights for each input, and the biases last. */
-export type Layer = Float32Array[];
+/** Fills `output` with the biases and the weighted sums of `input`. */
+export type Layer = (input: Float32Array, output: Float32Array) => void;
 
-export function splitIntoLayers(weights: Float32Array): Layer[] {
-  let at = 0;
-  return LAYER_SIZES.map(([inputs, outputs]) =>
-    Array.from({ length: inputs + 1 }, () => weights.subarray(at, (at += outputs))),
-  );
-}
+type Floats = Float32Array | Float64Array;
 
 /**
  * A small recurrent network. It sums each window up, mixes that into a gated memory, and from the memory and the
@@ -45,12 +39,12 @@ export class Network {
     const { exp } = Math;
     const summary = summaries.pop()!;
     summaries.unshift(summary);
-    applyLayer(layers[0]!, features, summary);
+    layers[0]!(features, summary);
     for (let i = 0; i < SUMMARY; i++) summary[i] = 2 / (1 + exp(-2 * summary[i]!)) - 1;
 
     this.recurrentInput.set(summary);
     this.recurrentInput.set(memory, SUMMARY);
-    applyLayer(layers[1]!, this.recurrentInput, gates);
+    layers[1]!(this.recurrentInput, gates);
     for (let i = 0; i < MEMORY; i++) {
       const gate = (gates[i] = 1 / (1 + exp(-gates[i]!)));
       const candidate = (gates[MEMORY + i] = 2 / (1 + exp(-2 * gates[MEMORY + i]!)) - 1);
@@ -58,24 +52,19 @@ export class Network {
     }
 
     this.outputInput.set(summaries[LOOKAHEAD]!);
-    applyLayer(layers[2]!, this.outputInput, this.curves);
+    layers[2]!(this.outputInput, this.curves);
   }
 }
 
-function applyLayer(columns: Layer, input: Float32Array, output: Float32Array): void {
-  output.set(columns[input.length]!);
-  addWeighted(columns, input, output);
-}
-
 /** Adds each column, times its factor, to `sum`. Eight at a time, because an interpreter pays for every access. */
-export function addWeighted(columns: Float32Array[], factors: Float32Array, sum: Float32Array): void {
+export function addWeighted(columns: Floats[], factors: Float32Array, sum: Floats): void {
   const { length } = sum;
   // prettier-ignore
-  for (let i = 0; i < factors.length; i += 8) {
+  for (let i = 0, count = factors.length; i < count; i += 8) {
     const a = columns[i]!, b = columns[i + 1]!, c = columns[i + 2]!, d = columns[i + 3]!;
     const e = columns[i + 4]!, f = columns[i + 5]!, g = columns[i + 6]!, h = columns[i + 7]!;
-    const fa = factors[i]!, fb = factors[i + 1]!, fc = factors[i + 2]!, fd = factors[i + 3]!;
-    const fe = factors[i + 4]!, ff = factors[i + 5]!, fg = factors[i + 6]!, fh = factors[i + 7]!;
+    const fa = +factors[i]!, fb = +factors[i + 1]!, fc = +factors[i + 2]!, fd = +factors[i + 3]!;
+    const fe = +factors[i + 4]!, ff = +factors[i + 5]!, fg = +factors[i + 6]!, fh = +factors[i + 7]!;
     for (let j = 0; j < length; j++) {
       sum[j]! += a[j]! * fa + b[j]! * fb + (c[j]! * fc + d[j]! * fd) + (e[j]! * fe + f[j]! * ff + (g[j]! * fg + h[j]! * fh));
     }

@@ -4,7 +4,8 @@ import { createSpectrum, HOP, Stft, WINDOW } from '../stft';
 import { Features } from './features';
 import { speechGains, spreadOverBins, trebleGains } from './gains';
 import { CELLS, LOOKAHEAD } from './layout';
-import { Network, splitIntoLayers } from './network';
+import { Network } from './network';
+import { packedLayers } from './packed-layer';
 import trained from './weights.json';
 
 /** One hop of overlap and the look-ahead. This much of the output lies before the input's start and is left out. */
@@ -15,9 +16,7 @@ export class NoiseSuppressor implements Stage {
   private readonly highPass = new HighPass();
   private readonly stft = new Stft();
   private readonly features = new Features();
-  private readonly network = new Network(
-    splitIntoLayers(new Float32Array(trained.parts).map((part) => part / trained.scale)),
-  );
+  private readonly network = new Network(packedLayers(trained));
   private readonly window = new Float32Array(WINDOW);
   /** Newest first. */
   private readonly spectra = Array.from({ length: LOOKAHEAD + 1 }, () => createSpectrum());
