@@ -50,6 +50,6 @@ export class Parts {
   }
 
   async backgroundDone(): Promise<void> {
-    while (this.background.size > 0) await Promise.all(this.background);
+    while (this.background.size > 0) await Promise.all([...this.background]);
   }
 }

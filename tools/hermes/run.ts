@@ -8,7 +8,7 @@ import { OUTCOME_MARK, type Outcome } from './guest';
 import { pack, unpack } from './wire';
 
 const BUILD = { darwin: 'osx-bin/hermes', win32: 'win64-bin/hermes.exe' }[process.platform as string];
-const HERMES = path.join(ROOT, 'node_modules/hermes-engine-cli', BUILD ?? 'linux64-bin/hermes');
+export const HERMES = path.join(ROOT, 'node_modules/hermes-engine-cli', BUILD ?? 'linux64-bin/hermes');
 
 export interface HermesOptions {
   /** Packages to swap for others, or for files given by absolute path. */
@@ -37,7 +37,7 @@ export async function runOnHermes<Result>(
   }
 }
 
-function readOutcome<Result>(stdout: string): Result {
+export function readOutcome<Result>(stdout: string): Result {
   let outcome: Outcome<Result> = { error: 'The entry waits for something that never happens.' };
   for (const line of stdout.split(/\r?\n/)) {
     if (line.startsWith(OUTCOME_MARK)) outcome = unpack(line.slice(OUTCOME_MARK.length));

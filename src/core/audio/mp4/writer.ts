@@ -6,6 +6,7 @@ import { mp4Header } from './header';
 /** Copies ADTS packets into an MPEG-4 file with its index in front, where players that stream want it. */
 export class Mp4Writer {
   private readonly sizeTable: Uint8Array;
+  private payloads = new Uint8Array(0);
   private tableEnd = 0;
   private audioBytes = 0;
 
@@ -24,15 +25,19 @@ export class Mp4Writer {
     return writer;
   }
 
-  /** Uses `bytes` as its scratch space. */
   add(bytes: Uint8Array, sizes: ArrayLike<number>): Promise<void> {
-    const { sizeTable } = this;
+    if (this.payloads.length < bytes.length) this.payloads = new Uint8Array(bytes.length * 2);
+    const { sizeTable, payloads } = this;
+    const { buffer } = bytes;
+    const View = Uint8Array;
     const headerBytes = ADTS_HEADER_BYTES;
     let { tableEnd } = this;
     let kept = 0;
-    for (let index = 0, at = 0, count = sizes.length; index < count; index++) {
+    for (let index = 0, at = bytes.byteOffset, count = sizes.length; index < count; index++) {
       const size = sizes[index]! - headerBytes;
-      bytes.copyWithin(kept, at + headerBytes, (at += headerBytes + size));
+      // On Hermes `copyWithin` moves single bytes and `subarray` is slow: each takes over twice as long as this.
+      payloads.set(new View(buffer, at + headerBytes, size), kept);
+      at += headerBytes + size;
       kept += size;
       sizeTable[tableEnd + 2] = size >> 8;
       sizeTable[tableEnd + 3] = size;
@@ -40,7 +45,7 @@ export class Mp4Writer {
     }
     this.tableEnd = tableEnd;
     this.audioBytes += kept;
-    return this.output.append(bytes.subarray(0, kept));
+    return this.output.append(payloads.subarray(0, kept));
   }
 
   finish(): Promise<void> {
