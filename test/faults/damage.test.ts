@@ -1,10 +1,12 @@
-import { cpSync, readdirSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { decodeRange } from '@/core/takes/sound';
 import { TakeReader } from '@/core/takes/take-reader';
+import { ffmpeg } from '../sound/material';
 import { Device, PLAIN, scratchFolder } from '../support/device';
+import { LOCAL_BUCKET, savePreset } from '../support/sending';
 import { currentStamps, expectNoOrphans, filesIn, range, stamped } from '../support/stamps';
 import { observe } from './observe';
 import { voice } from './operations';
@@ -172,13 +174,50 @@ test('damage to one history costs only that history, and no name, tag, setting o
   await expectNoOrphans(device);
 });
 
-test('everything still plays after the folder has moved', async () => {
+test.each(['{"at":', '{"dictationId":"x","at":"5"}', 'null'])(
+  'a take whose intent reads %s is recovered at the end',
+  async (intent) => {
+    const device = await Device.open();
+    const editor = await device.dictate('Letter', stamped([100, 101]));
+    await editor.transport.seek(1);
+    await editor.transport.record();
+    await device.microphone.say(stamped(range(200, 4)));
+    await device.engine.store.commit([[`UPDATE takes SET intent = ? WHERE state = 'open'`, intent]]);
+    const folder = scratchFolder();
+    cpSync(device.folder, folder, { recursive: true });
+    const again = await Device.open({ folder });
+    expect(await currentStamps(again.engine, await onlyEditor(again))).toEqual([100, 101, ...range(200, 4)]);
+  },
+);
+
+test.each(['standard', 'wav'])(
+  'two %s takes back to back are captured, listed and decoded at one length',
+  async (quality) => {
+    const device = await Device.open({ settings: { ...PLAIN, quality } });
+    const editor = await device.dictate('Letter', voice(30).subarray(700), voice(17, 9).subarray(5));
+    const { versions } = editor.state.getState();
+    expect(versions.map(({ frames }) => frames)).toEqual([30, 47]);
+    expect(device.engine.library.get(editor.dictationId).frames).toBe(47);
+    // An AAC take has one packet more than frames.
+    const framesIn = (file) =>
+      quality === 'wav' ? statSync(file).size / 2048 : ffmpeg(['-f', 'aac', '-i', file]).length / 1024 - 1;
+    const decoded = [...editor.history.takes.values()].map((take) => framesIn(path.join(device.folder, take.path)));
+    expect(decoded).toEqual([30, 17]);
+    expect(ffmpeg(['-i', await device.export(editor, 'm4a')])).toHaveLength(47 * 1024);
+  },
+);
+
+test('everything still plays and sends after the folder has moved', async () => {
   const device = await Device.open();
-  await device.dictate('Letter', stamped(range(100, 5)));
+  const { dictationId } = await device.dictate('Letter', stamped(range(100, 5)));
+  const preset = await savePreset(device, LOCAL_BUCKET);
   await device.close();
   const folder = scratchFolder();
   cpSync(device.folder, folder, { recursive: true });
   rmSync(device.folder, { recursive: true });
   const moved = await Device.open({ folder });
   expect(await currentStamps(moved.engine, await onlyEditor(moved))).toEqual(range(100, 5));
+  await moved.engine.deliveries.send([dictationId], preset.id);
+  await moved.engine.deliveries.runDue();
+  expect(ffmpeg(['-i', path.join(folder, 'buckets/here/Letter.m4a')])).toHaveLength(5 * 1024);
 });

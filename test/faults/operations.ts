@@ -3,6 +3,7 @@ import path from 'node:path';
 import { PLAIN } from '../support/device';
 import { LOCAL_BUCKET, savePreset } from '../support/sending';
 import { range, stamped } from '../support/stamps';
+import { audioFile, backUpTo, importFile, restoreFile } from '../transfer/material';
 
 export const voice = (frames, pitch = 20) =>
   Float32Array.from({ length: frames * 1024 }, (_, i) => 0.3 * Math.sin(i / pitch));
@@ -53,6 +54,25 @@ async function killInMidTake(device) {
 
 const addPreset = (device) => savePreset(device, LOCAL_BUCKET);
 
+async function withFirstMark(device, change) {
+  const { marks } = await letter(device);
+  await change(marks, marks.placed()[0].id);
+}
+
+/** The backup then has a dictation, a version, a tag, a setting and a preset that the library lacks. */
+async function backUpAndMoveOn(device) {
+  const { engine, folder } = device;
+  const preset = await savePreset(device, { ...LOCAL_BUCKET, name: 'Archive' });
+  await engine.settings.update({ language: 'de' });
+  await backUpTo(device, path.join(folder, 'backup.zip'));
+  await engine.dictations.deleteForGood([find(device, 'Old')]);
+  await engine.dictations.clearHistory(find(device, 'Letter'));
+  await engine.tags.remove(firstTag(device));
+  await engine.presets.remove(preset.id);
+  await engine.store.commit([[`DELETE FROM settings WHERE key = 'language'`]]);
+  await device.restart();
+}
+
 /** Without `run`, the operation is the launch itself. */
 export const OPERATIONS = {
   'insert PCM': take('wav', 'insert', stamped(range(500, 12))),
@@ -68,6 +88,9 @@ export const OPERATIONS = {
   redo: { run: async (device) => (await letter(device)).redo() },
   restore: { run: async (device) => (await letter(device)).restore(0) },
   mark: { run: async (device) => (await letter(device)).marks.add('End') },
+  'note on a mark': { run: (device) => withFirstMark(device, (marks, id) => marks.setNote(id, 'Heading')) },
+  'remove a mark': { run: (device) => withFirstMark(device, (marks, id) => marks.remove(id)) },
+  'default job details': { run: ({ engine }) => engine.settings.setDefaultDetails({ author: 'AB' }) },
   create: { run: ({ engine }) => engine.dictations.create('New') },
   rename: { run: (device) => device.engine.dictations.rename(find(device, 'Letter'), 'Renamed') },
   'job details': { run: (device) => device.engine.dictations.setDetails(find(device, 'Letter'), { author: 'AB' }) },
@@ -89,6 +112,15 @@ export const OPERATIONS = {
       await deliveries.send([find(device, 'Letter (2)')], presets.default.id);
       await deliveries.runDue();
     },
+  },
+  'import audio': {
+    prepare: ({ folder }) => audioFile(folder, 'Memo.wav', 0.3),
+    run: (device) => importFile(device, path.join(device.folder, 'Memo.wav')),
+  },
+  'back up': { run: (device) => backUpTo(device, path.join(device.folder, 'backup.zip')) },
+  'restore a backup': {
+    prepare: backUpAndMoveOn,
+    run: (device) => restoreFile(device, path.join(device.folder, 'backup.zip')),
   },
   'first launch': { prepare: (device) => device.close().then(() => rmSync(device.folder, { recursive: true })) },
   'recover a take': { prepare: killInMidTake },

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { AppError } from '../errors';
 import type { Pace } from '../pace';
 import type { FileReader } from '../ports/files';
-import { parseTakeFileName, TAKES_FOLDER } from '../takes/take';
+import { parseTakePath } from '../takes/take';
 import {
   BACKUP_FORMAT,
   formatSchema,
@@ -51,7 +51,7 @@ export class Archive {
     const name = volumeName(index, 'json');
     const volume = parsed(volumeSchema, await this.json(name), name);
     const takes = volume.takes.map((take) => {
-      const file = parseTakeFileName(take.path.slice(TAKES_FOLDER.length + 1));
+      const file = parseTakePath(take.path);
       if (file?.path !== take.path || file.id !== take.id) throw damaged(`take ${take.id} has a wrong path`);
       if (!Number.isSafeInteger(file.createdAt)) throw damaged(`take ${take.id} has a wrong time`);
       return { ...take, ...file };

@@ -2,6 +2,7 @@ import type { Mark } from '../editing/marks';
 import { slicesOf } from '../editing/timeline';
 import { buildVersion, type Version, type VersionRow } from '../editing/version';
 import type { Dictation } from '../library/dictation';
+import { liesInTakes } from '../store/intact';
 import { MAX_DICTATION_FRAMES } from '../takes/take';
 import type { Volume } from './contents';
 import { damaged } from './zip/directory';
@@ -39,10 +40,8 @@ export function replay({ row, versions }: DictationRecord, takes: ReadonlyMap<st
   let last = -1;
   for (const version of versions) {
     if (version.number <= last || !isKnown(version.parent) || !isKnown(version.restoredFrom)) throw broken();
-    for (const { takeId, offset, frames } of version.added) {
-      if (offset + frames > (takes.get(takeId)?.frames ?? 0)) throw broken();
-      currentFrames.set(takeId, 0);
-    }
+    if (!liesInTakes(version.added, takes)) throw broken();
+    for (const { takeId } of version.added) currentFrames.set(takeId, 0);
     last = version.number;
     built.set(last, buildVersion(version, built));
     if (built.get(last)!.frames > MAX_FRAMES) throw broken();
@@ -59,7 +58,8 @@ export function replay({ row, versions }: DictationRecord, takes: ReadonlyMap<st
 export function holdsAllOf(here: DictationRecord, backedUp: DictationRecord): boolean {
   const [own, other] = [here.row, backedUp.row];
   if (own.deletedAt !== null && other.deletedAt === null) return false;
-  if (other.updatedAt > own.updatedAt && (other.name !== own.name || other.version !== own.version)) return false;
+  const wasUndoneThere = other.version !== own.version && other.nextVersion >= own.nextVersion;
+  if (other.updatedAt > own.updatedAt && (other.name !== own.name || wasUndoneThere)) return false;
   const details: Record<string, string | undefined> = own.details;
   const versions = new Set(here.versions.map(keyOf));
   const notes = new Map(here.marks.map(({ id, note }) => [id, note]));

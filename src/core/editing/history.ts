@@ -4,6 +4,7 @@ import type { Dictation } from '../library/dictation';
 import type { Library } from '../library/library';
 import type { Clock } from '../ports/clock';
 import type { Statement } from '../ports/database';
+import { liesInTakes } from '../store/intact';
 import type { Store } from '../store/store';
 import type { Sound } from '../takes/sound';
 import { saveTake, SELECT_TAKES_OF_DICTATION, takeFromRow, type Intent, type Take, type TakeRow } from '../takes/take';
@@ -57,6 +58,7 @@ export class History {
     ]);
     this.takes.clear();
     for (const row of takes) this.takes.set(row.id, takeFromRow(row));
+    if (!rows.every(({ added }) => liesInTakes(added, this.takes))) await store.reportDamage('versions');
     this.byNumber.clear();
     for (const row of rows) this.byNumber.set(row.number, buildVersion(row, this.byNumber));
     this.show();

@@ -4,11 +4,12 @@ import { framesToMs } from '../audio/grid';
 import type { Decoder } from '../ports/audio';
 import type { FileReader } from '../ports/files';
 import { MAX_DICTATION_FRAMES } from '../takes/take';
+import { endsEarly } from './early-end';
+import { inputOf, isBare, loadLibrary, type Library } from './mediabunny';
 import { mp4Windows } from './mp4-windows';
 import { ImportRefusal, refuseAs, type ImportSource } from './source';
 import { windowedSource, type PacketStream } from './windows';
 
-type Library = typeof Mediabunny;
 type Stream = PacketStream<Mediabunny.EncodedPacket>;
 
 const CODEC_NAMES: Record<string, string> = {
@@ -18,15 +19,10 @@ const CODEC_NAMES: Record<string, string> = {
   sawb: 'AMR-WB',
   drms: 'DRM',
 };
-const CACHE_BYTES = 2 ** 21;
-const TAIL_BYTES = 2 ** 14;
 
 /** MPEG-4, QuickTime, MP3, ADTS, Ogg, FLAC, Matroska or WebM. Null if the file is none of them. */
 export async function openContainer(file: FileReader, decoder: Decoder): Promise<ImportSource | null> {
-  // It is large, and most launches import nothing.
-  const library = await import('mediabunny');
-  // It would warn of the codecs that it has no name for, which are decoded here all the same.
-  library.Logging.level = library.LogLevel.Silent;
+  const library = await loadLibrary();
   const { MP4, QTFF, MATROSKA, WEBM, OGG, FLAC, MP3, ADTS } = library;
   const input = inputOf(library, file, [MP4, QTFF, MATROSKA, WEBM, OGG, FLAC, MP3, ADTS]);
   if (!(await input.canRead())) return null;
@@ -34,18 +30,6 @@ export async function openContainer(file: FileReader, decoder: Decoder): Promise
   const name =
     container === MP4 ? 'MPEG-4' : container === QTFF ? 'QuickTime' : container === ADTS ? 'AAC' : container.name;
   return windowedSource(decoder, await streamOf(library, file, input, name).catch(refuseAs('damaged', name)));
-}
-
-function inputOf({ Input, CustomSource }: Library, file: FileReader, formats: Mediabunny.InputFormat[], from = 0) {
-  const source = new CustomSource({
-    getSize: () => file.size - from,
-    read: (start, end) => file.read(from + start, end - start),
-    prefetchProfile: 'fileSystem',
-    maxCacheSize: CACHE_BYTES,
-    // A read ahead may fail once the file is closed. One that is needed fails its caller.
-    handleUnhandledError: () => {},
-  });
-  return new Input({ source, formats });
 }
 
 async function streamOf(library: Library, file: FileReader, input: Mediabunny.Input, name: string): Promise<Stream> {
@@ -61,8 +45,7 @@ async function streamOf(library: Library, file: FileReader, input: Mediabunny.In
   const codecName = CODEC_NAMES[codecId] ?? codecId.toUpperCase();
   const format = codecName === name ? name : `${name} (${codecName})`;
 
-  const isBare = container === library.MP3 || container === library.ADTS;
-  const fileOf: Stream['fileOf'] = isBare
+  const fileOf: Stream['fileOf'] = isBare(library, container)
     ? (packets) => concatBytes(packets.map(({ data }) => data))
     : container instanceof library.IsobmffInputFormat && !codec?.startsWith('pcm')
       ? await mp4Windows(file, track.id, await track.getTimeResolution())
@@ -81,26 +64,12 @@ async function streamOf(library: Library, file: FileReader, input: Mediabunny.In
     async next() {
       const packet = upcoming;
       upcoming = packet && (await sink.getNextPacket(packet));
-      if (packet && !upcoming && isBare && (await goesOnAfter(library, file, container, packet))) {
+      if (packet && !upcoming && (await endsEarly(library, file, track, packet)))
         throw new ImportRefusal('damaged', format);
-      }
       return packet;
     },
     fileOf,
   };
-}
-
-/** The demuxer ends a bare stream at a long hole or a change of rate. What follows must not be dropped unnoticed. */
-async function goesOnAfter(
-  library: Library,
-  file: FileReader,
-  format: Mediabunny.InputFormat,
-  last: Mediabunny.EncodedPacket,
-) {
-  const tail = inputOf(library, file, [format], Math.max(0, file.size - TAIL_BYTES));
-  const track = (await tail.canRead()) && (await tail.getPrimaryAudioTrack());
-  const final = track && (await new library.EncodedPacketSink(track).getPacket(Infinity));
-  return !!final && final.data.join() !== last.data.join();
 }
 
 async function remuxer(library: Library, track: Mediabunny.InputAudioTrack, name: string): Promise<Stream['fileOf']> {

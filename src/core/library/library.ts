@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AppError } from '../errors';
 import type { Statement } from '../ports/database';
+import { isDetails, isTagList } from '../store/intact';
 import type { Store } from '../store/store';
 import { dictationTable, tagTable, type Dictation, type Tag } from './dictation';
 import { searchKeyOf } from './search';
@@ -40,6 +41,8 @@ export class Library {
 
   static async load(store: Store): Promise<Library> {
     const dictations = await store.readJson<Dictation[]>(dictationTable.select('ORDER BY createdAt DESC, rowid DESC'));
+    if (!dictations.every(({ tagIds, details }) => isTagList(tagIds) && isDetails(details)))
+      await store.reportDamage('dictations');
     return new Library(store, dictations, await store.readJson<Tag[]>(tagTable.select()));
   }
 

@@ -15,7 +15,7 @@ export const SETTING_RANGES = {
 
 const within = ({ min, max }: { min: number; max: number }) => z.number().min(min).max(max);
 
-export const settingsSchema = z.strictObject({
+const settingsSchema = z.strictObject({
   quality: z.enum(['low', 'standard', 'high', 'wav']),
   noiseReduction: z.boolean(),
   voiceActivation: z.boolean(),
@@ -62,6 +62,20 @@ export function putSetting([key, value]: readonly [string, unknown]): Statement 
   return ['INSERT OR REPLACE INTO settings VALUES (?, ?)', key, JSON.stringify(value)];
 }
 
+/** Leaves out a value that is damaged, or that this version of the app does not know. */
+export function validSettings(stored: Record<string, unknown>): Partial<SettingValues> {
+  const entries = Object.entries(settingsSchema.shape).map(([key, schema]) => [
+    key,
+    key in stored ? schema.safeParse(stored[key]).data : undefined,
+  ]);
+  return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
+}
+
+/** Only what the user has set. */
+export async function storedSettings(store: Store): Promise<Partial<SettingValues>> {
+  return validSettings(await store.readJson('SELECT json_group_object(key, json(value)) FROM settings'));
+}
+
 export class Settings {
   private readonly turn = pLimit(1);
 
@@ -71,9 +85,7 @@ export class Settings {
   ) {}
 
   static async load(store: Store): Promise<Settings> {
-    const stored = await store.readJson<Partial<SettingValues>>(
-      'SELECT json_group_object(key, json(value)) FROM settings',
-    );
+    const stored = await storedSettings(store);
     return new Settings(
       store,
       createStore(() => ({ ...DEFAULTS, ...stored })),

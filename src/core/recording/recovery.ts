@@ -1,10 +1,20 @@
+import { z } from 'zod';
 import { toAppError } from '../errors';
 import type { Parts } from '../parts';
+import { parsedCell } from '../store/intact';
 import { salvageTake } from '../takes/salvage';
 import { discardTakes } from '../takes/sweep';
-import type { Intent, TakeFile } from '../takes/take';
+import { parseTakePath, type Intent, type TakeFile } from '../takes/take';
 
 type OpenTake = TakeFile & { intent: string };
+
+const placeShape = z.object({ version: z.int().nullable(), at: z.int().min(0), mode: z.enum(['insert', 'overwrite']) });
+
+/** The file's name tells the dictation too, so a take whose intent is damaged still goes to that one's end. */
+function intentOf({ path, intent }: OpenTake): Intent {
+  const place = placeShape.safeParse(parsedCell(intent)).data ?? { version: null, at: Infinity, mode: 'insert' };
+  return { ...place, dictationId: parseTakePath(path)!.dictationId };
+}
 
 /** Turns each take that was never closed into the version that it was meant to be. Safe to interrupt and repeat. */
 export class Recovery {
@@ -32,7 +42,7 @@ export class Recovery {
     this.owed = false;
     notices.dismissWhere(({ kind }) => kind === 'take-unsaved');
     for (const file of takes.filter(({ id }) => id !== recorder.state.getState().take?.id)) {
-      const intent = JSON.parse(file.intent) as Intent;
+      const intent = intentOf(file);
       await this.recover(file, intent).catch((error: unknown) => {
         this.owe();
         notices.post({ kind: 'take-unsaved', dictationId: intent.dictationId, error: toAppError(error) });

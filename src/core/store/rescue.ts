@@ -1,9 +1,16 @@
 import type { Database, DatabaseFile, SqlValue, Statement } from '../ports/database';
+import { isDetails, isPreset, isTagList, liesInTakes, parsedCell } from './intact';
 
 type Row = Record<string, SqlValue>;
 
-/** In the order in which they refer to each other. */
-const SHARED_TABLES = ['settings', 'tags', 'presets', 'jobs', 'looseSecrets'];
+/** In the order in which they refer to each other, each with the test of a row that is worth keeping. */
+const SHARED_TABLES: Record<string, (row: Row) => boolean> = {
+  settings: ({ value }) => parsedCell(value) !== undefined,
+  tags: () => true,
+  presets: ({ body }) => isPreset(parsedCell(body)),
+  jobs: ({ body }) => parsedCell(body) !== undefined,
+  looseSecrets: () => true,
+};
 const TABLES_BY_DICTATION = ['versions', 'takeUses', 'marks'];
 
 const WITHOUT_HISTORY = { version: null, redoTip: null, frames: 0, sentVersion: null };
@@ -17,12 +24,14 @@ export async function rescueRows(file: DatabaseFile): Promise<Statement[]> {
   if (!database) return [];
   try {
     const statements: Statement[] = [];
-    for (const table of SHARED_TABLES) {
-      for (const row of await rowsOf(database, table)) statements.push(insert(table, row));
+    for (const [table, isIntact] of Object.entries(SHARED_TABLES)) {
+      for (const row of await rowsOf(database, table)) if (isIntact(row)) statements.push(insert(table, row));
     }
     for (const dictation of await rowsOf(database, 'dictations')) {
       const history = await historyOf(database, dictation.id!).catch(() => null);
-      statements.push(insert('dictations', { ...dictation, ...(history ? {} : WITHOUT_HISTORY) }));
+      const tagIds = isTagList(parsedCell(dictation.tagIds)) ? dictation.tagIds! : '[]';
+      const details = isDetails(parsedCell(dictation.details)) ? dictation.details! : '{}';
+      statements.push(insert('dictations', { ...dictation, tagIds, details, ...(history ? {} : WITHOUT_HISTORY) }));
       for (const statement of history ?? []) statements.push(statement);
     }
     return statements;
@@ -31,14 +40,16 @@ export async function rescueRows(file: DatabaseFile): Promise<Statement[]> {
   }
 }
 
-async function historyOf(database: Database, id: SqlValue): Promise<Statement[]> {
+async function historyOf(database: Database, id: SqlValue): Promise<Statement[] | null> {
   const takes = await database.query<Row>(
     'SELECT takes.* FROM takeUses JOIN takes ON id = takeId WHERE dictationId = ?',
     id,
   );
+  const lengths = new Map(takes.map((take) => [String(take.id), { frames: Number(take.frames) }]));
   let statements = takes.map((row) => insert('takes', row));
   for (const table of TABLES_BY_DICTATION) {
     const rows = await database.query<Row>(`SELECT * FROM ${table} WHERE dictationId = ?`, id);
+    if (table === 'versions' && !rows.every(({ added }) => liesInTakes(parsedCell(added), lengths))) return null;
     statements = statements.concat(rows.map((row) => insert(table, row)));
   }
   return statements;

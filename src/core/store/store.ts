@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { AppError, hasCode } from '../errors';
+import { AppError, hasCode, messageOf } from '../errors';
 import type { Database, DatabaseFile, Statement } from '../ports/database';
 import { MIGRATIONS } from './schema';
 
@@ -31,8 +31,17 @@ export class Store {
 
   /** For a query that gives one JSON value: many rows cross from SQLite far faster as one string. */
   async readJson<Value>(...statement: Statement): Promise<Value> {
-    const [row] = await this.read<Record<string, string>>(...statement);
+    const [row] = await this.read<Record<string, string>>(...statement).catch((error: unknown) => {
+      if (/malformed JSON/i.test(messageOf(error))) return this.reportDamage('JSON');
+      throw error;
+    });
     return JSON.parse(Object.values(row!)[0]!) as Value;
+  }
+
+  /** For damage that SQLite itself does not see. It is repaired like any other. */
+  async reportDamage(what: string): Promise<never> {
+    await this.onDamage();
+    throw new AppError('database-damaged', `The database holds damaged ${what}`);
   }
 
   /** All of the statements are stored when this resolves, and none when it rejects. */

@@ -50,6 +50,8 @@ export function parseTakeFileName(name: string): (TakeFile & { dictationId: stri
   return { ...newTakeFile(id, dictationId, format as TakeFormat, Number(createdAt)), dictationId };
 }
 
+export const parseTakePath = (path: string) => parseTakeFileName(path.slice(TAKES_FOLDER.length + 1));
+
 /** Without an intent, a take that never finishes is thrown away. */
 export function openTake({ id, path, format, createdAt }: TakeFile, intent: Intent | null): Statement {
   const sql = `INSERT INTO takes (id, state, path, format, createdAt, intent) VALUES (?, 'open', ?, ?, ?, ?)`;

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../errors';
 import type { Parts } from '../../parts';
 import type { Statement } from '../../ports/database';
+import { isPreset } from '../../store/intact';
 import { documentTable } from '../documents';
 import { kindOf, TARGET_TYPES, type TargetType } from '../kinds';
 import type { Access } from '../kinds/kind';
@@ -28,7 +29,9 @@ export class Presets {
   }
 
   async load(): Promise<void> {
-    this.state.setState({ presets: await table.load(this.parts.store) });
+    const presets = await table.load(this.parts.store);
+    if (!presets.every(isPreset)) await this.parts.store.reportDamage('presets');
+    this.state.setState({ presets });
   }
 
   get all(): readonly Preset[] {
