@@ -46,7 +46,7 @@ export async function setUpCloud(cloud: Cloud) {
 }
 
 /** A user who allows access on the provider's page. */
-const allowing: SignIn = {
+export const allowing: SignIn = {
   redirectUri: () => 'app://oauth',
   async authorize({ endpoint, clientId, scopes, extraParams }) {
     const codeVerifier = randomBytes(32).toString('hex');

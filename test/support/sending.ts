@@ -9,6 +9,9 @@ import { filesIn, range, stamped } from './stamps';
 export const MINUTE = 60_000;
 export const LOCAL_BUCKET = { name: 'Here', targetType: 'bucket', bucket: 'here' };
 
+/** Patient enough for a busy machine. */
+export const eventually = (read) => expect.poll(read, { timeout: 60_000, interval: 10 });
+
 /** Flight mode. */
 export class TestNetwork {
   online = true;

@@ -32,7 +32,11 @@ export interface Connection {
 }
 
 /** The app was put to sleep under the connection, which says nothing about the server. */
-export class Suspended extends Error {}
+export class Suspended extends DeliveryError {
+  constructor() {
+    super('timed-out', 'The app was suspended');
+  }
+}
 
 /** Gives up on a target that stays silent for a minute. Rejects with `cancelled` once `signal` is aborted. */
 export async function withConnection<Result>(
@@ -56,7 +60,7 @@ export async function withConnection<Result>(
     return await work({ target: kind.connect(config, access), signal: stop.signal, alive: watchdog.feed });
   } catch (error) {
     if (signal.aborted) throw new AppError('cancelled');
-    if (watchdog.overslept) throw new Suspended('The app was suspended');
+    if (watchdog.overslept) throw new Suspended();
     if (stop.signal.aborted) throw new DeliveryError('timed-out', 'The server was silent for a minute');
     throw withoutSecrets(error, secrets);
   } finally {

@@ -1,5 +1,6 @@
+import { strToU8 } from 'fflate';
 import { framesToMs } from '../audio/grid';
-import { safeFileName } from '../export/file-name';
+import { MAX_STEM_BYTES, safeFileName } from '../export/file-name';
 import type { ExportFormat } from '../export/formats';
 import type { JobDetails } from '../library/details';
 import type { Dictation } from '../library/dictation';
@@ -38,6 +39,8 @@ export const PATTERN_TOKENS = Object.keys(TOKENS) as PatternToken[];
 
 const TOKEN = /\{\s*([^{}:]*?)\s*(?::([^{}]*))?\}/g;
 
+const SHORTEST_NAME = 20;
+
 const tokenNamed = (typed: string) => PATTERN_TOKENS.find((token) => token === typed.toLowerCase());
 
 export function patternProblem(pattern: string): 'unknown-token' | 'unclosed-brace' | null {
@@ -56,8 +59,12 @@ export function fillPattern(pattern: string, facts: Facts): string {
   return filled.replace(/\s+/g, ' ').replace(/^[ _,-]+|[ _,-]+$/g, '') || facts.name;
 }
 
+/** A long name gives way first, so that what follows it in the pattern is not cut off. */
 export function fileNameFor(pattern: string, facts: Facts, format: ExportFormat): string {
-  return safeFileName(fillPattern(pattern.replace(/\.(m4a|wav|mp4|mp3)\s*$/i, ''), facts), format);
+  const letters = [...facts.name];
+  const stem = () => fillPattern(pattern.replace(/\.(m4a|wav|mp4|mp3)\s*$/i, ''), { ...facts, name: letters.join('') });
+  while (letters.length > SHORTEST_NAME && strToU8(stem()).length > MAX_STEM_BYTES) letters.pop();
+  return safeFileName(stem(), format);
 }
 
 /** Local time, in either case and with German letters too. As in spreadsheets, `mm` beside hours means minutes. */

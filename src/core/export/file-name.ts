@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 
 /** File systems take 255 bytes. This leaves room for the extension, a collision's number and a temporary suffix. */
-const MAX_STEM_BYTES = 180;
+export const MAX_STEM_BYTES = 180;
 
 const WINDOWS_DEVICE = /^(con|prn|aux|nul|com[\d¹²³]|lpt[\d¹²³])(?= *(\.|$))/i;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { UploadKind } from './kind';
-import { agreed, problem, refuse, required, serverFolder, text, username } from './rules';
+import { agreed, hasUsername, problem, refuse, required, serverFolder, text, username } from './rules';
 import { isPort, parseServerAddress } from './server-address';
 
 export const DEFAULT_PORTS = { ftp: 21, sftp: 22 } as const;
@@ -24,13 +24,13 @@ function fileServer(protocol: 'ftp' | 'sftp'): Omit<UploadKind<Config>, 'fields'
       username,
       folder: serverFolder,
     })
+    .check(hasUsername('host'))
     .transform(({ host: address, ...typed }, context) => {
       const port = Number(typed.port) === usualPort ? 0 : Number(typed.port);
       return {
         host: address.host,
         port: agreed(context, 'port', port, address.port) || usualPort,
-        username:
-          agreed(context, 'username', typed.username, address.username) || refuse(context, 'required', 'username'),
+        username: agreed(context, 'username', typed.username, address.username)!,
         folder: agreed(context, 'folder', typed.folder, address.folder) ?? '',
       };
     });

@@ -21,7 +21,7 @@ export const text = (limit = FIELD_LIMIT) =>
     .max(limit, { error: problem('too-long'), abort: true })
     .overwrite((typed) => typed.normalize('NFC').replace(INVISIBLE, '').trim());
 
-export const required = (limit?: number) => text(limit).min(1, { error: problem('required'), abort: true });
+export const required = (limit?: number) => text(limit).min(1, problem('required'));
 
 export const pattern = text().superRefine((typed, context) => {
   const found = patternProblem(typed);
@@ -57,8 +57,17 @@ export const webAddress = text(2000).transform((typed, context) => {
   if (!typed) return null;
   if (/^(\w+:\/\/)?[^/:]*:[^/]+@/.test(typed)) return refuse(context, 'password-in-address');
   const address = parseHttpAddress(typed);
-  return 'problem' in address ? refuse(context, address.problem) : address;
+  return 'problem' in address
+    ? refuse(context, address.problem)
+    : { url: address.url, username: address.username?.trim() };
 });
+
+/** Runs beside other problems too, so that an empty form names all that it lacks at once. */
+export const hasUsername = <Address extends string>(address: Address) =>
+  z.refine<{ username: string } & Record<Address, { username?: string } | null>>(
+    (typed) => !!(typed.username || typed[address]?.username),
+    { error: problem('required'), path: ['username'], when: () => true },
+  );
 
 /** An address may carry what another field asks for. Where both are given, they must agree. */
 export function agreed<Value>(context: z.RefinementCtx, field: string, typed?: Value, inAddress?: Value) {

@@ -30,7 +30,7 @@ export function parseServerAddress(typed: string, protocol: 'ftp' | 'sftp'): Typ
   if (user.includes(':')) return 'password-in-address';
   const host = name.toLowerCase().replace(/^\[|[\].]$/g, '');
   const folder = cleanFolder(decoded(path).replace(/^\/~(\/|$)/, ''));
-  const username = decoded(user);
+  const username = decoded(user).trim();
   if (!(HOST_NAME.test(host) || IP_V6.test(host)) || /\p{Cc}/u.test(username)) return 'invalid-host';
   if (folder === null) return 'invalid-folder';
   if (port && !isPort(Number(port))) return 'invalid-port';

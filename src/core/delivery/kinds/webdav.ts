@@ -1,13 +1,20 @@
 import { z } from 'zod';
 import { createWebDavTarget } from '../targets/webdav';
 import type { UploadKind } from './kind';
-import { agreed, driveFolder, refuse, username, webAddress } from './rules';
+import { agreed, driveFolder, hasUsername, refuse, username, webAddress } from './rules';
 
-const rules = z.object({ url: webAddress, username, folder: driveFolder }).transform((typed, context) => ({
-  url: typed.url?.url ?? refuse(context, 'required', 'url'),
-  username: agreed(context, 'username', typed.username, typed.url?.username) || refuse(context, 'required', 'username'),
-  folder: typed.folder,
-}));
+const rules = z
+  .object({
+    url: webAddress.transform((address, context) => address ?? refuse(context, 'required')),
+    username,
+    folder: driveFolder,
+  })
+  .check(hasUsername('url'))
+  .transform(({ url: address, folder, ...typed }, context) => ({
+    url: address.url,
+    username: agreed(context, 'username', typed.username, address.username)!,
+    folder,
+  }));
 
 export const webdav: UploadKind<z.output<typeof rules>> = {
   fields: () => ['url', 'username', 'password', 'folder'],

@@ -65,7 +65,7 @@ export class FormLogin {
     const { password = '', token = '' } = given;
     if (password.length > SECRET_LIMIT) return { password: 'too-long' };
     if (token.length > SECRET_LIMIT || /[^!-~]/.test(token)) return { token: 'invalid-token' };
-    const logins = (place && kindOf(place).logins?.(place.config)) ?? [];
+    const logins = kindOf(draft).logins?.(place?.config ?? { url: draft.url, username: draft.username }) ?? [];
     const [first] = logins;
     if (!first || logins.some((name) => given[name] || this.keeps(name, place))) return {};
     const wasStored = this.presets.find(this.id)?.secretNames.includes(first) && !this.forgotten.has(first);
@@ -114,8 +114,10 @@ export class FormLogin {
   }
 
   private async secrets(draft: PresetDraft, place: Destination): Promise<PresetSecrets> {
-    const kept = this.namesOf(draft).filter((name) => this.keeps(name, place));
+    const given = this.given(draft, place);
+    // An item that the keychain can no longer open must not stand in the way of typing the password again.
+    const kept = this.namesOf(draft).filter((name) => !given[name] && this.keeps(name, place));
     const stored = kept.length > 0 ? await this.presets.vault.read(this.presets.get(this.id)) : {};
-    return { ...Object.fromEntries(kept.map((name) => [name, stored[name]])), ...this.given(draft, place) };
+    return { ...Object.fromEntries(kept.map((name) => [name, stored[name]])), ...given };
   }
 }

@@ -39,6 +39,8 @@ export class PresetForm {
   readonly state: StoreApi<PresetFormState>;
   private readonly login: FormLogin;
   private saved: PresetDraft;
+  /** Stands in while a field has a problem, so that a slip in the folder does not seem to sign the user out. */
+  private lastPlace: Destination | undefined;
 
   constructor(
     private readonly parts: Parts,
@@ -173,7 +175,9 @@ export class PresetForm {
 
   private stateOf(draft: PresetDraft): PresetFormState {
     const { login } = this;
-    const { place, problems } = this.check(draft);
+    const { place: valid, problems } = this.check(draft);
+    if (valid || this.lastPlace?.targetType !== draft.targetType) this.lastPlace = valid;
+    const place = this.lastPlace;
     const kind = kindOf(draft);
     const facts = this.sample();
     const hasNewLogin = login.importedKey ?? (place && login.unsavedFor(place).tokens.refreshToken);

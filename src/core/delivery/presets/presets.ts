@@ -103,7 +103,7 @@ export class Presets {
   /** The provider is told in the background, so that this works offline too. */
   async signOut(id: string): Promise<void> {
     const preset = this.get(id);
-    const secrets = await this.vault.read(preset);
+    const secrets = await this.vault.read(preset).catch(() => ({}));
     await this.put(preset, {});
     void heldAccount(this.parts.platform, preset, secrets).signOut();
   }

@@ -7,6 +7,7 @@ import { kindOf } from '../kinds';
 import type { UploadKind } from '../kinds/kind';
 import type { Preset, PresetConfig } from '../presets/preset';
 import type { Presets } from '../presets/presets';
+import { serverOf } from '../presets/vault';
 import type { Receipt } from '../target';
 import { planFor, type Job, type Outcome } from './job';
 import type { JobList } from './job-list';
@@ -55,7 +56,7 @@ export class Courier {
   private async upload(job: Job, kind: UploadKind<PresetConfig>, preset: Preset, signal: AbortSignal): Promise<void> {
     // The secrets of `preset` are gone if it was saved with new ones during the rendering.
     const now = this.presets.find(preset.id);
-    const access = await this.presets.accessTo(now && planFor(now, job.facts, job).route === job.route ? now : preset);
+    const access = await this.presets.accessTo(now && serverOf(now) === serverOf(preset) ? now : preset);
     await withConnection({ kind, config: preset.config, access }, signal, async (connection) => {
       if (!job.receipt) {
         const receipt = await this.uploadFile(job, 'audio', audioOf(job), connection);

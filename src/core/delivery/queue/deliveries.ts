@@ -2,7 +2,9 @@ import { AppError, hasCode } from '../../errors';
 import type { Exporter } from '../../export/exporter';
 import type { Parts } from '../../parts';
 import { factsOf } from '../pattern';
+import type { Preset } from '../presets/preset';
 import type { Presets } from '../presets/presets';
+import { serverOf } from '../presets/vault';
 import { Courier } from './courier';
 import { Dispatcher } from './dispatcher';
 import { canRetry, isFinished, planFor, type Job } from './job';
@@ -45,7 +47,7 @@ export class Deliveries {
     await this.jobs.updateAll((job) => interrupted.includes(job) && failed(lastError, this.now)).catch(notices.failed);
     await this.failUnqueued().catch(notices.failed);
     await this.outbox.sweep().catch(notices.failed);
-    this.presets.state.subscribe(() => this.parts.inBackground(this.followPresets()));
+    this.presets.state.subscribe((_, before) => this.parts.inBackground(this.followPresets(before.presets)));
     await this.dispatcher.start();
   }
 
@@ -187,10 +189,13 @@ export class Deliveries {
     return this.outbox.sweep().catch(() => {});
   }
 
-  /** A waiting job learns that its preset is gone, or no longer needs the network. */
-  private async followPresets(): Promise<void> {
+  /** No job goes on to a server that its preset has left, and a mended preset is tried at once. */
+  private async followPresets(before: readonly Preset[]): Promise<void> {
     const removed = { code: 'preset-removed', detail: 'The preset has been deleted' } as const;
-    this.dispatcher.abort(({ presetId }) => !this.presets.find(presetId));
+    const left = before.filter(
+      (old) => !this.presets.all.some((now) => now.id === old.id && serverOf(now) === serverOf(old)),
+    );
+    this.dispatcher.abort(({ presetId }) => left.some(({ id }) => id === presetId));
     await this.jobs.updateAll((job) => {
       if (job.status !== 'pending') return false;
       const preset = this.presets.find(job.presetId);

@@ -1,13 +1,13 @@
 import { strToU8 } from 'fflate';
 import { loadMarks, placeMarks } from '../../editing/marks';
-import { AppError } from '../../errors';
+import { AppError, hasCode } from '../../errors';
 import type { Exporter } from '../../export/exporter';
 import { FORMATS } from '../../export/formats';
 import { withReader, writeWhole } from '../../file-access';
 import type { LongWork } from '../../pace';
 import type { Parts } from '../../parts';
 import type { NamedFile } from '../../ports/shell';
-import type { Job } from './job';
+import { isFinished, type Job } from './job';
 import type { JobList } from './job-list';
 import { jobSheetText } from './job-sheet';
 
@@ -28,9 +28,8 @@ export function sheetOf({ id, jobSheet, fileName, receipt }: Job): NamedFile | n
 
 export const filesOf = (job: Job): NamedFile[] => [audioOf(job), sheetOf(job)].filter((file) => file !== null);
 
-/** Half an upload can be finished only with the same bytes. Any other failed job is rendered again. */
-const keepsFiles = ({ status, isOnlyCopy, checkpoints }: Job): boolean =>
-  status === 'pending' || (status === 'failed' && (isOnlyCopy || checkpoints.audio !== undefined));
+/** Half an upload can be finished only with the same bytes. Others are rendered again, so a long queue fills no disk. */
+const keepsFiles = (job: Job): boolean => !isFinished(job) && (job.isOnlyCopy || job.checkpoints.audio !== undefined);
 
 /** The jobs' rendered files. */
 export class Outbox {
@@ -115,7 +114,7 @@ export class Outbox {
 
   private sizeOf(path: string): Promise<number | null> {
     return withReader(this.parts.platform.files, path, async ({ size }) => size).catch((error: unknown) => {
-      if (error instanceof AppError && error.code === 'not-found') return null;
+      if (hasCode(error, 'not-found')) return null;
       throw error;
     });
   }
