@@ -1,0 +1,52 @@
+import { contactSheet } from '../support/contact-sheet';
+import { test } from '../support/fixtures';
+import { OFFICE, openOffice } from '../support/office';
+import { addAuthenticator } from '../support/owner';
+import { press, rows } from '../support/screens';
+
+const LONG = {
+  name: 'Wohnungseigentümergemeinschaft Kurfürstendamm 214 gegen Hausverwaltungsgesellschaft Müller-Lüdenscheidt mbH',
+  daysAgo: 0,
+  tags: ['Rechtsschutzversicherungsangelegenheiten', 'Frist', 'Miete', 'Berufung'],
+  details: { priority: 'urgent', reference: 'VIII ZR 1234/26', workType: 'Berufungsbegründungsschrift' },
+};
+const FULL = [OFFICE[0], LONG, ...OFFICE.slice(1), { ...LONG, daysAgo: 50, deletedDaysAgo: 29.5 }];
+
+const LIST_STATES = {
+  list: async () => {},
+  selection: async (page) => {
+    await press(page, 'Select dictations');
+    await rows(page).first().click();
+  },
+  menu: (page) => press(page, 'Actions for Müller ./. Öz'),
+  details: async (page) => {
+    await press(page, 'Actions for Müller ./. Öz');
+    await press(page, 'Job details');
+  },
+  'no-match': (page) => page.getByRole('textbox', { name: 'Search' }).fill('xyz'),
+};
+
+for (const [name, arrange] of Object.entries(LIST_STATES)) {
+  test(name, async ({ app, page }) => {
+    await openOffice(app, FULL);
+    await contactSheet(page, name, '/', () => arrange(page));
+  });
+}
+
+test('empty list', ({ page }) => contactSheet(page, 'empty-list', '/'));
+
+for (const name of ['', 'voice', 'tags', 'deleted', 'storage', 'details', 'lock']) {
+  test(`settings ${name}`, async ({ app, page }) => {
+    await openOffice(app, FULL);
+    await contactSheet(page, `settings${name && `-${name}`}`, `/settings/${name}`);
+  });
+}
+
+test('locked', async ({ page }) => {
+  const owner = await addAuthenticator(page);
+  await page.goto('/settings/lock');
+  await page.getByRole('switch').click();
+  await page.getByRole('radio').first().waitFor();
+  await owner.recognise(false);
+  await contactSheet(page, 'locked', '/');
+});
