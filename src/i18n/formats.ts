@@ -32,7 +32,8 @@ function createFormats({ language, tag }: Locale) {
     number: (value: number) => number.format(value),
     percent: (fraction: number) => percent.format(fraction),
     size(bytes: number) {
-      const power = Math.min(Math.max(Math.floor(Math.log10(bytes) / 3), 1), SIZE_UNITS.length);
+      // What would round to 1,000 kB is 1 MB.
+      const power = Math.min(Math.max(Math.floor(Math.log10(bytes / 0.99995) / 3), 1), SIZE_UNITS.length);
       return `${size.format(bytes / 1000 ** power)}\u00A0${SIZE_UNITS[power - 1]}`;
     },
     plural: (count: number, one: string, other: string) =>

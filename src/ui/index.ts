@@ -10,6 +10,8 @@ export { DateField } from './date-field';
 export { EmptyState } from './empty-state';
 export { haptic } from './haptics';
 export { type Glyph, Icon } from './icon';
+export { LongList } from './long-list';
+export type { LongListHandle } from './long-list-props';
 export { Progress } from './progress';
 export { Row } from './row';
 export { goBack, Screen } from './screen';

@@ -213,6 +213,8 @@ test('the list is worked by keyboard alone, beside the other screens of a wide w
   await expectAccessible(page);
   await activate(button(page, `Actions for ${WEBER}`));
   await activate(sheet(page).getByRole('button', { name: 'Rename' }));
+  await expect(field(page, 'Name')).toHaveJSProperty('selectionEnd', WEBER.length);
+  await expect(field(page, 'Name')).toHaveJSProperty('selectionStart', 0);
   await page.keyboard.type('Visit');
   await page.keyboard.press('Enter');
   await expectRows(page, [MUELLER, SCHMIDT, 'Visit', REPORT]);

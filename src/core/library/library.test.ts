@@ -117,9 +117,11 @@ test('storage use tells current audio from history, and clearing frees what it p
   expect(await dictations.historyCost(editor.dictationId)).toEqual({ freedBytes: 0, lostVersions: 1 });
 
   await dictations.deleteForGood([copy.id]);
+  expect(await storage.mostHistory(5)).toEqual([{ id: editor.dictationId, bytes: 30 * 2048 }]);
   expect(await dictations.historyCost(editor.dictationId)).toEqual({ freedBytes: 29 * 2048, lostVersions: 1 });
   await dictations.clearHistory(editor.dictationId);
   expect(await inFrames()).toEqual([100, 1, 7]);
+  expect(await storage.mostHistory(5)).toEqual([]);
   expect(await dictations.historyCost(editor.dictationId)).toEqual({ freedBytes: 0, lostVersions: 0 });
 });
 
@@ -130,4 +132,20 @@ test('settings are checked and stored', async () => {
   await device.restart();
   expect(device.engine.settings.values).toMatchObject({ thresholdDb: -30, quality: 'standard', defaultMode: 'insert' });
   expect((await device.engine.dictations.create('Letter')).details).toEqual({ author: 'AB' });
+});
+
+test('default details that are saved at the same moment all arrive', async () => {
+  const { settings } = (await Device.open()).engine;
+  await Promise.all([settings.setDefaultDetails({ author: 'AB' }), settings.setDefaultDetails({ workType: 'Letter' })]);
+  expect(settings.values.defaultDetails).toEqual({ author: 'AB', workType: 'Letter' });
+});
+
+test('tagging or deleting several changes all of them or none', async () => {
+  const device = await Device.open();
+  const { dictations, tags } = device.engine;
+  const ids = [(await dictations.create('A')).id, (await dictations.create('B')).id];
+  await expect(tags.add([...ids, 'gone'], 'Court')).rejects.toMatchObject({ code: 'not-found' });
+  await expect(dictations.delete([...ids, 'gone'])).rejects.toMatchObject({ code: 'not-found' });
+  await device.restart();
+  expect([listed(device), labels(device)]).toEqual([['B', 'A'], []]);
 });

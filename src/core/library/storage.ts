@@ -41,7 +41,9 @@ export class Storage {
     return this.store.read(
       `SELECT dictationId AS id, round(total(sizeBytes * (1 - currentFrames * 1.0 / takes.frames))) AS bytes
       FROM takeUses JOIN takes ON takeId = takes.id JOIN dictations ON dictations.id = dictationId
-      WHERE deletedAt IS NULL GROUP BY dictationId HAVING bytes > 0 ORDER BY bytes DESC LIMIT ?`,
+      WHERE deletedAt IS NULL GROUP BY dictationId
+      HAVING bytes > 0 AND (SELECT count(*) FROM versions WHERE versions.dictationId = dictations.id) > 1
+      ORDER BY bytes DESC LIMIT ?`,
       limit,
     );
   }

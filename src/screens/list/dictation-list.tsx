@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { usePathname } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
@@ -6,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useCallback, useRef, useState } from 'react';
 import type { Dictation } from '@/core/library/dictation';
 import { common, useMessages } from '@/i18n';
-import { Button, IconButton, Screen, Text } from '@/ui';
+import { Button, IconButton, LongList, type LongListHandle, Screen, Text } from '@/ui';
 import { ImportButton } from '../import/imports';
 import { DictationSheet, type DictationStep } from '../shared/dictation-sheet/dictation-sheet';
 import { recorderPath, useOpenOverList } from '../shared/routes';
@@ -21,9 +20,6 @@ import { type Selection, useSelection } from './use-selection';
 
 const idOf = ({ id }: Dictation) => id;
 
-/** Otherwise a new first row would appear above the view. */
-const STAY_AT_OFFSET = { disabled: true };
-
 /** The start screen, or with `aside` the pane that stays beside the other screens. */
 export function DictationList({ aside }: { aside?: boolean }) {
   const t = useMessages(messages);
@@ -32,7 +28,7 @@ export function DictationList({ aside }: { aside?: boolean }) {
   const pathname = usePathname();
   const { filter, filtering, found, total, change, clear, ...choices } = useFilter();
   const selection = useSelection(found);
-  const list = useRef<FlashListRef<Dictation>>(null);
+  const list = useRef<LongListHandle>(null);
   const [sheet, setSheet] = useState<{ dictationId: string; firstStep: DictationStep } | null>(null);
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const onSwipe = useCallback(
@@ -89,11 +85,10 @@ export function DictationList({ aside }: { aside?: boolean }) {
             }}
           />
           <MatchCount count={filtering ? found.length : null} onClear={clear} />
-          <FlashList
+          <LongList
             ref={list}
             data={found}
             keyExtractor={idOf}
-            maintainVisibleContentPosition={STAY_AT_OFFSET}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             onScrollBeginDrag={() => setSwipedId(null)}
@@ -110,7 +105,7 @@ export function DictationList({ aside }: { aside?: boolean }) {
               />
             )}
             ListEmptyComponent={<NoMatches onClear={clear} />}
-            ListFooterComponent={selection.active ? null : <DeletedLink inset />}
+            ListFooterComponent={selection.active ? undefined : <DeletedLink inset />}
           />
         </>
       )}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
@@ -16,6 +15,7 @@ import {
   GUTTER,
   IconButton,
   Line,
+  LongList,
   Row,
   Screen,
   showToast,
@@ -63,7 +63,7 @@ export function DeletedScreen() {
       scroll={false}
       footer={<Button tone="danger" icon={Trash} label={t.empty} onPress={() => setDoomed(deleted)} />}
     >
-      <FlashList
+      <LongList
         data={lastDeletedFirst}
         keyExtractor={idOf}
         contentContainerStyle={styles.list}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TagGlyph from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
@@ -8,7 +7,7 @@ import { useStore } from 'zustand';
 import type { Tag } from '@/core/library/dictation';
 import { countTags } from '@/core/library/tags';
 import { useMessages } from '@/i18n';
-import { Dialog, EmptyState, GUTTER, Icon, IconButton, Row, Screen } from '@/ui';
+import { Dialog, EmptyState, GUTTER, Icon, IconButton, LongList, Row, Screen } from '@/ui';
 import { attempt } from '../../shared/attempt';
 import { DraftSheet } from '../../shared/draft-sheet';
 import { useEngine } from '../../shared/engine';
@@ -35,7 +34,7 @@ export function TagsScreen() {
       {tags.length === 0 ? (
         <EmptyState icon={TagGlyph} title={t.none} message={t.noneDetail} />
       ) : (
-        <FlashList
+        <LongList
           data={tags}
           keyExtractor={({ id }) => id}
           contentContainerStyle={styles.list}
