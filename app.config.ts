@@ -1,7 +1,17 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withStringsXml,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 /** The one place for the iOS bundle id, the Android package and the iCloud container. */
 const APP_ID = process.env.APP_ID ?? 'org.example.dictation';
+const SCHEME = 'dictation';
 
 const permissionTexts = {
   en: {
@@ -16,6 +26,8 @@ const permissionTexts = {
   },
 };
 
+const NEW_DICTATION = { en: 'New dictation', de: 'Neues Diktat' };
+
 const permissions = (...names: string[]) => names.map((name) => `android.permission.${name}`);
 
 const accessed = (category: string, reason: string) => ({
@@ -26,14 +38,22 @@ const accessed = (category: string, reason: string) => ({
 const config: ExpoConfig = {
   name: 'Voice Dictation Recorder',
   slug: 'voice-dictation-recorder',
-  scheme: 'dictation',
+  scheme: SCHEME,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  locales: { en: { ios: permissionTexts.en }, de: { ios: permissionTexts.de } },
+  locales: {
+    en: { ios: permissionTexts.en, android: { new_dictation: NEW_DICTATION.en } },
+    de: { ios: permissionTexts.de, android: { new_dictation: NEW_DICTATION.de } },
+  },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: { ...permissionTexts.en, CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      ...permissionTexts.en,
+      CFBundleAllowMixedLocalizations: true,
+      UIBackgroundModes: ['audio', 'fetch'],
+      BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'],
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyAccessedAPITypes: [
@@ -52,12 +72,14 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: '#FFD400',
     },
+    // The service for uploads holds a wake lock.
+    permissions: permissions('FOREGROUND_SERVICE_DATA_SYNC', 'WAKE_LOCK'),
     blockedPermissions: permissions(
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
       'READ_MEDIA_IMAGES',
       'SYSTEM_ALERT_WINDOW',
-    ),
+    ).concat('com.google.android.c2dm.permission.RECEIVE'),
   },
   web: { output: 'single' },
   plugins: [
@@ -76,7 +98,48 @@ const config: ExpoConfig = {
       },
     ],
     'react-native-cloud-storage',
+    ['expo-notifications', { icon: './assets/notification-icon.png', enableRemoteNotifications: false }],
   ],
 };
 
-export default config;
+/** react-native-background-actions declares its service without the type that Android demands. */
+const withUploadService: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (config) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults);
+    const name = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
+    const others = application.service?.filter(({ $ }) => $['android:name'] !== name) ?? [];
+    application.service = [...others, { $: { 'android:name': name, 'android:foregroundServiceType': 'dataSync' } }];
+    return config;
+  });
+
+const SHORTCUTS = `<shortcuts xmlns:android="http://schemas.android.com/apk/res/android">
+  <shortcut android:shortcutId="new" android:icon="@mipmap/ic_launcher" android:shortcutShortLabel="@string/new_dictation">
+    <intent android:action="android.intent.action.VIEW" android:data="${SCHEME}://new"
+      android:targetPackage="${APP_ID}" android:targetClass="${APP_ID}.MainActivity" />
+  </shortcut>
+</shortcuts>
+`;
+
+/** Android's home-screen shortcut is the link to a new dictation. */
+const withShortcut: ConfigPlugin = (config) => {
+  withAndroidManifest(config, (config) => {
+    const entry = { $: { 'android:name': 'android.app.shortcuts', 'android:resource': '@xml/shortcuts' } };
+    Object.assign(AndroidConfig.Manifest.getMainActivityOrThrow(config.modResults), { 'meta-data': [entry] });
+    return config;
+  });
+  withStringsXml(config, (config) => {
+    AndroidConfig.Strings.setStringItem([{ $: { name: 'new_dictation' }, _: NEW_DICTATION.en }], config.modResults);
+    return config;
+  });
+  return withDangerousMod(config, [
+    'android',
+    async (config) => {
+      const folder = join(config.modRequest.platformProjectRoot, 'app/src/main/res/xml');
+      await mkdir(folder, { recursive: true });
+      await writeFile(join(folder, 'shortcuts.xml'), SHORTCUTS);
+      return config;
+    },
+  ]);
+};
+
+export default withShortcut(withUploadService(config));

@@ -14,6 +14,12 @@ const HERMES_MAGIC = 'c61fbc03c103191f';
 const generated = (pattern, encoding = 'utf8') =>
   readFileSync(globSync(pattern, { cwd: scratch, absolute: true })[0], encoding);
 
+const listIn = (plist, key) =>
+  plist
+    .split(`<key>${key}</key>`)[1]
+    .split('</array>')[0]
+    .match(/(?<=<string>)[^<]+/g);
+
 describe('the generated native projects', () => {
   beforeAll(async () => {
     for (const name of ['app.config.ts', 'package.json', 'assets'].filter((name) => existsSync(join(root, name)))) {
@@ -27,6 +33,7 @@ describe('the generated native projects', () => {
     const manifest = generated('android/app/src/main/AndroidManifest.xml');
     expect([...manifest.matchAll(/android\.permission\.(\w+)"\/>/g)].map(([, name]) => name).sort()).toEqual([
       'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_DATA_SYNC',
       'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'FOREGROUND_SERVICE_MICROPHONE',
       'INTERNET',
@@ -35,15 +42,30 @@ describe('the generated native projects', () => {
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
       'VIBRATE',
+      'WAKE_LOCK',
     ]);
     expect(manifest).toContain('android:foregroundServiceType="microphone|mediaPlayback"');
     expect(manifest).toContain('android:allowBackup="false"');
     expect(manifest).toContain('android:scheme="dictation"');
   });
 
-  test('iOS records in the background and explains each permission in both languages', () => {
+  test('Android has a service for uploads, an icon for notifications and a shortcut in both languages', () => {
+    const manifest = generated('android/app/src/main/AndroidManifest.xml');
+    const resource = (path) => generated(`android/app/src/main/res/${path}`);
+    expect(manifest).toMatch(/RNBackgroundActionsTask" android:foregroundServiceType="dataSync"/);
+    expect(manifest).toContain('c2dm.permission.RECEIVE" tools:node="remove"');
+    expect(resource('drawable-*/notification_icon.png')).toContain('PNG');
+    expect(manifest).toMatch(/<activity[^>]*MainActivity(?:(?!<\/activity>)[^])*@xml\/shortcuts/);
+    expect(resource('xml/shortcuts.xml')).toContain('android:data="dictation://new"');
+    expect(resource('values/strings.xml')).toMatch(/name="new_dictation">New dictation/);
+    expect(resource('values-b+de/strings.xml')).toMatch(/name="new_dictation">"?Neues Diktat/);
+  });
+
+  test('iOS records and fetches in the background, and explains each permission in both languages', () => {
     const info = generated('ios/*/Info.plist');
-    expect(info).toMatch(/UIBackgroundModes<\/key>\s*<array>\s*<string>audio/);
+    expect(listIn(info, 'UIBackgroundModes')).toEqual(['audio', 'fetch']);
+    expect(listIn(info, 'BGTaskSchedulerPermittedIdentifiers')).toEqual(['com.transistorsoft.fetch']);
+    expect(listIn(info, 'CFBundleURLSchemes')).toContain('dictation');
     const keys = info.match(/NS\w+UsageDescription/g);
     expect(keys).toContain('NSMicrophoneUsageDescription');
     for (const language of ['en', 'de']) {
@@ -51,7 +73,9 @@ describe('the generated native projects', () => {
     }
   });
 
-  test('iOS has its iCloud container and its privacy manifest', () => {
+  test('iOS has its iCloud container and its privacy manifest, and no entitlement for push', () => {
+    expect(generated('ios/*/*.entitlements')).not.toContain('aps-environment');
+    expect(generated('ios/*/Info.plist')).toMatch(/NSUbiquitousContainerIsDocumentScopePublic<\/key>\s*<true/);
     expect(generated('ios/*/*.entitlements')).toMatch(
       /ubiquity-container-identifiers<\/key>\s*<array>\s*<string>iCloud\./,
     );

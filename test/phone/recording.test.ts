@@ -87,11 +87,12 @@ describe.each(PLATFORMS)('on %s', (os) => {
   });
 
   test('with timers stopped, a take ends at 15 minutes and goes on in a new part', async () => {
-    const phone = await recordingPhone(os);
+    const phone = await recordingPhone(os, ({ granted }) => (granted.notifications = true));
     await phone.screen.press('Back');
     await lock(phone);
     await phone.pass(901, VOICE, 10);
     await microphoneCloses(phone);
+    await eventually(() => phone.notifications).toMatchObject([{ title: 'The recording has stopped' }]);
     await phone.open();
     await eventually(() => user.rows(phone)).toEqual([expect.stringContaining('15:00')]);
     await phone.screen.press('Continue in new part');

@@ -1,9 +1,10 @@
 import pLimit from 'p-limit';
-import { AppState, Platform } from 'react-native';
-import { AudioManager, PlaybackNotificationManager, RecordingNotificationManager } from 'react-native-audio-api';
+import { Platform } from 'react-native';
+import { PlaybackNotificationManager, RecordingNotificationManager } from 'react-native-audio-api';
 import type { Transport } from '@/core/editing/transport';
 import type { Engine } from '@/core/engine';
 import { common, defineMessages, translate } from '@/i18n';
+import { NOTIFICATION_ICON } from './notifications';
 
 /** Never a dictation's name: these show on a locked screen. */
 const messages = defineMessages({
@@ -27,6 +28,7 @@ function showRecording(paused: boolean): Promise<void> {
     contentText: paused ? words.paused : words.recording,
     pauseActionTitle: words.pause,
     resumeActionTitle: words.resume,
+    smallIconResourceName: NOTIFICATION_ICON,
     paused,
   });
 }
@@ -35,12 +37,6 @@ function showRecording(paused: boolean): Promise<void> {
 export function followRecording(engine: Engine): void {
   if (Platform.OS !== 'android') return;
   const { recorder } = engine;
-  // Asked after a take, so that the question never delays one. The service runs without the permission too.
-  const stopAsking = recorder.state.subscribe(({ status }, before) => {
-    if (status !== 'idle' || !before.reading || AppState.currentState !== 'active') return;
-    stopAsking();
-    AudioManager.requestNotificationPermissions().catch(() => {});
-  });
   RecordingNotificationManager.addEventListener('recordingNotificationPause', () => recorder.pause());
   RecordingNotificationManager.addEventListener('recordingNotificationResume', () => recorder.resume());
   recorder.state.subscribe(({ status, reading }, before) => {

@@ -4,6 +4,7 @@ import { AppError, toAppError } from '@/core/errors';
 import type { Microphone, MicrophoneListener, MicrophoneSession } from '@/core/ports/audio';
 import { claimAudio } from './audio-session';
 import { clock } from './clock';
+import { listInputs, selectPreferredInput } from './inputs';
 
 const FORMAT = { sampleRate: SAMPLE_RATE, bufferLength: 2048, channelCount: 1 };
 const LAST_BUFFER_MS = 60;
@@ -49,6 +50,7 @@ async function capture(listener: MicrophoneListener): Promise<MicrophoneSession>
   }
 
   try {
+    await selectPreferredInput().catch(() => {});
     recorder.onError(() => listener.onInterrupted());
     const listening = recorder.onAudioReady(FORMAT, ({ buffer, numFrames }) => {
       lastFrames = numFrames;
@@ -64,6 +66,7 @@ async function capture(listener: MicrophoneListener): Promise<MicrophoneSession>
 }
 
 export const microphone: Microphone = {
+  listInputs,
   async open(listener) {
     try {
       await ensurePermission();

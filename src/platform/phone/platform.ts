@@ -1,3 +1,4 @@
+import { Platform as System } from 'react-native';
 import { randomUUID } from 'react-native-quick-crypto';
 import type { Platform } from '@/core/ports/platform';
 import { clock } from './clock';
@@ -18,6 +19,14 @@ export function createPhonePlatform(): Platform {
     decoder,
     clock,
     shell,
+    checkBench: {
+      system:
+        System.OS === 'android'
+          ? `Android ${System.constants.Release}, ${System.constants.Model}`
+          : `iOS ${System.Version}`,
+      database: createDatabaseFile('checks.db'),
+      loadCipherContract: async () => (await import('../sockets/cipher-contract')).cipherContract,
+    },
     ...createDeliveryPorts(),
     newId: () => randomUUID(),
   };

@@ -1,5 +1,6 @@
 import { BatteryState, getPowerStateAsync } from 'expo-battery';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState } from 'react-native';
 import { msToFrames } from '@/core/audio/grid';
 import type { Engine } from '@/core/engine';
 
@@ -8,7 +9,11 @@ const BATTERY_CHECK_FRAMES = msToFrames(10_000);
 
 /** Keeps the screen on exactly while the engine asks for it. Android refuses while the app has no window. */
 export function followAwake({ awake }: Engine): void {
-  awake.state.subscribe(({ awake }) => void (awake ? activateKeepAwakeAsync() : deactivateKeepAwake()).catch(() => {}));
+  const apply = () =>
+    void (awake.state.getState().awake ? activateKeepAwakeAsync() : deactivateKeepAwake()).catch(() => {});
+  awake.state.subscribe(apply);
+  AppState.addEventListener('change', (state) => state === 'active' && apply());
+  apply();
 }
 
 /** Saves a take during which the battery runs out. One that starts on an empty battery is the user's choice. */

@@ -1,7 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
+import { numberedName } from '@/core/delivery/target';
 import type { NamedFile, Shell } from '@/core/ports/shell';
 import { fileAt, openFile } from './files';
 
@@ -20,8 +21,24 @@ export async function namedCopy({ path, name }: NamedFile): Promise<File> {
   return copy;
 }
 
+const codeOf = (error: unknown): string => (error as { code?: string }).code ?? '';
+
+/** Never replaces a file. Android's folders cannot be asked for a name, and iOS does not say why it refuses a copy. */
+async function copyInto(folder: Directory, file: NamedFile): Promise<void> {
+  const copy = await namedCopy(file);
+  for (let collisions = 1; ; collisions++) {
+    try {
+      return await copy.copy(folder);
+    } catch (error) {
+      const isTaken = Platform.OS === 'ios' ? new File(folder, copy.name).exists : /ALREADY_EXISTS/.test(codeOf(error));
+      if (!isTaken) throw error;
+    }
+    copy.rename(numberedName(file.name, collisions));
+  }
+}
+
 function nullIfCancelled(error: unknown): null {
-  if (/PICK.*CANCEL/.test((error as { code?: string }).code ?? '')) return null;
+  if (/PICK.*CANCEL/.test(codeOf(error))) return null;
   throw error;
 }
 
@@ -29,7 +46,7 @@ export const shell: Shell = {
   share: async (file) => shareAsync((await namedCopy(file)).uri, { mimeType: file.mimeType }),
   async save(file) {
     const folder = await Directory.pickDirectoryAsync().catch(nullIfCancelled);
-    if (folder) await (await namedCopy(file)).copy(folder);
+    if (folder) await copyInto(folder, file);
     return folder !== null;
   },
   async pick(kind) {

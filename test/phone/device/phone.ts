@@ -44,6 +44,10 @@ export class Phone extends EventEmitter {
   /** The path that the user chooses in a file or folder picker. Null cancels it. */
   picks: string | null = null;
   launchUrl: string | null = null;
+  hiddenInSwitcher = false;
+  quickActions: { id: string; title: string }[] = [];
+  /** What the app has asked of background fetch. */
+  fetchSchedule: Record<string, unknown> | null = null;
 
   private skipped = 0;
   private readonly pump = setInterval(() => this.tick(), 5);
@@ -80,6 +84,14 @@ export class Phone extends EventEmitter {
     this.inFront = false;
     this.graceEndsAt = this.now() + GRACE_MS;
     this.emit('back');
+    await this.settle();
+  }
+
+  /** The system's periodic wake-up. Only Android starts an app that is not running. */
+  async wakeUp() {
+    if (!this.fetchSchedule) return;
+    if (this.os === 'android' && !this.fetchSchedule.stopOnTerminate) this.app ??= new AppProcess(this);
+    this.emit('fetch');
     await this.settle();
   }
 

@@ -60,11 +60,16 @@ export async function swipeRow(phone: Phone, name: string) {
   await phone.screen.find('button', 'Duplicate');
 }
 
+/** The open dictation, as MPEG-4. */
+export async function handOver({ screen }: Phone, way: 'Share…' | 'Export file') {
+  await screen.press('Send');
+  await screen.find('button', /^MPEG-4 audio/);
+  await screen.tap(screen.byRole('button', /^MPEG-4 audio/).at(way === 'Share…' ? 0 : -1)!);
+}
+
 /** The open dictation as it leaves through the share sheet, decoded by ffmpeg. */
 export async function sharedSound(phone: Phone) {
-  await phone.screen.press('Send');
-  await phone.screen.find('button', /^MPEG-4 audio/);
-  await phone.screen.tap(phone.screen.byRole('button', /^MPEG-4 audio/)[0]);
+  await handOver(phone, 'Share…');
   await eventually(() => phone.shared).toHaveLength(1);
   await phone.screen.find('button', 'Record');
   const options = { input: phone.shared.pop()!.bytes, maxBuffer: Infinity };

@@ -78,7 +78,6 @@ export function createAudioSession(app: AppProcess, events: AudioEvents) {
       },
       checkRecordingPermissions: () => permission(phone.granted.microphone),
       requestRecordingPermissions: () => permission(phone.ask('microphone')),
-      requestNotificationPermissions: () => permission(phone.ask('notifications')),
       getDevicesInfo,
       setInputDevice(id) {
         if (!isIos) return;

@@ -1,12 +1,13 @@
 import type { EventEmitter } from 'node:events';
-import { basename } from 'node:path';
+import { cpSync, existsSync, rmSync, statSync } from 'node:fs';
+import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { createTcpSockets } from '../../sockets/phone/tcp-sockets';
 import type { AppProcess } from '../device/app-process';
 import { defineExpoModule } from './expo';
 import { EMITTER } from './react-native';
 
-/** The network, sockets, the keychain and mail. */
+/** The network, sockets, the keychain, mail and iCloud Drive. */
 export function installDelivery(app: AppProcess) {
   const { phone, turboModules } = app;
 
@@ -51,6 +52,20 @@ export function installDelivery(app: AppProcess) {
       },
     }),
   );
+  if (phone.os === 'ios') {
+    const pathOf = (path: string) => join(phone.iCloud, path);
+    turboModules.CloudStorageCloudKit = {
+      onCloudAvailabilityChanged: () => ({ remove() {} }),
+      ...app.promised({
+        isCloudAvailable: () => true,
+        fileExists: (path) => existsSync(pathOf(path)),
+        statFile: (path) => ({ size: statSync(pathOf(path)).size, isFile: true, birthtimeMs: 0, mtimeMs: 0 }),
+        deleteFile: (path) => rmSync(pathOf(path)),
+        uploadFile: (path, from, _type, _scope, force) => cpSync(from, pathOf(path), { force, errorOnExist: true }),
+      }),
+    };
+  }
+
   for (const name of ['ExpoWebBrowser', 'ExpoCrypto', 'ExpoApplication']) defineExpoModule(app, name);
   defineExpoModule(app, 'ExpoCryptoAES', { EncryptionKey: class {}, SealedData: class {} });
 }

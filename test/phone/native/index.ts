@@ -1,5 +1,6 @@
 import type { AppProcess } from '../device/app-process';
 import { installAudio } from './audio';
+import { installBackground } from './background';
 import { installCrypto } from './crypto';
 import { installDelivery } from './delivery';
 import { installExpo } from './expo';
@@ -7,6 +8,7 @@ import { installFabric } from './fabric';
 import { installFileSystem } from './file-system';
 import { installGestures } from './gestures';
 import { installFetch } from './http';
+import { installNotifications } from './notifications';
 import { installReactNative } from './react-native';
 import { installServices } from './services';
 import { installSqlite } from './sqlite';
@@ -23,6 +25,8 @@ const INSTALLERS = [
   installAudio,
   installCrypto,
   installDelivery,
+  installBackground,
+  installNotifications,
 ];
 
 /** All that is native code on a phone. A function that is missing here is one that the app is not known to call. */

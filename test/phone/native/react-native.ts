@@ -52,7 +52,11 @@ export function installReactNative(app: AppProcess) {
 
   const links = {
     ...EMITTER,
-    ...app.promised({ getInitialURL: () => phone.launchUrl, openSettings: () => void phone.emit('settingsOpened') }),
+    ...app.promised({
+      getInitialURL: () => phone.launchUrl,
+      openURL: (url) => void phone.emit('link', url),
+      openSettings: () => void phone.emit('settingsOpened'),
+    }),
   };
   const off = (answer) => answer(false);
   Object.assign(turboModules, {

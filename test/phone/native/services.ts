@@ -7,6 +7,7 @@ import { codedError, defineExpoModule } from './expo';
 import { inert } from './react-native';
 
 const UNPLUGGED = 1;
+const BIOMETRIC = 3;
 
 /** Expo's small modules. */
 export function installServices(app: AppProcess) {
@@ -45,6 +46,24 @@ export function installServices(app: AppProcess) {
     deactivate: (tag) => void phone.awakeTags.delete(tag),
   });
   app.onKill(() => phone.awakeTags.clear());
+
+  definePromised('ExpoLocalAuthentication', {
+    getEnrolledLevelAsync: () => BIOMETRIC,
+    authenticateAsync: () =>
+      phone.answers.identity && phone.inFront ? { success: true } : { success: false, error: 'user_cancel' },
+  });
+  const [hide, show] = [true, false].map((hidden) => () => void (phone.hiddenInSwitcher = hidden));
+  definePromised(
+    'ExpoScreenCapture',
+    phone.os === 'ios'
+      ? { enableAppSwitcherProtection: hide, disableAppSwitcherProtection: show }
+      : { preventScreenCapture: hide, allowScreenCapture: show },
+  );
+
+  if (phone.os === 'ios') {
+    const emitAction = definePromised('ExpoQuickActions', { setItems: (items) => void (phone.quickActions = items) });
+    phone.follow(app, 'quickAction', (action) => emitAction('onQuickAction', action));
+  }
 
   definePromised('ExpoSharing', {
     shareAsync(url, { mimeType }) {

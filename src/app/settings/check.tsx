@@ -1,0 +1,1 @@
+export { DeviceCheckScreen as default } from '@/screens/device-check/device-check-screen';
