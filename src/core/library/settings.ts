@@ -17,6 +17,8 @@ const within = ({ min, max }: { min: number; max: number }) => z.number().min(mi
 
 const settingsSchema = z.strictObject({
   quality: z.enum(['low', 'standard', 'high', 'wav']),
+  /** Null leaves the choice to the system. */
+  microphoneId: z.string().nullable(),
   noiseReduction: z.boolean(),
   voiceActivation: z.boolean(),
   thresholdDb: within(SETTING_RANGES.thresholdDb),
@@ -42,6 +44,7 @@ export type Mode = SettingValues['defaultMode'];
 
 const DEFAULTS: SettingValues = {
   quality: 'standard',
+  microphoneId: null,
   noiseReduction: true,
   voiceActivation: false,
   thresholdDb: -40,

@@ -1,6 +1,20 @@
 export interface Microphone {
   /** Asks for permission if need be. Rejects with `microphone-denied` or `microphone-missing`. */
   open(listener: MicrophoneListener): Promise<MicrophoneSession>;
+  /** Complete only while a session is open. Absent where the system shows the choice itself, as a browser does. */
+  listInputs?: () => Promise<MicrophoneInputs>;
+}
+
+export interface MicrophoneInput {
+  id: string;
+  /** Null for the device's own. */
+  name: string | null;
+}
+
+export interface MicrophoneInputs {
+  current: MicrophoneInput | null;
+  /** What the setting `microphoneId` may name. Empty where only the system chooses. */
+  choices: MicrophoneInput[];
 }
 
 export interface MicrophoneListener {

@@ -1,4 +1,5 @@
 import type { Decoder, Microphone, Speaker } from './audio';
+import type { CheckBench } from './check-bench';
 import type { Clock } from './clock';
 import type { DatabaseFile } from './database';
 import type { DeliveryPorts } from './delivery';
@@ -14,6 +15,8 @@ export interface Platform extends DeliveryPorts {
   decoder: Decoder;
   clock: Clock;
   shell: Shell;
+  /** Absent on Node, where only the tests run the contracts. */
+  checkBench?: CheckBench;
   /** A random UUID. */
   newId(): string;
 }

@@ -17,6 +17,7 @@ export function createWebPlatform(): Platform {
     decoder,
     clock,
     shell,
+    checkBench: { system: navigator.userAgent, database: createDatabaseFile('checks.db') },
     ...createDeliveryPorts(),
     newId: () => crypto.randomUUID(),
   };

@@ -5,6 +5,7 @@ import Wind from 'lucide-react-native/icons/wind';
 import { useMessages } from '@/i18n';
 import { Section } from '@/ui';
 import { ControlsRow } from '../recorder/controls-settings/controls-screen';
+import { MicrophoneRow } from '../microphone/microphone-row';
 import { messages as recorderMessages } from '../recorder/messages';
 import { useSetting } from '../shared/engine';
 import { LinkRow, SettingChoice, SettingSwitch } from './controls';
@@ -33,6 +34,7 @@ export function RecordingSection() {
         title={t.defaultMode}
         options={MODES.map((value) => ({ value, label: modes[value], detail: t[`${value}Detail`] }))}
       />
+      <MicrophoneRow />
       <SettingSwitch setting="noiseReduction" icon={Wind} title={t.noiseReduction} />
       <LinkRow
         href="/settings/voice"
