@@ -110,6 +110,23 @@ describe.each(Object.entries(OFFICES))('%s', (targetType, start) => {
     expect(expected.equals(arrived['Letter.wav'])).toBe(true);
   });
 
+  test('half an upload is not finished with other bytes after a cancel and an edit of the details', async () => {
+    const { device, form, files, link } = await setUp({ format: 'wav' });
+    const letter = await device.letter('Letter', 200);
+    const preset = await form.save();
+    link.restore({ bytes: 200_000 });
+    const { id } = await device.send(letter, preset);
+    await device.engine.deliveries.cancel(id);
+    await device.engine.dictations.setDetails(letter.dictationId, { author: 'Someone else' });
+    link.restore({ bytes: 200_000 });
+    await device.engine.deliveries.retry([id]);
+    await device.settle();
+    expect((await files())['Letter.wav']).toBeUndefined();
+    link.restore();
+    await device.wait(MINUTE);
+    expect(readFileSync(await device.export(letter, 'wav')).equals((await files())['Letter.wav'])).toBe(true);
+  });
+
   const moments = ['sftp', 'ftp', 'webdav'].includes(targetType) ? ['last byte', 'final name'] : ['last byte'];
 
   test.each(moments)('a SIGKILL once the server has the %s gives exactly one whole file', async (moment) => {

@@ -62,6 +62,16 @@ test('it backs off 1, 5, 15 and 60 minutes, fails the fifth time, says so once, 
   expect([device.statusOf(letter), await names()]).toEqual(['sent', ['Letter.m4a']]);
 });
 
+test('a clock that is put back does not strand a job', async () => {
+  const { device, preset, letter, link } = await setUp();
+  link.cut();
+  const { id } = await device.send(letter, preset);
+  link.restore();
+  device.clock.time -= 120 * MINUTE;
+  await device.settle();
+  expect(device.job(id).status).toBe('done');
+});
+
 test('a new network is tried at once, and a flapping one uses up no attempts', async () => {
   const { device, preset, letter, link } = await setUp();
   link.cut();

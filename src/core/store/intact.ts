@@ -33,6 +33,21 @@ const presetShape = z.object({
 
 export const isPreset = (value: unknown): boolean => presetShape.safeParse(value).success;
 
+const jobShape = z.object({
+  id: z.string(),
+  dictationId: z.string(),
+  presetId: z.string(),
+  targetType: z.enum(TARGET_TYPES),
+  format: z.enum(['m4a', 'wav']),
+  jobSheet: z.enum(['none', 'en', 'de']),
+  fileName: z.string(),
+  status: z.enum(['pending', 'done', 'failed', 'cancelled']),
+  facts: z.object({ name: z.string(), tags: z.custom(isTagList), details: z.custom(isDetails) }),
+  checkpoints: z.custom(isObject),
+});
+
+export const isJob = (value: unknown): boolean => jobShape.safeParse(value).success;
+
 /** Undefined if it is not JSON. */
 export function parsedCell(cell: unknown): unknown {
   try {

@@ -1,5 +1,5 @@
 import type { Database, DatabaseFile, SqlValue, Statement } from '../ports/database';
-import { isDetails, isPreset, isTagList, liesInTakes, parsedCell } from './intact';
+import { isDetails, isJob, isPreset, isTagList, liesInTakes, parsedCell } from './intact';
 
 type Row = Record<string, SqlValue>;
 
@@ -8,7 +8,7 @@ const SHARED_TABLES: Record<string, (row: Row) => boolean> = {
   settings: ({ value }) => parsedCell(value) !== undefined,
   tags: () => true,
   presets: ({ body }) => isPreset(parsedCell(body)),
-  jobs: ({ body }) => parsedCell(body) !== undefined,
+  jobs: ({ body }) => isJob(parsedCell(body)),
   looseSecrets: () => true,
 };
 const TABLES_BY_DICTATION = ['versions', 'takeUses', 'marks'];

@@ -69,14 +69,17 @@ export class Courier {
 
   private uploadFile(job: Job, part: 'audio' | 'sheet', named: NamedFile, connection: Connection): Promise<Receipt> {
     const { id } = job;
+    const { uploadId = this.parts.platform.newId(), saved = null } = job.checkpoints[part] ?? {};
     return withOutgoingFile(this.parts.platform.files, named, (file) =>
       connection.target.upload({
-        id: part === 'audio' ? id : `sheet-${id}`,
+        id: uploadId,
         name: named.name,
         file,
-        checkpoint: job.checkpoints[part] ?? null,
-        saveCheckpoint: (checkpoint) =>
-          this.jobs.update(id, ({ checkpoints }) => ({ checkpoints: { ...checkpoints, [part]: checkpoint } })),
+        checkpoint: saved,
+        saveCheckpoint: (next) =>
+          this.jobs.update(id, ({ checkpoints }) => ({
+            checkpoints: { ...checkpoints, [part]: { uploadId, saved: next } },
+          })),
         onProgress: (sentBytes) => {
           connection.alive();
           if (part === 'audio') this.report(id, sentBytes / file.size);

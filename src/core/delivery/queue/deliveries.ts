@@ -48,7 +48,8 @@ export class Deliveries {
     await this.failUnqueued().catch(notices.failed);
     await this.outbox.sweep().catch(notices.failed);
     this.presets.state.subscribe((_, before) => this.parts.inBackground(this.followPresets(before.presets)));
-    await this.dispatcher.start();
+    // The system may take its time to tell of the network.
+    this.parts.inBackground(this.dispatcher.start());
   }
 
   close(): Promise<void> {

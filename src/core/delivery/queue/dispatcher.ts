@@ -4,7 +4,7 @@ import type { Courier } from './courier';
 import { isUrgent, type Job } from './job';
 import type { JobList } from './job-list';
 import type { Outbox } from './outbox';
-import { afterFailure, isOutOfReach, LONGEST_WAIT_MS, needsUser } from './retry-rules';
+import { afterFailure, isOutOfReach, needsUser, waitOf } from './retry-rules';
 
 const REST_AFTER_FAILED_SAVE_MS = 60_000;
 
@@ -84,9 +84,8 @@ export class Dispatcher {
     let shortestWait = Infinity;
     for (const job of this.isPaused ? [] : [...waiting.filter(isUrgent), ...waiting.filter((job) => !isUrgent(job))]) {
       if (this.runs.has(laneOf(job))) continue;
-      const wait = Math.max(job.nextAttemptAt ?? 0, this.restsUntil.get(job.id) ?? 0) - clock.now();
-      // A longer wait means that the clock has been set back.
-      const isDue = wait <= 0 || (wait > LONGEST_WAIT_MS && wait < Infinity);
+      const wait = Math.max(waitOf(job, clock.now()), (this.restsUntil.get(job.id) ?? 0) - clock.now());
+      const isDue = wait <= 0;
       if (this.early.delete(job.id) || isDue) this.begin(job, isDue);
       else shortestWait = Math.min(shortestWait, wait);
     }

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../errors';
 import type { DeliveryStatus, Dictation } from '../../library/dictation';
 import type { Parts } from '../../parts';
+import { isJob } from '../../store/intact';
 import { documentTable } from '../documents';
 import { isFinished, type Job, type JobStatus } from './job';
 
@@ -31,6 +32,7 @@ export class JobList {
 
   async load(): Promise<void> {
     this.stored = await table.load(this.parts.store);
+    if (!this.stored.every(isJob)) await this.parts.store.reportDamage('jobs');
     this.show();
   }
 

@@ -37,6 +37,12 @@ export interface Job extends Plan {
   rendered: { size: number; md5: string } | null;
 }
 
+/** An upload that starts afresh gets a new id, so that it does not meet its own half file on the server. */
+interface Checkpoint {
+  uploadId: string;
+  saved: string;
+}
+
 /** What follows from the preset, and how far the delivery has come there. */
 interface Plan {
   presetName: string;
@@ -48,7 +54,7 @@ interface Plan {
   format: ExportFormat;
   fileName: string;
   jobSheet: JobSheet;
-  checkpoints: { audio?: string; sheet?: string };
+  checkpoints: { audio?: Checkpoint; sheet?: Checkpoint };
   /** For the audio. Its `remoteName` is the name after any collision. */
   receipt: Receipt | null;
 }

@@ -8,11 +8,17 @@ const MINUTE = 60_000;
 const BACKOFF_MS = [1, 5, 15, 60].map((minutes) => minutes * MINUTE);
 export const MAX_ATTEMPTS = BACKOFF_MS.length + 1;
 /** A server that asks for more is wrong about something. */
-export const LONGEST_WAIT_MS = 24 * 60 * MINUTE;
+const LONGEST_WAIT_MS = 24 * 60 * MINUTE;
 
 const PASSING_ON_THE_DEVICE: readonly ErrorCode[] = ['storage-full', 'storage-failed', 'unexpected'];
 /** The same would happen to each of the preset's jobs, and servers lock out those who keep trying. */
 const STOPS_THE_PRESET: readonly Failure['code'][] = ['sign-in-needed', 'host-key-changed'];
+
+/** A wait longer than any that is ever set means that the clock has been put back. */
+export function waitOf({ nextAttemptAt, busyUntil }: Job, now: number): number {
+  const wait = (nextAttemptAt ?? 0) - now;
+  return wait > (busyUntil ? LONGEST_WAIT_MS : Math.max(...BACKOFF_MS)) ? 0 : wait;
+}
 
 export const needsUser = (job: Job): boolean => 'handOver' in kindOf(job);
 
