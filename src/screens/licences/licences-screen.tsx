@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import type * as Generated from '@/generated/licences';
 import { useMessages } from '@/i18n';
-import { GUTTER, Row, Screen, Sheet, space, Text } from '@/ui';
+import { GUTTER, LongList, Row, Screen, Sheet, space, Text } from '@/ui';
 import { attempt } from '../shared/attempt';
 import { messages } from './messages';
 
@@ -15,8 +14,8 @@ export function LicencesScreen() {
 
   return (
     <Screen title={t.title} scroll={false}>
-      <FlashList
-        data={all?.licences}
+      <LongList
+        data={all?.licences ?? []}
         keyExtractor={({ name }) => name}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
