@@ -11,7 +11,9 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   compact?: boolean;
 }
 
-export function Button({ label, icon, compact, tone = 'neutral', style, ...props }: ButtonProps) {
+export function Button({ label, icon, compact, tone: wanted = 'neutral', style, ...props }: ButtonProps) {
+  // Yellow means go, and turns muddy when it is dimmed.
+  const tone = props.disabled && wanted === 'primary' ? 'neutral' : wanted;
   const { ink } = tones[tone];
   return (
     <Touchable tone={tone} style={[styles.button, compact ? styles.compact : styles.full, style]} {...props}>

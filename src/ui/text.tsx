@@ -27,4 +27,4 @@ export function Text({ variant = 'body', color = 'ink', tabular, level, maxScale
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 }, tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({ text: { flexShrink: 1, minWidth: 0 }, tabular: { fontVariant: ['tabular-nums'] } });

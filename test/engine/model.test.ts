@@ -30,11 +30,28 @@ class Model {
   }
 }
 
+function expectMarks(marks, model) {
+  expect(marks.map(({ at, note }) => [at, note])).toEqual(
+    model.audio.flatMap((stamp, at) => (model.marks.has(stamp) ? [[at, model.marks.get(stamp)]] : [])),
+  );
+}
+
 const ACTIONS = {
   async record({ device, editor, model, fresh }, { a, b }, mode = 'insert') {
     const take = fresh(1 + (b % 12));
-    await device.record(editor, stamped(take), { at: a, mode });
+    const markAt = b % 5;
+    await editor.setMode(mode);
+    await editor.transport.seek(a);
+    await editor.transport.record();
+    await device.microphone.say(stamped(take.slice(0, markAt)));
+    if (markAt < take.length && b % 2) {
+      await editor.marks.add('spoken');
+      model.marks.set(take[markAt], 'spoken');
+    }
+    await device.microphone.say(stamped(take.slice(markAt)));
     model.edit(model.audio.toSpliced(a, mode === 'overwrite' ? take.length : 0, ...take));
+    expectMarks(editor.marks.withOpenTake(editor.state.getState().marks), model);
+    await editor.transport.stop();
   },
   overwrite: (world, numbers) => ACTIONS.record(world, numbers, 'overwrite'),
   async deleteRange({ editor, model }, { a, b }) {
@@ -61,6 +78,13 @@ const ACTIONS = {
     await editor.transport.seek(a);
     await editor.marks.add(`note ${b}`);
     model.marks.set(model.audio[Math.min(a, model.audio.length - 1)], `note ${b}`);
+  },
+  async unmark({ editor, model }, { a }) {
+    const { marks } = editor.state.getState();
+    const mark = marks[a % marks.length];
+    if (!mark) return;
+    await editor.marks.remove(mark.id);
+    model.marks.delete(model.audio[mark.at]);
   },
   async clearHistory({ device, editor, model }) {
     await device.engine.dictations.clearHistory(editor.dictationId);
@@ -96,9 +120,7 @@ async function expectLikeModel({ engine }, id, model, { allVersions }) {
   expect(await stampsOf(engine, history.soundOf())).toEqual(model.audio);
   expect([frames, dictation.frames, versions.length]).toEqual([model.audio.length, frames, model.versions.length]);
   expect([!!undo, !!redo]).toEqual([model.undoStack.length > 0, model.redoStack.length > 0]);
-  expect(marks.map(({ at, note }) => [at, note])).toEqual(
-    model.audio.flatMap((stamp, at) => (model.marks.has(stamp) ? [[at, model.marks.get(stamp)]] : [])),
-  );
+  expectMarks(marks, model);
   expect([engine.library.tagsOf(dictation).map(({ label }) => label), !!dictation.deletedAt]).toEqual([
     model.tags,
     model.deleted,
@@ -134,7 +156,19 @@ function holds(actions, seed) {
   return fc.assert(fc.asyncProperty(steps, run), { seed, numRuns: process.env.THOROUGH ? 300 : 15 });
 }
 
-const EDITS = ['record', 'record', 'overwrite', 'deleteRange', 'undo', 'undo', 'redo', 'restore', 'mark', 'restart'];
+const EDITS = [
+  'record',
+  'record',
+  'overwrite',
+  'deleteRange',
+  'undo',
+  'undo',
+  'redo',
+  'restore',
+  'mark',
+  'unmark',
+  'restart',
+];
 
 test('edits, marks, undo, redo and restore agree with plain arrays, across restarts', () => holds(EDITS, 2));
 

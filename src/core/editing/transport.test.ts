@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { Device } from '../../../test/support/device';
 import { range, stamped } from '../../../test/support/stamps';
 import { msToFrames } from '../audio/grid';
+import { SlideSwitch } from './slide-switch';
 
 /** Plays a buffer only when the test says so. */
 class SteppedSpeaker {
@@ -128,4 +129,73 @@ test('marks can be jumped between', async () => {
   for (const direction of [-1, -1, 1, 1, 1])
     await transport.seekMark(direction).then(() => stops.push(transport.position()));
   expect(stops).toEqual([50, 0, 50, 200, 300]);
+});
+
+async function sliding() {
+  const parts = await listening();
+  const { device, transport } = parts;
+  const work = [];
+  const felt = [];
+  const slide = new SlideSwitch(transport, device.clock, {
+    record: () => work.push(transport.record()),
+    run: (started) => work.push(started),
+    onEngage: (action) => felt.push(action),
+  });
+  const after = async (ms) => {
+    await device.clock.advance(ms);
+    await Promise.all(work);
+  };
+  return { ...parts, slide, felt, after, status: () => device.engine.recorder.state.getState().status };
+}
+
+test('the slide switch records while held, pauses when let go, rewinds, and listens from there', async () => {
+  const { device, editor, slide, felt, after, status, playing, speaker } = await sliding();
+  slide.press(0);
+  // A thumb that slips a little and then rests still records.
+  slide.move(0.4);
+  await after(400);
+  await device.microphone.say(stamped(range(900, 8)));
+  slide.release();
+  await after(0);
+  expect(status()).toBe('paused');
+
+  slide.press(0);
+  slide.move(1);
+  await after(0);
+  expect([playing().speed, editor.state.getState().frames]).toEqual([-2, 308]);
+  await speaker.play(2);
+  await after(2000);
+  expect(playing().speed).toBe(-4);
+  slide.release();
+  await after(0);
+  expect(playing().kind).toBe('listen');
+  expect(playing().from).toBeLessThan(300);
+  expect(felt).toEqual(['record', 'rewind', 'listen']);
+});
+
+test('a slow slide to Rewind overwrites nothing, and a touch that is taken away starts nothing', async () => {
+  const { device, editor, slide, after, playing } = await sliding();
+  await editor.setMode('overwrite');
+  await editor.transport.seek(200);
+  slide.press(0);
+  for (const travel of [0.15, 0.3, 0.45, 0.7, 0.3]) {
+    slide.move(travel);
+    await after(150);
+    expect(device.microphone.listener).toBeNull();
+  }
+  expect(playing().kind).toBe('wind');
+  slide.cancel();
+  await after(5000);
+  expect([playing(), editor.state.getState().versions.length]).toEqual([null, 1]);
+});
+
+test('a tap on the slide switch only ends listening, and otherwise works like the Record key', async () => {
+  const { transport, slide, after, playing, status } = await sliding();
+  await transport.play();
+  for (const expected of ['idle', 'starting', 'paused']) {
+    slide.press(0);
+    slide.release();
+    await after(500);
+    expect([playing(), status()]).toEqual([null, expected]);
+  }
 });

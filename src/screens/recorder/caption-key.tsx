@@ -33,5 +33,5 @@ export function CaptionKey({ label, caption, icon, tone = 'plain', ...props }: C
 }
 
 const styles = StyleSheet.create({
-  key: { flex: 1, minHeight: 48, justifyContent: 'center', paddingLeft: space.sm, paddingVertical: space.xs },
+  key: { flex: 1, justifyContent: 'center', paddingLeft: space.sm, paddingVertical: space.xs },
 });

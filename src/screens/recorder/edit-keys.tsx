@@ -8,6 +8,7 @@ import { ToolKeys } from './tool-keys';
 
 interface EditKeysProps {
   editor: Editor;
+  small: boolean;
   /** Both groups fit on one line. */
   broad: boolean;
   framesPerBar: number;
@@ -15,15 +16,15 @@ interface EditKeysProps {
 }
 
 /** The quiet keys between the waveform and the transport. */
-export function EditKeys({ editor, broad, ...zoom }: EditKeysProps) {
+export function EditKeys({ editor, small, broad, ...zoom }: EditKeysProps) {
   const styles = useStyles();
   const selecting = useStore(editor.state, ({ selection }) => selection !== null);
   return (
-    <View style={[styles.keys, broad && styles.inLine]}>
+    <View style={[styles.keys, selecting && styles.filled, !small && styles.airy, broad && styles.inLine]}>
       <View style={[styles.group, broad && styles.half]}>
         <ToolKeys editor={editor} selecting={selecting} {...zoom} />
       </View>
-      <View style={broad ? styles.divider : styles.rule} />
+      <View style={broad ? styles.divider : [styles.rule, selecting && styles.flush]} />
       <View style={[styles.group, broad && styles.half]}>
         {selecting ? <SelectionKeys editor={editor} /> : <HistoryKeys editor={editor} />}
       </View>
@@ -33,9 +34,12 @@ export function EditKeys({ editor, broad, ...zoom }: EditKeysProps) {
 
 const useStyles = makeStyles((colors) => ({
   keys: { paddingHorizontal: GUTTER - space.sm, paddingVertical: 2, gap: 2 },
+  airy: { paddingVertical: space.xs, gap: space.xs },
+  filled: { paddingLeft: GUTTER },
   inLine: { flexDirection: 'row', gap: space.sm },
   group: { flexDirection: 'row', gap: 2 },
   half: { flex: 1 },
   rule: { height: 1, marginHorizontal: space.sm, backgroundColor: colors.rule },
+  flush: { marginLeft: 0 },
   divider: { width: 1, marginVertical: space.sm, backgroundColor: colors.rule },
 }));

@@ -26,6 +26,6 @@ export function InputLevel({ editor }: { editor: Editor }) {
 }
 
 const styles = StyleSheet.create({
-  line: { paddingHorizontal: GUTTER, paddingVertical: space.xs },
+  line: { paddingHorizontal: GUTTER, paddingBottom: space.xs, paddingTop: 2 },
   meter: { flex: 1 },
 });

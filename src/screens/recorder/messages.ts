@@ -17,7 +17,6 @@ export const messages = defineMessages({
   details: { en: 'Details', de: 'Details' },
   total: { en: 'Total', de: 'Gesamt' },
   tooLoud: { en: 'Too loud – move the microphone away', de: 'Zu laut – mehr Abstand zum Mikrofon' },
-  waitingNote: { en: 'Nothing is kept until you speak', de: 'Aufgenommen wird erst, wenn Sie sprechen' },
   autoPausedNote: { en: 'Not recording. Tap Record to go on.', de: 'Keine Aufnahme. Weiter mit „Aufnehmen“.' },
   hold: { en: 'Hold', de: 'Halten' },
   speak: { en: 'Speak', de: 'Sprechen' },

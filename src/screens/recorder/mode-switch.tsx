@@ -14,7 +14,7 @@ export function ModeSwitch({ editor }: { editor: Editor }) {
   const styles = useStyles();
   const t = useMessages(messages);
   const mode = useStore(editor.state, (state) => state.mode);
-  const maxScale = useKeyScale();
+  const maxScale = Math.min(1.25, useKeyScale());
   const group = { value: mode, onChange: (value: typeof mode) => attempt(editor.setMode(value)) };
 
   return (

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Dictation } from '@/core/library/dictation';
 import { isUrgent } from '@/core/library/search';
 import { useMessages } from '@/i18n';
-import { Badge, GUTTER, Icon, Line, space, Text, Touchable, useScreenWidth } from '@/ui';
+import { Badge, GUTTER, Icon, Line, space, Text, Touchable, useLargeText, useScreenWidth } from '@/ui';
 import { messages as detailMessages } from '../shared/job-details/messages';
 import { messages as sharedMessages } from '../shared/messages';
 import { TagBadges } from '../shared/tag-badges';
@@ -38,14 +38,14 @@ export function FilingLine({ dictation, onOpen }: { dictation: Dictation; onOpen
   const { tags } = useMessages(sharedMessages);
   const details = useMessages(detailMessages);
   const words = { variant: 'small', color: 'quiet', maxScale: useKeyScale(), numberOfLines: 1 } as const;
-  const narrow = useScreenWidth() < 600;
+  const room = useScreenWidth() / (useLargeText() ? 1.6 : 1);
 
   return (
     <Line gap="lg" style={styles.filing}>
       <Touchable aria-label={tags} style={[styles.line, styles.tags]} onPress={() => onOpen('tags')}>
         <Icon glyph={Tag} color="quiet" size={16} />
         {dictation.tagIds.length > 0 ? (
-          <TagBadges dictation={dictation} limit={narrow ? 2 : 6} />
+          <TagBadges dictation={dictation} limit={room < 375 ? 1 : room < 600 ? 2 : 6} />
         ) : (
           <Text {...words}>{tags}</Text>
         )}

@@ -63,7 +63,7 @@ function Recorder({ editor, dictation }: { editor: Editor; dictation: Dictation 
           withOverview={height >= OVERVIEW_FROM}
         />
         <MarkLine editor={editor} />
-        <EditKeys editor={editor} broad={broad} framesPerBar={framesPerBar} onZoom={setFramesPerBar} />
+        <EditKeys editor={editor} small={small} broad={broad} framesPerBar={framesPerBar} onZoom={setFramesPerBar} />
         {height < LOW_WINDOW && deck}
       </ScrollView>
       {height >= LOW_WINDOW && deck}

@@ -9,7 +9,7 @@ import { useSetting } from '../shared/engine';
 import { messages } from './messages';
 import { ToolKey } from './tool-key';
 
-export function SpeedKey({ editor }: { editor: Editor }) {
+export function SpeedKey({ editor, disabled }: { editor: Editor; disabled: boolean }) {
   const t = useMessages(messages);
   const format = useFormats();
   const speed = useSetting('playbackSpeed');
@@ -28,6 +28,7 @@ export function SpeedKey({ editor }: { editor: Editor }) {
         label={speed === 1 ? t.speedShort : labelOf(speed)}
         aria-label={`${t.speed} ${labelOf(speed)}`}
         tone={speed === 1 ? 'plain' : 'neutral'}
+        disabled={disabled}
         onPress={() => setChoosing(true)}
       />
       {choosing && (

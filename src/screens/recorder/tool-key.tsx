@@ -24,10 +24,9 @@ export function ToolKey({ label, icon, tone = 'plain', ...props }: ToolKeyProps)
 const styles = StyleSheet.create({
   key: {
     minWidth: 56,
-    minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: space.xs + 2,
+    paddingHorizontal: space.sm,
   },
 });

@@ -32,6 +32,7 @@ export function ToolKeys({ editor, selecting, framesPerBar, onZoom }: ToolKeysPr
   const { mark } = useMessages(markMessages);
   const { take, playing } = useActivity(editor.dictationId);
   const empty = useStore(editor.state, ({ frames }) => frames === 0);
+  const blank = empty && !take;
 
   function select() {
     // While listening, the end is not known yet.
@@ -60,22 +61,22 @@ export function ToolKeys({ editor, selecting, framesPerBar, onZoom }: ToolKeysPr
         </>
       ) : (
         <>
-          <ToolKey icon={Flag} label={mark} disabled={empty && !take} onPress={() => setMark(editor)} />
+          <ToolKey icon={Flag} label={mark} disabled={blank} onPress={() => setMark(editor)} />
           <ToolKey icon={Scissors} label={t.select} disabled={empty || take !== null} onPress={select} />
         </>
       )}
-      <SpeedKey editor={editor} />
+      <SpeedKey editor={editor} disabled={blank} />
       <IconButton
         icon={ZoomOut}
         label={t.zoomOut}
-        disabled={(empty && !take) || framesPerBar >= ZOOM.widest}
+        disabled={blank || framesPerBar >= ZOOM.widest}
         style={styles.zoom}
         onPress={() => onZoom(clampZoom(framesPerBar * 2))}
       />
       <IconButton
         icon={ZoomIn}
         label={t.zoomIn}
-        disabled={(empty && !take) || framesPerBar <= ZOOM.closest}
+        disabled={blank || framesPerBar <= ZOOM.closest}
         onPress={() => onZoom(clampZoom(framesPerBar / 2))}
       />
     </>

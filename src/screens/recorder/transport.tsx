@@ -59,7 +59,7 @@ export function Transport({ editor, small }: { editor: Editor; small: boolean })
       )}
       <View style={styles.side}>
         <WindKey editor={editor} direction={1} speed={windSpeed} disabled={silent} />
-        <TransportKey icon={Square} label={stop} onPress={() => attempt(transport.stop())} />
+        <TransportKey icon={Square} label={stop} disabled={silent} onPress={() => attempt(transport.stop())} />
       </View>
     </View>
   );

@@ -75,7 +75,7 @@ function ChangeMap({ version, playing }: Pick<VersionRowProps, 'version' | 'play
           { left: `${Math.min(99, percent(version.at))}%`, width: `${percent(changed)}%` },
         ]}
       />
-      {playing && <View style={[styles.playhead, { left: `${heard}%` }]} />}
+      {playing && <View testID="heard" style={[styles.playhead, { left: `${heard}%` }]} />}
     </View>
   );
 }

@@ -2,11 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
 import { useMessages } from '@/i18n';
-import { Button, Column, EmptyState, GUTTER, Screen, showToast, space, Text } from '@/ui';
+import { Button, EmptyState, GUTTER, Screen, showToast, space, Text } from '@/ui';
 import { useActivity } from '../shared/activity';
 import { attempt } from '../shared/attempt';
 import { useEngine } from '../shared/engine';
@@ -81,12 +81,16 @@ function Versions({ editor }: { editor: Editor }) {
         data={newestFirst}
         keyExtractor={({ number }) => String(number)}
         ListHeaderComponent={
-          <Column gap="sm" style={styles.hint}>
-            <Text variant="small" color="quiet">
-              {t.hint}
-            </Text>
-            {versions.length > 1 && <ClearHistory dictationId={editor.dictationId} />}
-          </Column>
+          <Text variant="small" color="quiet" maxScale={1.4} style={styles.aside}>
+            {t.hint}
+          </Text>
+        }
+        ListFooterComponent={
+          versions.length > 1 ? (
+            <View style={styles.aside}>
+              <ClearHistory dictationId={editor.dictationId} />
+            </View>
+          ) : null
         }
         renderItem={({ item }) => (
           <VersionRow
@@ -102,4 +106,4 @@ function Versions({ editor }: { editor: Editor }) {
   );
 }
 
-const styles = StyleSheet.create({ hint: { paddingHorizontal: GUTTER, paddingVertical: space.md } });
+const styles = StyleSheet.create({ aside: { paddingHorizontal: GUTTER, paddingVertical: space.md } });

@@ -15,6 +15,6 @@ export const messages = defineMessages({
   remove: { en: 'Remove mark', de: 'Marke entfernen' },
   listHint: {
     en: 'Marks move with their words, and go into the sent file with their notes.',
-    de: 'Marken wandern mit ihren Worten und stehen samt Notiz in der gesendeten Datei.',
+    de: 'Marken bleiben bei Korrekturen an ihrer Textstelle und stehen samt Notiz in der gesendeten Datei.',
   },
 });

@@ -29,7 +29,6 @@ export function Flags({ marks, scale }: { marks: readonly PlacedMark[]; scale: S
 const useStyles = makeStyles((colors) => ({
   pole: { position: 'absolute', top: 0, bottom: RULER_HEIGHT, left: 0, borderLeftWidth: 1, borderColor: colors.ink },
   flag: {
-    flexGrow: 0,
     minWidth: FLAG_WIDTH,
     paddingHorizontal: space.xs,
     paddingVertical: 2,

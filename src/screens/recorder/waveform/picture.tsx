@@ -1,9 +1,10 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useMemo } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Editor } from '@/core/editing/editor';
 import type { Range } from '@/core/editing/timeline';
 import { useMessages } from '@/i18n';
-import { makeStyles, space, Text } from '@/ui';
+import { Icon, makeStyles, space, Text } from '@/ui';
 import { messages } from '../messages';
 import { usePlayhead } from '../use-playhead';
 import { Bars } from './bars';
@@ -65,11 +66,14 @@ export function Picture({ editor, ...size }: { editor: Editor } & Omit<Scale, 'c
         )}
       </View>
       <Flags marks={marks} scale={scale} />
+      <View style={styles.baseline} />
       <Ruler scale={scale} />
       {selection &&
         (['from', 'to'] as const).map((end) => (
           <View key={end} style={[styles.edge, { transform: [{ translateX: xOf(selection[end], scale) }] }]}>
-            <View style={[styles.handle, end === 'to' && styles.endHandle]} />
+            <View style={[styles.handle, end === 'to' && styles.endHandle]}>
+              <Icon glyph={GripVertical} color="ground" size={HANDLE - 4} />
+            </View>
           </View>
         ))}
       <View style={[styles.playhead, (take !== null || atRisk) && styles.redPlayhead]} />
@@ -88,6 +92,14 @@ const useStyles = makeStyles((colors) => {
   return {
     picture: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
     bars: { marginTop: space.xs },
+    baseline: {
+      position: 'absolute',
+      left: 0,
+      right: 0,
+      bottom: RULER_HEIGHT,
+      height: 1,
+      backgroundColor: colors.rule,
+    },
     take: { ...band, backgroundColor: colors.recordWash },
     gap: {
       ...band,
@@ -101,7 +113,16 @@ const useStyles = makeStyles((colors) => {
     },
     selection: { ...band, backgroundColor: colors.signal },
     edge: { ...band, left: -1, width: 2, backgroundColor: colors.ink },
-    handle: { position: 'absolute', top: 0, right: 0, width: HANDLE, height: HANDLE, backgroundColor: colors.ink },
+    handle: {
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      width: HANDLE,
+      height: HANDLE + 8,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.ink,
+    },
     endHandle: { top: 'auto', right: 'auto', bottom: 0, left: 0 },
     playhead: {
       position: 'absolute',

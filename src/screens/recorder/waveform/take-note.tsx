@@ -13,25 +13,13 @@ export function TakeNote({ editor }: { editor: Editor }) {
   const t = useMessages(messages);
   const phase = useActivity(editor.dictationId).take?.phase;
   const clipping = useStore(useEngine().recorder.state, ({ reading }) => reading?.clipping);
-  const note =
-    phase === 'recording' && clipping
-      ? 'tooLoud'
-      : phase === 'waiting'
-        ? 'waitingNote'
-        : phase === 'autoPaused'
-          ? 'autoPausedNote'
-          : null;
+  const note = phase === 'autoPaused' ? t.autoPausedNote : phase === 'recording' && clipping ? t.tooLoud : null;
 
   return (
-    <View style={styles.place} {...useAnnouncement(note && t[note])}>
+    <View style={styles.place} {...useAnnouncement(note)}>
       {note && (
-        <Text
-          variant="label"
-          color={note === 'waitingNote' ? 'ink' : 'danger'}
-          maxScale={1.3}
-          style={[styles.note, note !== 'waitingNote' && styles.alarm]}
-        >
-          {t[note]}
+        <Text variant="label" color="danger" maxScale={1.3} style={styles.note}>
+          {note}
         </Text>
       )}
     </View>
@@ -40,6 +28,5 @@ export function TakeNote({ editor }: { editor: Editor }) {
 
 const useStyles = makeStyles((colors) => ({
   place: { position: 'absolute', top: 0, left: GUTTER, right: GUTTER, pointerEvents: 'none' },
-  note: { paddingHorizontal: space.sm, paddingVertical: space.xs, backgroundColor: colors.signalWash },
-  alarm: { backgroundColor: colors.recordWash },
+  note: { paddingHorizontal: space.sm, paddingVertical: space.xs, backgroundColor: colors.recordWash },
 }));

@@ -78,7 +78,7 @@ export function Waveform({ editor, framesPerBar, withOverview, onZoom }: Wavefor
 
 const styles = StyleSheet.create({
   sound: { flexGrow: 1, gap: space.xs },
-  bed: { flex: 1, minHeight: 64, justifyContent: 'center', overflow: 'hidden', userSelect: 'none' },
+  bed: { flex: 1, minHeight: 60, justifyContent: 'center', overflow: 'hidden', userSelect: 'none' },
   hint: { paddingHorizontal: GUTTER },
   overview: { paddingHorizontal: GUTTER },
 });
