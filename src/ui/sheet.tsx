@@ -7,6 +7,7 @@ import type { Action } from './banner';
 import { Button, IconButton } from './button';
 import { Curtain, useCovered } from './curtain';
 import type { Glyph } from './icon';
+import { useReturnFocus } from './return-focus';
 import { Column, Line } from './stack';
 import { Text } from './text';
 import { makeStyles } from './theme';
@@ -35,6 +36,7 @@ export function Sheet({ title, onClose, footer, flush, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const covered = useCovered();
   const centred = useWindowDimensions().width > SHEET_WIDTH + 2 * space.huge;
+  useReturnFocus();
 
   return (
     <Modal

@@ -17,6 +17,12 @@ async function recordInNewDictation(page) {
 const leaveFreeBytes = (page, quota) =>
   page.evaluate((quota) => void (navigator.storage.estimate = async () => ({ quota, usage: 0 })), quota);
 
+const takesFolder = (page) =>
+  page.evaluateHandle(async () => {
+    const files = await (await navigator.storage.getDirectory()).getDirectoryHandle('files');
+    return files.getDirectoryHandle('takes');
+  });
+
 test('voice activation waits through ten silent seconds and keeps only the speech', async ({ app, page }) => {
   app.setMicrophone(soundFile(`${ROOM}+between(t,10,12)*${VOICE}`, 60));
   await turnOn(page, 'voice', 'Voice activation');
@@ -85,18 +91,13 @@ test('low storage warns first, then stops and saves the take', async ({ page }) 
 
 test('a lost take shows as a gap, which can be selected and deleted', async ({ page }) => {
   await dictationOf(page, 4);
-  const [lost] = await page.evaluate(async () => {
-    const takes = await (await navigator.storage.getDirectory()).getDirectoryHandle('takes');
-    return Array.fromAsync(takes.keys());
-  });
+  const [lost] = await (await takesFolder(page)).evaluate((folder) => Array.fromAsync(folder.keys()));
   await press(page, 'Record');
   await sayAtOnce(page, 10);
   await stop(page);
   const path = page.url();
   await page.goto('/');
-  await page.evaluate(async (name) => {
-    await (await (await navigator.storage.getDirectory()).getDirectoryHandle('takes')).removeEntry(name);
-  }, lost);
+  await (await takesFolder(page)).evaluate((folder, name) => folder.removeEntry(name), lost);
 
   await page.goto(path);
   await expect(page.getByRole('alert')).toContainText('Part of this dictation is missing or damaged');

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useEffect, useMemo, useState } from 'react';
@@ -6,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
 import { useMessages } from '@/i18n';
-import { Button, EmptyState, GUTTER, Screen, showToast, space, Text } from '@/ui';
+import { Button, EmptyState, GUTTER, LongList, Screen, showToast, space, Text } from '@/ui';
 import { useActivity } from '../shared/activity';
 import { attempt } from '../shared/attempt';
 import { useEngine } from '../shared/engine';
@@ -77,7 +76,7 @@ function Versions({ editor }: { editor: Editor }) {
         />
       }
     >
-      <FlashList
+      <LongList
         data={newestFirst}
         keyExtractor={({ number }) => String(number)}
         ListHeaderComponent={
@@ -90,7 +89,7 @@ function Versions({ editor }: { editor: Editor }) {
             <View style={styles.aside}>
               <ClearHistory dictationId={editor.dictationId} />
             </View>
-          ) : null
+          ) : undefined
         }
         renderItem={({ item }) => (
           <VersionRow

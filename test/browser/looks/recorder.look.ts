@@ -63,3 +63,22 @@ test('hold to talk, waiting for a voice', async ({ app, page }) => {
     await expect(transportState(page)).toHaveText('Waiting for voice');
   });
 });
+
+test('the activity bar, a toast, and a phone on its side', async ({ page }) => {
+  await newDictation(page);
+  const path = page.url();
+  await record(page, 20);
+  await record(page, 21);
+  await contactSheet(page, 'activity-bar', path, async () => {
+    await press(page, 'Play');
+    await press(page, 'Versions');
+  });
+  await contactSheet(page, 'recorder-toast', `${path}/versions`, async () => {
+    await page.getByText(/Version 1 /).click();
+    await press(page, 'Restore');
+  });
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.goto(path);
+  await expect(transportState(page)).toBeVisible();
+  await page.screenshot({ path: '.cache/screens/recorder-landscape.png' });
+});

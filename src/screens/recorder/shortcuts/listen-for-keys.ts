@@ -10,17 +10,17 @@ const SLIDER_KEYS = /^(Arrow|Page|Home$|End$)/;
 /** Runs the command that `find` has for a key, unless the page needs that key. Gives the function that ends it. */
 export function listenForKeys(find: (key: string) => Command | undefined): () => void {
   const down = new Map<string, { since: number; letGo: ReturnType<Command> }>();
-  let clicked: Element | null = null;
+  let usingPointer = false;
 
   function pageNeeds(key: string, target: Element): boolean {
     if (target.closest('input, textarea, select') || document.querySelector('[aria-modal=true]')) return true;
     if (target.matches('[role=slider]')) return SLIDER_KEYS.test(key);
     // A click leaves the focus on a button, and that must not take Space away from Play.
-    return (key === 'Space' || key === 'Enter') && target.matches(CONTROLS) && !target.contains(clicked);
+    return (key === 'Space' || key === 'Enter') && target.matches(CONTROLS) && !usingPointer;
   }
 
   function onKeyDown(event: KeyboardEvent) {
-    if (event.key === 'Tab') clicked = null;
+    if (event.key === 'Tab') usingPointer = false;
     const key = nameOfKey(event);
     const command = key && !pageNeeds(key, event.target as Element) && find(key);
     if (!command) return;
@@ -44,7 +44,7 @@ export function listenForKeys(find: (key: string) => Command | undefined): () =>
   const options = { capture: true, signal: listening.signal };
   window.addEventListener('keydown', onKeyDown, options);
   window.addEventListener('keyup', onKeyUp, options);
-  window.addEventListener('pointerdown', ({ target }) => (clicked = target as Element), options);
+  window.addEventListener('pointerdown', () => (usingPointer = true), options);
   // Another window would get the key's release, and the pedal would seem stuck.
   window.addEventListener('blur', (event) => down.forEach((_, code) => release(code, event)), {
     signal: listening.signal,
