@@ -151,12 +151,11 @@ export class Deliveries {
   /** Before audio leaves the library, renders it for the jobs that are still to send it. */
   async keepAudio(dictationIds: readonly string[], reason: 'delete' | 'clear-history'): Promise<void> {
     const ids = new Set(dictationIds);
-    const open = this.jobs.stored.filter(({ dictationId, status }) => ids.has(dictationId) && status !== 'done');
-    for (const job of open.filter(({ isOnlyCopy }) => !isOnlyCopy)) {
-      const isWanted = job.status === 'pending' || (job.status === 'failed' && reason === 'clear-history');
-      if (!isWanted) continue;
+    for (const job of this.jobs.stored.filter(({ dictationId, isOnlyCopy }) => ids.has(dictationId) && !isOnlyCopy)) {
       const isOnlyCopy = reason === 'delete' || job.version !== this.parts.library.find(job.dictationId)?.version;
-      if (!isOnlyCopy && job.status === 'failed') continue;
+      // Whoever deletes a dictation that shows as failed has given that delivery up.
+      const mayBeRetried = job.status === 'failed' && reason === 'clear-history' && isOnlyCopy;
+      if (job.status !== 'pending' && !mayBeRetried) continue;
       await this.outbox
         .with(job.id, {}, () => this.jobs.update(job.id, () => ({ isOnlyCopy })))
         .catch((error: unknown) => {
