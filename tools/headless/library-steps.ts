@@ -4,7 +4,6 @@ import { AppError } from '@/core/errors';
 import { detailsSchema } from '@/core/library/details';
 import { checkedName, defaultName } from '@/core/library/names';
 import { filterDictations } from '@/core/library/search';
-import { sameLabel } from '@/core/library/tags';
 import { step } from './session';
 
 const nothing = z.strictObject({});
@@ -39,8 +38,8 @@ export const librarySteps = {
   list: step(
     z.strictObject({ search: z.string().optional(), tag: z.string().optional() }),
     ({ engine }, { search, tag }) => {
-      const { dictations, tags } = engine.library.state.getState();
-      const tagIds = tag === undefined ? [] : [tags.find(({ label }) => sameLabel(label, tag))?.id ?? ''];
+      const { dictations } = engine.library.state.getState();
+      const tagIds = tag === undefined ? [] : [engine.tags.find(tag)?.id ?? ''];
       return {
         dictations: filterDictations(dictations, { text: search, tagIds }).map((dictation) => ({
           name: dictation.name,

@@ -68,6 +68,7 @@ describe('names and tags', () => {
     await tags.set(dictationId, ['Ärzte', ' ärzte', 'Court']);
     expect(labels(device)).toEqual(['Ärzte', 'Court']);
     expect(tags.suggest('aerz').map(({ label }) => label)).toEqual(['Ärzte']);
+    expect(tags.find(' A\u0308RZTE').label).toBe('Ärzte');
     const [doctors, court] = library.get(dictationId).tagIds;
     await tags.rename(doctors, 'COURT');
     expect(library.get(dictationId).tagIds).toEqual([court]);

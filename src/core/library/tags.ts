@@ -5,7 +5,7 @@ import { checkedTagLabel, tidyLine } from './names';
 import { fitsTyped } from './search';
 
 /** Labels are unique, ignoring case. */
-export const sameLabel = (a: string, b: string): boolean => a.toLowerCase() === b.toLowerCase();
+const sameLabel = (a: string, b: string): boolean => a.toLowerCase() === b.toLowerCase();
 
 /** How many of these dictations carry each tag, by its id. */
 export function countTags(dictations: readonly Dictation[]): Map<string, number> {
@@ -33,10 +33,15 @@ export class Tags {
     return this.library.change(() => ({ put: dictationIds.map((id) => replaced(this.library.get(id), tagId)) }));
   }
 
+  find(typed: string): Tag | undefined {
+    const wanted = tidyLine(typed);
+    return this.all().find(({ label }) => sameLabel(label, wanted));
+  }
+
   /** The other tag into which this one would merge under that label. */
   twinOf(tagId: string, typed: string): Tag | undefined {
-    const wanted = tidyLine(typed);
-    return this.all().find(({ id, label }) => id !== tagId && sameLabel(label, wanted));
+    const tag = this.find(typed);
+    return tag?.id === tagId ? undefined : tag;
   }
 
   /** Renaming to the label of another tag merges the two. */

@@ -1,5 +1,4 @@
 import { usePathname } from 'expo-router';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useRef, useState } from 'react';
@@ -47,7 +46,6 @@ export function DictationList({ aside }: { aside?: boolean }) {
 
   const actions = (
     <>
-      {total > 0 && <IconButton label={t.select} icon={ListChecks} onPress={selection.start} />}
       <ImportButton />
       <IconButton label={words.settings} icon={Settings} onPress={() => open('/settings')} />
     </>
@@ -79,6 +77,7 @@ export function DictationList({ aside }: { aside?: boolean }) {
           <FilterBar
             filter={filter}
             {...choices}
+            onSelect={selection.active ? undefined : selection.start}
             onChange={(changes) => {
               change(changes);
               toTop();

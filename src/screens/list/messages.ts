@@ -20,7 +20,6 @@ export const messages = defineMessages({
   },
   choose: { en: 'Choose a dictation, or start a new one.', de: 'Wählen Sie ein Diktat oder beginnen Sie ein neues.' },
   search: { en: 'Search', de: 'Suchen' },
-  searchIn: { en: 'Name or job details', de: 'Name oder Auftragsdaten' },
   clearSearch: { en: 'Clear search', de: 'Suche leeren' },
   filters: { en: 'Filters', de: 'Filter' },
   date: { en: 'Date', de: 'Zeitraum' },

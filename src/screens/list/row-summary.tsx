@@ -48,7 +48,7 @@ export function RowSummary({ dictation }: { dictation: Dictation }) {
 const styles = StyleSheet.create({
   summary: { flex: 1, gap: space.xs },
   firstLine: { flexDirection: 'row', gap: space.md },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   duration: { flexShrink: 0 },
   date: { marginRight: space.xs },
 });

@@ -20,7 +20,7 @@ export function LockedScreen() {
   return (
     <>
       <ActivityBar />
-      <ScrollView contentContainerStyle={styles.page}>
+      <ScrollView contentContainerStyle={[styles.column, styles.page]}>
         <Column gap="xs" style={styles.words}>
           <Text variant="label" color="quiet" level={1}>
             {appName}
@@ -29,13 +29,17 @@ export function LockedScreen() {
         </Column>
         {refused && <FieldError message={t.refused} />}
         {refused && askAfresh && <Button label={t.unlockAfresh} onPress={() => void lock.unlock(askAfresh)} />}
-        <Button tone="primary" icon={LockOpen} label={t.unlock} onPress={() => void lock.unlock()} />
       </ScrollView>
+      <Column style={[styles.column, styles.footer]}>
+        <Button tone="primary" icon={LockOpen} label={t.unlock} onPress={() => void lock.unlock()} />
+      </Column>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 480, padding: GUTTER, gap: space.sm },
+  column: { alignSelf: 'center', width: '100%', maxWidth: 480, paddingHorizontal: GUTTER },
+  page: { flexGrow: 1, paddingTop: GUTTER, gap: space.sm },
+  footer: { paddingTop: space.xs, paddingBottom: space.md },
   words: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -5,38 +5,22 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { Dictation } from '@/core/library/dictation';
-import { daysLeft } from '@/core/library/dictations';
-import { useFormats, useMessages } from '@/i18n';
-import {
-  Button,
-  Column,
-  Dialog,
-  EmptyState,
-  GUTTER,
-  IconButton,
-  Line,
-  LongList,
-  Row,
-  Screen,
-  showToast,
-  space,
-  Text,
-} from '@/ui';
+import { useMessages } from '@/i18n';
+import { Button, Column, Dialog, EmptyState, GUTTER, LongList, Screen, showToast, space, Text } from '@/ui';
 import { attempt } from '../../shared/attempt';
 import { useEngine } from '../../shared/engine';
 import { messages as sharedMessages } from '../../shared/messages';
-import { formatFrames } from '../../shared/time';
 import { messages as settingsMessages } from '../messages';
+import { DeletedRow } from './deleted-row';
 import { messages } from './messages';
 
 const idOf = ({ id }: Dictation) => id;
 
 export function DeletedScreen() {
-  const { library, dictations, platform } = useEngine();
+  const { library, dictations } = useEngine();
   const t = useMessages(messages);
   const shared = useMessages(sharedMessages);
   const title = useMessages(settingsMessages).deleted;
-  const format = useFormats();
   const deleted = useStore(library.state, (state) => state.deleted);
   const lastDeletedFirst = useMemo(() => [...deleted].sort((a, b) => b.deletedAt! - a.deletedAt!), [deleted]);
   const [doomed, setDoomed] = useState<readonly Dictation[] | null>(null);
@@ -69,31 +53,14 @@ export function DeletedScreen() {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Column gap="sm" style={styles.header}>
-            <Text color="quiet">{t.note}</Text>
+            <Text variant="small" color="quiet">
+              {t.note}
+            </Text>
             {deleted.length > 1 && <Button compact icon={Undo} label={t.putBackAll} onPress={() => putBack(deleted)} />}
           </Column>
         }
         renderItem={({ item }) => (
-          <Row
-            title={item.name}
-            detail={`${format.date(item.createdAt)} · ${formatFrames(item.frames)}\n${t.daysLeft(daysLeft(item, platform.clock.now()))}`}
-            trailing={
-              <Line gap="xs">
-                <IconButton
-                  tone="neutral"
-                  icon={Undo}
-                  label={`${t.putBack}: ${item.name}`}
-                  onPress={() => putBack([item])}
-                />
-                <IconButton
-                  tone="danger"
-                  icon={Trash}
-                  label={`${shared.deleteForGood}: ${item.name}`}
-                  onPress={() => setDoomed([item])}
-                />
-              </Line>
-            }
-          />
+          <DeletedRow dictation={item} onPutBack={() => putBack([item])} onDelete={() => setDoomed([item])} />
         )}
       />
       {doomed && (

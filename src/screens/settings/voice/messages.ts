@@ -1,7 +1,7 @@
 import { defineMessages, plural } from '@/i18n';
 
 export const messages = defineMessages({
-  voiceActivation: { en: 'Voice activation', de: 'Sprachaktivierung' },
+  voiceActivation: { en: 'Voice activation', de: 'Sprach\u00ADaktivierung' },
   voiceActivationDetail: {
     en: 'Records while you speak and leaves long silences out.',
     de: 'Nimmt auf, solange Sie sprechen, und lässt lange Pausen aus.',
@@ -23,15 +23,15 @@ export const messages = defineMessages({
 
   sensitivity: { en: 'What counts as speech', de: 'Was als Sprache gilt' },
   sensitivityNote: {
-    en: 'Say a few words. The bar should pass the line while you speak and stay short of it while you are silent. Nothing is recorded here.',
-    de: 'Sprechen Sie ein paar Worte. Der Balken soll die Linie beim Sprechen überschreiten und bei Stille davor bleiben. Hier wird nichts aufgezeichnet.',
+    en: 'Say a few words. The bar should pass the marker while you speak and stay short of it while you are silent. Nothing is recorded here.',
+    de: 'Sprechen Sie ein paar Worte. Der Balken soll die Markierung beim Sprechen überschreiten und bei Stille davor bleiben. Hier wird nichts aufgezeichnet.',
   },
   threshold: { en: 'Threshold', de: 'Schwellenwert' },
   speech: { en: 'Counts as speech', de: 'Gilt als Sprache' },
   silence: { en: 'Counts as silence', de: 'Gilt als Stille' },
   microphoneOff: { en: 'The microphone is off', de: 'Das Mikrofon ist aus' },
   listen: { en: 'Show the level', de: 'Pegel anzeigen' },
-  measure: { en: 'Measure the room', de: 'Raum ausmessen' },
+  measure: { en: 'Measure the room', de: 'Umgebung messen' },
   measuring: { en: 'Please stay silent…', de: 'Bitte nicht sprechen …' },
   proposal: {
     en: (level: string) => `A threshold of ${level} suits this room.`,

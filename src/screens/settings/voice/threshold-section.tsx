@@ -1,4 +1,4 @@
-import Ruler from 'lucide-react-native/icons/ruler';
+import Gauge from 'lucide-react-native/icons/gauge';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -49,7 +49,7 @@ export function ThresholdSection() {
             ]}
           />
         ) : (
-          <Button icon={Ruler} label={t.measure} onPress={measure} />
+          <Button icon={Gauge} label={t.measure} onPress={measure} />
         )}
         <LongTaskStatus task={task} label={t.measuring} />
         {proposal !== null && <Proposal thresholdDb={proposal} onDone={() => setProposal(null)} />}
@@ -58,7 +58,7 @@ export function ThresholdSection() {
   );
 }
 
-/** On the slider's own scale, so that the meter's line stands under the knob. */
+/** On the slider's own scale, so that the meter's marker stands under the knob. */
 function LiveLevel({ onStart }: { onStart?: () => void }) {
   const t = useMessages(messages);
   const levelDb = useStore(useEngine().monitor.state, (state) => state.levelDb);

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { type ErrorCode, toAppError } from '@/core/errors';
 import { DETAIL_LIMITS, type DetailField, type JobDetails, suggestDetails } from '@/core/library/details';
 import { errorMessages, useMessages } from '@/i18n';
-import { Chip, Column, FieldError, Segmented, space, TextField } from '@/ui';
+import { Chip, Column, FieldError, Segmented, space, Text, TextField } from '@/ui';
 import { useUnsaved } from '../draft-sheet';
 import { useEngine } from '../engine';
 import { messages } from './messages';
@@ -48,16 +48,21 @@ export function DetailsForm({ details, dictationId, save }: DetailsFormProps) {
 
   return (
     <Column gap="lg">
-      <Segmented
-        label={t.priority}
-        options={[
-          { value: 'normal', label: t.normal },
-          { value: 'urgent', label: t.urgent, icon: Zap },
-        ]}
-        value={typed.priority ?? 'normal'}
-        onChange={(priority) => change('priority', priority)}
-      />
-      {failures.priority && <FieldError message={errors[failures.priority]} />}
+      <Column gap="xs">
+        <Text variant="label" aria-hidden>
+          {t.priority}
+        </Text>
+        <Segmented
+          label={t.priority}
+          options={[
+            { value: 'normal', label: t.normal },
+            { value: 'urgent', label: t.urgent, icon: Zap },
+          ]}
+          value={typed.priority ?? 'normal'}
+          onChange={(priority) => change('priority', priority)}
+        />
+        {failures.priority && <FieldError message={errors[failures.priority]} />}
+      </Column>
       {(['reference', 'workType', 'author'] as const).map((field) => (
         <Column key={field} gap="xs">
           <TextField autoCorrect={false} enterKeyHint="done" {...fieldProps(field)} />
