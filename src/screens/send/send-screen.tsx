@@ -1,16 +1,68 @@
+import { type ComponentRef, useRef, useState } from 'react';
+import { type ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { Preset } from '@/core/delivery/presets/preset';
+import { isFinished } from '@/core/delivery/queue/job';
 import { common, useMessages } from '@/i18n';
-import { goBack, Screen, Section } from '@/ui';
+import { Button, goBack, haptic, Screen, Section, Text } from '@/ui';
+import { useDefaultPreset } from '../presets/use-presets';
+import { JobRow } from '../queue/job-row';
+import { attempt } from '../shared/attempt';
 import { ExportChoices } from '../shared/dictation-sheet/export-choices';
+import { useDictation, useEngine } from '../shared/engine';
 import { messages as sharedMessages } from '../shared/messages';
+import { formatFrames } from '../shared/time';
 import { messages } from './messages';
+import { DefaultPresetKey, PresetChoices } from './preset-choices';
 
 export function SendScreen({ dictationId }: { dictationId: string }) {
+  const { deliveries } = useEngine();
   const t = useMessages(messages);
   const shared = useMessages(sharedMessages);
   const words = useMessages(common);
+  const dictation = useDictation(dictationId);
+  const preset = useDefaultPreset();
+  const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
+  const queuing = useRef(false);
+  const [startedHere, setStartedHere] = useState<readonly string[]>([]);
+  const jobs = useStore(deliveries.state, (queue) => queue.jobs).filter(
+    (job) => job.dictationId === dictationId && (!isFinished(job) || startedHere.includes(job.id)),
+  );
+
+  async function send({ id }: Preset) {
+    // A double tap sends once.
+    if (queuing.current) return;
+    queuing.current = true;
+    const ids = await deliveries.send([dictationId], id).finally(() => (queuing.current = false));
+    haptic('tick');
+    setStartedHere((before) => [...before, ...ids]);
+    scroll.current?.scrollTo({ y: 0, animated: false });
+  }
+  const choose = (chosen: Preset) => attempt(send(chosen));
+
+  const footer =
+    startedHere.length > 0 ? (
+      <Button tone="primary" label={words.done} onPress={goBack} />
+    ) : (
+      preset && <DefaultPresetKey preset={preset} onChoose={choose} />
+    );
+
   return (
-    <Screen title={words.send}>
-      <Section title={t.share} first>
+    <Screen title={words.send} scrollRef={scroll} footer={footer}>
+      {dictation && (
+        <Text color="quiet" numberOfLines={2}>
+          {formatFrames(dictation.frames)} · {dictation.name}
+        </Text>
+      )}
+      {jobs.length > 0 && (
+        <View>
+          {jobs.map((job) => (
+            <JobRow key={job.id} job={job} inSendSheet />
+          ))}
+        </View>
+      )}
+      <PresetChoices onChoose={choose} />
+      <Section title={t.share}>
         <ExportChoices dictationId={dictationId} via="share" onDone={goBack} />
       </Section>
       <Section title={shared.exportFile}>

@@ -1,0 +1,1 @@
+export { SendSeveralScreen as default } from '@/screens/send/send-several-screen';

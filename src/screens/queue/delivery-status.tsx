@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import type { Dictation } from '@/core/library/dictation';
+import { useMessages } from '@/i18n';
+import { Icon, Text, Touchable } from '@/ui';
+import { QUEUE_PATH } from '../shared/routes';
+import { messages } from './messages';
+import { SIGNS, stateOfDictation } from './states';
+
+/** The pictogram at the end of a row, which opens the queue. Nothing for a dictation that was never sent. */
+export function DeliveryStatus({ dictation, onOpen }: { dictation: Dictation; onOpen(path: string): void }) {
+  const t = useMessages(messages);
+  const state = stateOfDictation(dictation);
+  if (!state) return null;
+  return (
+    <Touchable
+      aria-label={t.statusOf(t[state], dictation.name)}
+      style={styles.sign}
+      onPress={() => onOpen(`${QUEUE_PATH}?dictation=${dictation.id}`)}
+    >
+      <Icon {...SIGNS[state]} />
+    </Touchable>
+  );
+}
+
+/** The word that goes with the pictogram. */
+export function DeliveryWord({ dictation }: { dictation: Dictation }) {
+  const t = useMessages(messages);
+  const state = stateOfDictation(dictation);
+  if (!state) return null;
+  return (
+    <Text variant="label" color={SIGNS[state].color}>
+      {t[state]}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ sign: { alignItems: 'center', justifyContent: 'center' } });

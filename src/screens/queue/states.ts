@@ -1,0 +1,44 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import Clock from 'lucide-react-native/icons/clock';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import Mail from 'lucide-react-native/icons/mail';
+import Share from 'lucide-react-native/icons/share';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Upload from 'lucide-react-native/icons/upload';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { Job } from '@/core/delivery/queue/job';
+import type { Dictation } from '@/core/library/dictation';
+import { changedSinceSent } from '@/core/library/search';
+import type { ColorName, Glyph } from '@/ui';
+
+/** Each state's sign. Its word is the message of the same name. Only what has surely arrived is green. */
+export const SIGNS = {
+  queued: { glyph: Clock, color: 'info' },
+  pending: { glyph: Clock, color: 'info' },
+  offline: { glyph: WifiOff, color: 'info' },
+  rendering: { glyph: Upload, color: 'info' },
+  uploading: { glyph: Upload, color: 'info' },
+  sent: { glyph: CircleCheck, color: 'done' },
+  'handed-over': { glyph: Mail, color: 'ink' },
+  shared: { glyph: Share, color: 'ink' },
+  'saved-locally': { glyph: Smartphone, color: 'ink' },
+  changed: { glyph: FilePen, color: 'ink' },
+  failed: { glyph: CircleAlert, color: 'danger' },
+  cancelled: { glyph: CircleSlash, color: 'quiet' },
+} satisfies Record<string, { glyph: Glyph; color: ColorName }>;
+
+type State = keyof typeof SIGNS;
+
+export function stateOfJob({ status, outcome, needsNetwork, targetType }: Job, online: boolean): State {
+  if (status === 'pending' && needsNetwork && !online) return 'offline';
+  if (status !== 'done') return status;
+  return outcome === 'handed-over' && targetType !== 'email' ? 'shared' : (outcome ?? 'sent');
+}
+
+export function stateOfDictation(dictation: Dictation): State | null {
+  const { deliveryStatus: status } = dictation;
+  if (status === 'none') return null;
+  return status !== 'queued' && status !== 'failed' && changedSinceSent(dictation) ? 'changed' : status;
+}

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import Send from 'lucide-react-native/icons/send';
+import { View } from 'react-native';
+import type { Preset } from '@/core/delivery/presets/preset';
+import { useMessages } from '@/i18n';
+import { Button, Column, Text } from '@/ui';
+import { AddPresetButton, PresetRow } from '../presets/preset-row';
+import { useDefaultPreset, usePresets } from '../presets/use-presets';
+import { PRESETS_PATH } from '../shared/routes';
+import { messages } from './messages';
+
+interface ChoiceProps {
+  onChoose(preset: Preset): void;
+}
+
+/** The presets, or what they are good for while there are none. */
+export function PresetChoices({ onChoose }: ChoiceProps) {
+  const t = useMessages(messages);
+  const presets = usePresets();
+  const hasDefault = !!useDefaultPreset();
+  if (presets.length === 0) {
+    return (
+      <Column gap="sm">
+        <Text variant="heading" level={2}>
+          {t.firstTime}
+        </Text>
+        <Text color="quiet">{t.firstTimeDetail}</Text>
+        <AddPresetButton />
+      </Column>
+    );
+  }
+  return (
+    <Column gap="sm">
+      <View>
+        {presets.map((preset) => (
+          <PresetRow key={preset.id} preset={preset} onPress={() => onChoose(preset)} />
+        ))}
+      </View>
+      {!hasDefault && (
+        <Text variant="small" color="quiet">
+          {t.noDefault}
+        </Text>
+      )}
+      <Button compact label={t.managePresets} onPress={() => router.push(PRESETS_PATH)} />
+    </Column>
+  );
+}
+
+export function DefaultPresetKey({ preset, onChoose }: ChoiceProps & { preset: Preset }) {
+  const t = useMessages(messages);
+  return <Button tone="primary" icon={Send} label={t.sendTo(preset.name)} onPress={() => onChoose(preset)} />;
+}

@@ -1,0 +1,36 @@
+import { Redirect } from 'expo-router';
+import { useRef } from 'react';
+import type { Preset } from '@/core/delivery/presets/preset';
+import { useMessages } from '@/i18n';
+import { goBack, Screen } from '@/ui';
+import { useDefaultPreset } from '../presets/use-presets';
+import { attempt } from '../shared/attempt';
+import { useEngine } from '../shared/engine';
+import { sendAndTell, useChosen } from './actions';
+import { messages } from './messages';
+import { DefaultPresetKey, PresetChoices } from './preset-choices';
+
+/** The Send Sheet for a selection. The list's status icons show how each dictation fares. */
+export function SendSeveralScreen() {
+  const engine = useEngine();
+  const t = useMessages(messages);
+  const { ids, onSent } = useChosen();
+  const preset = useDefaultPreset();
+  const queuing = useRef(false);
+  if (ids.length === 0) return <Redirect href="/" />;
+
+  async function send(chosen: Preset) {
+    if (queuing.current) return;
+    queuing.current = true;
+    await sendAndTell(engine, ids, chosen).finally(() => (queuing.current = false));
+    onSent();
+    goBack();
+  }
+  const choose = (chosen: Preset) => attempt(send(chosen));
+
+  return (
+    <Screen title={t.several(ids.length)} footer={preset && <DefaultPresetKey preset={preset} onChoose={choose} />}>
+      <PresetChoices onChoose={choose} />
+    </Screen>
+  );
+}
