@@ -8,8 +8,10 @@ import type { Dictation } from '@/core/library/dictation';
 import { isUrgent } from '@/core/library/search';
 import { common, useMessages } from '@/i18n';
 import { CheckMark, GUTTER, haptic, IconButton, makeStyles, space, type SwipeAction, SwipeRow, Touchable } from '@/ui';
+import { DeliveryStatus } from '../queue/delivery-status';
+import { sendWithDefault } from '../send/actions';
 import { attempt } from '../shared/attempt';
-import { duplicate, openSendSheet } from '../shared/dictation-sheet/actions';
+import { duplicate } from '../shared/dictation-sheet/actions';
 import type { DictationStep } from '../shared/dictation-sheet/dictation-sheet';
 import { useEngine } from '../shared/engine';
 import { messages as sharedMessages } from '../shared/messages';
@@ -42,7 +44,7 @@ export const DictationRow = memo(function DictationRow(props: DictationRowProps)
   const openSheet = (firstStep: DictationStep) => onSheet({ dictationId: id, firstStep });
 
   const actions: SwipeAction[] = [
-    { label: words.send, icon: Send, tone: 'primary', onPress: () => attempt(openSendSheet(engine, id)) },
+    { label: words.send, icon: Send, tone: 'primary', onPress: () => attempt(sendWithDefault(engine, id)) },
     { label: shared.duplicate, icon: Copy, tone: 'inverse', onPress: () => attempt(duplicate(engine, id)) },
     { label: words.delete, icon: Trash, tone: 'record', onPress: () => openSheet('delete') },
   ];
@@ -64,6 +66,7 @@ export const DictationRow = memo(function DictationRow(props: DictationRowProps)
           {selecting && <CheckMark checked={ticked} />}
           <RowSummary dictation={dictation} />
         </Touchable>
+        {!selecting && <DeliveryStatus dictation={dictation} onOpen={(path) => !swiped && onOpen(path)} />}
         {!selecting && (
           <IconButton
             label={t.actionsFor(name)}

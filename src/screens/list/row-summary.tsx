@@ -3,6 +3,7 @@ import type { Dictation } from '@/core/library/dictation';
 import { isUrgent } from '@/core/library/search';
 import { useFormats, useMessages } from '@/i18n';
 import { Badge, Line, space, Text, useLargeText } from '@/ui';
+import { DeliveryWord } from '../queue/delivery-status';
 import { messages as detailMessages } from '../shared/job-details/messages';
 import { TagBadges } from '../shared/tag-badges';
 import { formatFrames } from '../shared/time';
@@ -41,6 +42,7 @@ export function RowSummary({ dictation }: { dictation: Dictation }) {
         {isUrgent(dictation) && <Badge tone="primary" label={urgent} />}
         {tagIds.length > 0 && <TagBadges dictation={dictation} limit={3} />}
       </Line>
+      <DeliveryWord dictation={dictation} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import Send from 'lucide-react-native/icons/send';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
@@ -5,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { common, useMessages } from '@/i18n';
 import { type Glyph, Icon, KEY_HEIGHT, Line, Sheet, space, Text, type Tone, tones, Touchable } from '@/ui';
+import { openSendSheetForSeveral } from '../send/actions';
 import { DeleteChoices } from '../shared/dictation-sheet/delete-choices';
 import { TagForm } from '../shared/dictation-sheet/tag-form';
 import { DraftSheet } from '../shared/draft-sheet';
@@ -29,6 +31,13 @@ export function SelectionKeys({ selection: { chosen, end }, onDelete }: Selectio
 
   return (
     <Line gap="xs">
+      <Key
+        tone="primary"
+        icon={Send}
+        label={words.send}
+        disabled={disabled}
+        onPress={() => openSendSheetForSeveral(chosenIds(), end)}
+      />
       <Key
         tone="neutral"
         icon={Tag}

@@ -2,7 +2,6 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Send from 'lucide-react-native/icons/send';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -10,6 +9,7 @@ import { View } from 'react-native';
 import type { Engine } from '@/core/engine';
 import { common, useMessages } from '@/i18n';
 import { Row } from '@/ui';
+import { SendRows } from '../../send/send-rows';
 import { attempt } from '../attempt';
 import { DoneButton, DraftSheet } from '../draft-sheet';
 import { DetailsForm } from '../job-details/details-form';
@@ -17,7 +17,7 @@ import { messages as detailMessages } from '../job-details/messages';
 import { TextForm } from '../text-form';
 import { useDictation, useEngine } from '../engine';
 import { messages } from '../messages';
-import { duplicate, openSendSheet } from './actions';
+import { duplicate } from './actions';
 import { DeleteChoices } from './delete-choices';
 import { ExportChoices } from './export-choices';
 import { TagForm } from './tag-form';
@@ -63,7 +63,7 @@ export function DictationSheet({ dictationId, firstStep, onClose, onDelete }: Di
     >
       {step === 'menu' && (
         <View>
-          <Row icon={Send} title={words.send} onPress={closeAnd(openSendSheet)} />
+          <SendRows handler={closeAnd} />
           <Row icon={Download} title={t.exportFile} onPress={() => setStep('export')} />
           <Row icon={Pencil} title={t.rename} onPress={() => setStep('rename')} />
           <Row icon={Tag} title={t.tags} onPress={() => setStep('tags')} />
