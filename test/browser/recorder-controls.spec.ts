@@ -74,6 +74,7 @@ test('the whole job is done by keyboard alone', async ({ page }) => {
   for (const [key, state] of [
     ['r', 'Paused'],
     ['s', 'Total'],
+    [',', 'Total'],
     ['j', 'Rewinding 2×'],
     ['l', 'Forwarding 2×'],
     ['s', 'Total'],
