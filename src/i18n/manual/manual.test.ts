@@ -6,7 +6,9 @@ import { spansOf } from './chapter';
 
 const sources = globSync('src/{screens,i18n}/**/*.{ts,tsx}', { ignore: ['**/chapters/**', '**/*.test.*'] })
   .map((file) => readFileSync(file, 'utf8'))
-  .join();
+  .join()
+  // Soft hyphens show only where a line breaks.
+  .replaceAll('\\u00AD', '');
 
 test.each(['en', 'de'])('each control that the manual names in %s has that name on a screen', (language) => {
   const controls = chapters

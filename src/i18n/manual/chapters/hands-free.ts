@@ -39,7 +39,7 @@ export const handsFree: Chapter = {
       ),
       words(
         'Tap **Measure the room** and stay silent for a few seconds. The app proposes a **Threshold**.',
-        'Tippen Sie auf **Raum ausmessen** und schweigen Sie einige Sekunden. Die App schlägt einen **Schwellenwert** vor.',
+        'Tippen Sie auf **Umgebung messen** und schweigen Sie einige Sekunden. Die App schlägt einen **Schwellenwert** vor.',
       ),
       words(
         'Say a few words. The bar should pass the line while you speak. If it does not, lower the threshold.',
