@@ -24,7 +24,7 @@ export { CheckMark, SwitchRow } from './switch-row';
 export { Text } from './text';
 export { FieldError, TextField } from './text-field';
 export { makeStyles, useColors } from './theme';
-export { showToast } from './toast';
+export { showToast, useToastShown } from './toast';
 export * from './tokens';
 export { type Tone, tones, Touchable, type TouchableProps } from './touchable';
 export { useLargeText } from './typography';

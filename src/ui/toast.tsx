@@ -24,6 +24,8 @@ interface Toast {
 const useToast = create<Toast | null>(() => null);
 const hideToast = () => useToast.setState(null, true);
 
+export const useToastShown = (): boolean => useToast((toast) => toast !== null);
+
 /** Says briefly what just happened, on whichever screen is in front. */
 export function showToast(message: string, options: Omit<Toast, 'message'> = {}): void {
   if (options.tone === 'error') haptic('error');

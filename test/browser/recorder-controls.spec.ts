@@ -28,9 +28,11 @@ test('hold to talk records, pauses, rewinds and listens under one thumb', async 
   await dictationOf(page, 20);
   await expectAccessible(page);
 
-  await holdDown(button(page, 'Record'));
+  const screen = await page.context().newCDPSession(page);
+  const { x, y } = await button(page, 'Record').boundingBox();
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 60, y: y + 60 }] });
   await sayAtOnce(page, 10);
-  await page.mouse.up();
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await expectState(page, 'Paused');
   const slideBy = await holdDown(button(page, 'Record'));
   await expectState(page, 'Recording');

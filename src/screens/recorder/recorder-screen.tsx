@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { Editor } from '@/core/editing/editor';
 import type { Dictation } from '@/core/library/dictation';
 import { useMessages } from '@/i18n';
-import { goBack, IconButton, Screen, useScreenWidth } from '@/ui';
+import { goBack, IconButton, Screen, useScreenWidth, useToastShown } from '@/ui';
 import { DictationSheet, type DictationStep } from '../shared/dictation-sheet/dictation-sheet';
 import { WithEditor } from '../shared/with-editor';
 import { ClockBar } from './clock-bar';
@@ -21,6 +21,8 @@ import { Waveform } from './waveform/waveform';
 
 /** Below this height a fixed transport would leave no room for the rest, so it scrolls along. */
 const LOW_WINDOW = 360;
+const CROWDED = 500;
+const CROWDED_BY_TOAST = 580;
 const SMALL_WINDOW = 740;
 const OVERVIEW_FROM = 660;
 const BROAD_SCREEN = 780;
@@ -41,6 +43,9 @@ function Recorder({ editor, dictation }: { editor: Editor; dictation: Dictation 
   const [framesPerBar, setFramesPerBar] = useState<number>(ZOOM.initial);
   const small = height < SMALL_WINDOW;
   const broad = useScreenWidth() >= BROAD_SCREEN;
+  // Where the height runs out, the tags are the first to give way.
+  const crowded = height < (useToastShown() ? CROWDED_BY_TOAST : CROWDED);
+  const filing = <FilingLine dictation={dictation} onOpen={setStep} />;
   const deck = <Deck editor={editor} small={small} broad={broad} />;
 
   return (
@@ -53,7 +58,7 @@ function Recorder({ editor, dictation }: { editor: Editor; dictation: Dictation 
     >
       <ScrollView contentContainerStyle={styles.body}>
         <RecorderBanners editor={editor} />
-        <FilingLine dictation={dictation} onOpen={setStep} />
+        {!crowded && filing}
         <ClockBar editor={editor} small={small} />
         <InputLevel editor={editor} />
         <Waveform
@@ -64,6 +69,7 @@ function Recorder({ editor, dictation }: { editor: Editor; dictation: Dictation 
         />
         <MarkLine editor={editor} />
         <EditKeys editor={editor} small={small} broad={broad} framesPerBar={framesPerBar} onZoom={setFramesPerBar} />
+        {crowded && filing}
         {height < LOW_WINDOW && deck}
       </ScrollView>
       {height >= LOW_WINDOW && deck}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { FRAMES_PER_SECOND } from '@/core/audio/grid';
 import type { Editor } from '@/core/editing/editor';
 import { formatDuration, useMessages } from '@/i18n';
-import { GUTTER, Icon, IconButton, KEY_HEIGHT, space, Text, tones, Touchable, useCovered } from '@/ui';
+import { GUTTER, Icon, IconButton, KEY_HEIGHT, space, Text, tones, Touchable, useCovered, useScreenWidth } from '@/ui';
 import { isCapturing, useActivity, useMovingValue } from '../shared/activity';
 import { useActivityLook } from '../shared/activity-look';
 import { attempt } from '../shared/attempt';
@@ -32,6 +32,7 @@ function Bar({ dictationId }: { dictationId: string }) {
   const look = useActivityLook(activity);
   const dictation = useDictation(dictationId);
   const name = useCovered() ? t.dictation : dictation?.name;
+  const narrow = useScreenWidth() < 375;
   const open = useOpenOverList();
   const seconds = useMovingValue(() => {
     const take = recorder.live();
@@ -52,12 +53,12 @@ function Bar({ dictationId }: { dictationId: string }) {
         style={styles.link}
         onPress={() => open(recorderPath(dictationId))}
       >
-        <Icon glyph={look.icon} color={ink} />
+        {!narrow && <Icon glyph={look.icon} color={ink} />}
         <View style={styles.words}>
-          <Text variant="label" color={ink} maxScale={1.3} numberOfLines={1}>
+          <Text variant="label" color={ink} maxScale={narrow ? 1 : 1.2} numberOfLines={1}>
             {look.label}
           </Text>
-          <Text variant="small" color={ink} maxScale={1.3} numberOfLines={1}>
+          <Text variant="small" color={ink} maxScale={narrow ? 1 : 1.2} numberOfLines={1}>
             {name}
           </Text>
         </View>
