@@ -18,7 +18,8 @@ export function installServices(app: AppProcess) {
   define('ExponentConstants', { executionEnvironment: 'bare', manifest: JSON.stringify(appConfig) });
   definePromised('ExpoAsset', { downloadAsync: (url) => url });
   definePromised('ExpoSystemUI', inert('setBackgroundColorAsync'));
-  definePromised('ExpoHaptics', inert('impactAsync', 'notificationAsync', 'selectionAsync', 'performHapticsAsync'));
+  const feel = (kind = 'selection') => void phone.emit('haptic', kind);
+  definePromised('ExpoHaptics', { impactAsync: feel, notificationAsync: feel, selectionAsync: feel });
   for (const name of ['ExpoFontUtils', 'ExpoRouter', 'ExpoGlassEffect', 'ExpoStatusBar']) define(name);
 
   const fonts: string[] = [];
