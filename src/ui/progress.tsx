@@ -5,6 +5,7 @@ import { Column, Line } from './stack';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { space } from './tokens';
+import { useLargeText } from './typography';
 
 interface ProgressProps {
   label: string;
@@ -18,8 +19,10 @@ export function Progress({ label, fraction, onCancel }: ProgressProps) {
   const t = useMessages(common);
   const format = useFormats();
   const percent = Math.round(fraction * 100);
+  const stacked = useLargeText();
+  const Frame = stacked ? Column : Line;
   return (
-    <Line gap="md">
+    <Frame gap="md">
       <Column
         gap="xs"
         accessible
@@ -28,7 +31,7 @@ export function Progress({ label, fraction, onCancel }: ProgressProps) {
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
-        style={styles.grow}
+        style={!stacked && styles.grow}
       >
         <Line>
           <Text variant="label" style={styles.grow}>
@@ -43,7 +46,7 @@ export function Progress({ label, fraction, onCancel }: ProgressProps) {
         </View>
       </Column>
       {onCancel && <Button compact label={t.cancel} onPress={onCancel} />}
-    </Line>
+    </Frame>
   );
 }
 

@@ -2,7 +2,7 @@ import { putSetting, storedSettings, validSettings, type SettingValues } from '.
 import type { Store } from '../store/store';
 
 /** These belong to one device: a lock could shut the user out of one without a passcode. */
-const DEVICE_SETTINGS: (keyof SettingValues)[] = ['appLock'];
+const DEVICE_SETTINGS: (keyof SettingValues)[] = ['appLock', 'microphoneId'];
 
 const without = (values: Partial<SettingValues>, keys: readonly string[]): Partial<SettingValues> =>
   Object.fromEntries(Object.entries(values).filter(([key]) => !keys.includes(key)));

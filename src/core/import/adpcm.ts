@@ -46,8 +46,8 @@ export function imaAdpcm(format: WaveFormat): BlockCodec {
     sum[0]! += sample;
     for (let n = 0, count = sum.length - 1; n < count; n++) {
       const code = block[turn * (1 + (n >> 3)) + 4 * channel + ((n & 7) >> 1)]! >> (4 * (n & 1));
-      const step = IMA_STEPS[index]!;
-      const change = (step >> 3) + (code & 4 ? step : 0) + (code & 2 ? step >> 1 : 0) + (code & 1 ? step >> 2 : 0);
+      // Rounded once, as ffmpeg and Android do. A sum of shifts would drift in their quiet recordings.
+      const change = ((2 * (code & 7) + 1) * IMA_STEPS[index]!) >> 3;
       sample = within(code & 8 ? sample - change : sample + change, -32768, 32767);
       index = within(index + IMA_MOVES[code & 7]!, 0, 88);
       sum[n + 1]! += sample;

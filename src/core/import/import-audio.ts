@@ -99,7 +99,7 @@ async function encode(
   return (await writer.finish())!;
 }
 
-function firstVersion(dictation: Dictation, take: Take) {
+export function firstVersion(dictation: Dictation, take: Take) {
   const { id: dictationId, createdAt } = dictation;
   const slice = { takeId: take.id, offset: 0, frames: take.frames };
   const edit = { cause: 'import', at: 0, removed: 0, added: [slice], restoredFrom: null } as const;

@@ -58,7 +58,9 @@ async function decodeWindows<Item extends Packet>(decoder: Decoder, stream: Pack
   }
 
   let window = await nextWindow([]);
-  let priming = Math.round((stream.primingSeconds - Math.max(0, window?.lostSeconds ?? 0)) * SAMPLE_RATE);
+  // Some decoders drop a priming by themselves. Less than a millisecond is only their rounding.
+  const dropped = window && window.lostSeconds > 0.001 ? window.lostSeconds : 0;
+  let priming = Math.round((stream.primingSeconds - dropped) * SAMPLE_RATE);
   let held: Float32Array = new Float32Array(0);
   while (window) {
     // The platform decodes the next window while this one is encoded.

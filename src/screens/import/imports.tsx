@@ -1,7 +1,8 @@
 import Import from 'lucide-react-native/icons/import';
 import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { ImportRefusal } from '@/core/import/source';
 import type { PickedFile } from '@/core/ports/shell';
-import { useMessages } from '@/i18n';
+import { describeError, useMessages } from '@/i18n';
 import { Banner, Button, EmptyState, IconButton, Sheet, Text, useCovered } from '@/ui';
 import { attempt } from '../shared/attempt';
 import { useEngine } from '../shared/engine';
@@ -50,8 +51,13 @@ export function Imports({ children }: { children: ReactNode }) {
             onClose={dismiss}
             footer={<Button icon={Import} label={t.anotherFile} onPress={pick} />}
           >
-            {failures.map(({ name, message }, index) => (
-              <Banner key={index} tone="error" title={name} message={message} />
+            {failures.map(({ name, error }, index) => (
+              <Banner
+                key={index}
+                tone="error"
+                title={name}
+                message={error instanceof ImportRefusal ? t[error.reason](error.format) : describeError(error)}
+              />
             ))}
           </Sheet>
         )

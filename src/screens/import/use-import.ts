@@ -1,21 +1,17 @@
 import { useState } from 'react';
 import { hasCode } from '@/core/errors';
-import { ImportRefusal } from '@/core/import/source';
 import type { PickedFile } from '@/core/ports/shell';
-import { describeError, translate } from '@/i18n';
+import { translate } from '@/i18n';
 import { haptic, showToast } from '@/ui';
 import { useEngine } from '../shared/engine';
 import { useLongTask } from '../shared/long-task';
 import { recorderPath, useOpenOverList } from '../shared/routes';
 import { messages } from './messages';
 
-export interface Failure {
+interface Failure {
   name: string;
-  message: string;
+  error: unknown;
 }
-
-const explain = (error: unknown): string =>
-  error instanceof ImportRefusal ? translate(messages)[error.reason](error.format) : describeError(error);
 
 /** Imports files one after the other. One that is refused does not stop the rest, and a single one opens. */
 export function useImport() {
@@ -34,7 +30,7 @@ export function useImport() {
         control.onProgress(0);
         await transfers.importAudio(file, control).then(
           ({ id }) => ids.push(id),
-          (error: unknown) => hasCode(error, 'cancelled') || failed.push({ name: file.name, message: explain(error) }),
+          (error: unknown) => hasCode(error, 'cancelled') || failed.push({ name: file.name, error }),
         );
       }
       setFailures(failed);

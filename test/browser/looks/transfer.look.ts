@@ -1,4 +1,4 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, truncateSync, writeFileSync } from 'node:fs';
 import { audioFile } from '../../transfer/material';
 import { contactSheet } from '../support/contact-sheet';
 import { test } from '../support/fixtures';
@@ -13,6 +13,9 @@ test('import and backup', async ({ app, page }, { outputDir }) => {
   await importFile(audioFile(outputDir, 'Memo.wav', 2));
   await button(page, 'Record').waitFor();
   await contactSheet(page, 'import-refused', '/', () => importFile(refused));
+  const long = audioFile(outputDir, 'Besprechung mit Frau Dr. Öztürk.wav', 0, '-bitexact -ar 8000');
+  truncateSync(long, 500e6);
+  await contactSheet(page, 'importing', '/', () => importFile(long));
   await contactSheet(page, 'backup', '/settings', () => button(page, 'Restore a backup').scrollIntoViewIfNeeded());
   await contactSheet(page, 'backup-restored', '/settings', async () => {
     const { path } = await app.download(() => press(page, 'Save a backup'));
