@@ -8,13 +8,15 @@ import { PacketWriter } from './packet-writer';
 import { DB_PER_SCALE, Quantizer } from './quantizer';
 
 const PROFILES = [
-  { fromKbps: 128, bandwidthHz: 15800, snrDb: 44, tiltDb: 3, rangeDb: 75 },
-  { fromKbps: 64, bandwidthHz: 11700, snrDb: 31, tiltDb: 3, rangeDb: 73 },
-  { fromKbps: 16, bandwidthHz: 7500, snrDb: 23, tiltDb: 4, rangeDb: 70 },
+  { fromKbps: 128, bandwidthHz: 15800, snrDb: 44, tiltDb: 3, rangeDb: 75, onsetDb: 20 },
+  { fromKbps: 64, bandwidthHz: 11700, snrDb: 31, tiltDb: 3, rangeDb: 73, onsetDb: 19 },
+  { fromKbps: 16, bandwidthHz: 7500, snrDb: 23, tiltDb: 4, rangeDb: 70, onsetDb: 10 },
 ];
 
 /** Each decibel of noise saves about a sixth of a bit on each line that is coded. */
 const BYTES_PER_LINE_AND_SCALE = DB_PER_SCALE / 6 / 8;
+/** Beyond this size most lines carry an escape, which doubles that saving. */
+const ESCAPING_BYTES_PER_LINE = 0.75;
 
 /**
  * A variable-rate AAC-LC encoder for mono speech. Packet k covers frames k − 1 and k, so the sound is one frame late
@@ -55,7 +57,7 @@ export class AacEncoder {
     else this.shaper.skip();
     quantizer.prepare(spectrum, power, allowance.noise);
 
-    for (let coarser = 0; ;) {
+    for (let coarser = 0, attempt = 0; ; attempt++) {
       quantizer.quantize(coarser);
       const packet = this.packets.write(spectrum);
       const excess = packet.length - budget.limitBytes;
@@ -63,7 +65,9 @@ export class AacEncoder {
         budget.spend(packet.length, coarser * DB_PER_SCALE);
         return packet;
       }
-      coarser += Math.ceil(excess / (spectrum.length * BYTES_PER_LINE_AND_SCALE) + coarser / 4);
+      const lines = spectrum.length;
+      const saving = lines * BYTES_PER_LINE_AND_SCALE * (packet.length > lines * ESCAPING_BYTES_PER_LINE ? 2 : 1);
+      coarser += Math.ceil(excess / saving) + attempt;
     }
   }
 

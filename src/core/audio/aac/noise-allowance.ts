@@ -1,5 +1,5 @@
 import { FRAME_SAMPLES, FRAMES_PER_SECOND } from '../grid';
-import { bandCentreHz, bandWidth, dbToPower, LINE_HZ } from './bands';
+import { bandCentreHz, bandsUpTo, bandWidth, dbToPower, LINE_HZ } from './bands';
 import { FULL_SCALE_ENERGY } from './mdct';
 import { SpeechTracker } from './speech-tracker';
 
@@ -10,6 +10,8 @@ export interface Fidelity {
   tiltDb: number;
   /** How far below the speaker's level speech is still coded. */
   rangeDb: number;
+  /** At an onset the noise is held down to the sound that came before, but by no more than this. */
+  onsetDb: number;
 }
 
 /** The power of a line in the rounding noise of 16-bit samples. Nothing finer is coded. */
@@ -25,8 +27,6 @@ const STRENGTH_EXPONENT = 0.2;
 /** The lowest band holds hum, but no voice. */
 const HUM_PENALTY_DB = 12;
 
-/** At an onset the noise is held down to the sound that came before, but by no more than this. */
-const ONSET_BOOST = dbToPower(-10);
 const ONSET_RISE = dbToPower(15);
 const ONSET_BANDS = 6;
 
@@ -43,6 +43,14 @@ const PAUSE_HOLD_FRAMES = 0.4 * FRAMES_PER_SECOND;
 const FADE_IN_SPEECH = 4;
 const FADE_IN_PAUSE = 1.3;
 const BACKGROUND_SMOOTHING = 0.15;
+/**
+ * A loud room can hide soft words, and is heard to pump when its bands come and go. So up to this frequency it is
+ * coded over the whole range, and gives up only this share of what a quiet pause does.
+ */
+const WORDS_UP_TO_HZ = 4400;
+const LOUD_PAUSE_SHARE = 0.7;
+
+const WORD_BANDS = bandsUpTo(WORDS_UP_TO_HZ);
 
 /** How many lines the ear hears as one around a band: a third of an octave. */
 const earLines = (band: number): number => Math.max(4, (0.23 * bandCentreHz(band)) / LINE_HZ);
@@ -51,7 +59,7 @@ const earLines = (band: number): number => Math.max(4, (0.23 * bandCentreHz(band
 export class NoiseAllowance {
   /** By band, the allowed power of a line's noise. */
   readonly noise: Float64Array;
-  /** Whether the frame is much louder than the one before, in many bands. */
+  /** Whether the frame is much louder than the sound before it, in many bands. */
   onset = false;
 
   private readonly tracker: SpeechTracker;
@@ -62,6 +70,8 @@ export class NoiseAllowance {
   private readonly hiss: Float64Array;
   private readonly mask: Float64Array;
   private readonly previousMask: Float64Array;
+  /** The lower of the last two masks, since an onset lies in two windows. */
+  private readonly maskBefore: Float64Array;
   private readonly steadyMask: Float64Array;
 
   constructor(
@@ -82,6 +92,7 @@ export class NoiseAllowance {
     this.noise = new Float64Array(bands);
     this.mask = new Float64Array(bands);
     this.previousMask = new Float64Array(bands);
+    this.maskBefore = new Float64Array(bands);
     this.steadyMask = new Float64Array(bands);
   }
 
@@ -89,45 +100,53 @@ export class NoiseAllowance {
     this.tracker.update(power);
     this.spreadMask(power);
     const pause = Math.min(1, Math.max(0, this.tracker.pauseFrames / PAUSE_HOLD_FRAMES - 1));
-    this.allowUnderMask(dbToPower(Math.max(coarsenessDb, pause * (this.fidelity.snrDb - PAUSE_SNR_DB))));
-    this.fadeFaintBands(pause);
-    this.onset = this.countRisenBands(power) >= ONSET_BANDS;
-    this.previousMask.set(this.mask);
+    const { roomLoudness } = this.tracker;
+    const roughnessDb = pause * (this.fidelity.snrDb - PAUSE_SNR_DB);
+    const wordRoughnessDb = roughnessDb * (1 - roomLoudness * (1 - LOUD_PAUSE_SHARE));
+    const bands = power.length;
+    this.allowUnderMask(0, WORD_BANDS, dbToPower(Math.max(coarsenessDb, wordRoughnessDb)));
+    this.allowUnderMask(WORD_BANDS, bands, dbToPower(Math.max(coarsenessDb, roughnessDb)));
+    this.fadeFaintBands(0, WORD_BANDS, pause * (1 - roomLoudness), BACKGROUND_PENALTY_DB * (1 - roomLoudness));
+    this.fadeFaintBands(WORD_BANDS, bands, pause, BACKGROUND_PENALTY_DB);
+    this.onset = this.compareWithBefore(power) >= ONSET_BANDS;
   }
 
   private spreadMask(power: Float64Array): void {
     const { mask, upward, downward } = this;
     const { max } = Math;
-    for (let band = 0, carried = FINEST_NOISE, bands = mask.length; band < bands; band++) {
+    const bands = mask.length;
+    for (let band = 0, carried = FINEST_NOISE; band < bands; band++) {
       mask[band] = carried = max(power[band]!, carried * upward[band]!, FINEST_NOISE);
     }
-    for (let band = mask.length - 1, carried = 0; band >= 0; band--) {
+    for (let band = bands - 1, carried = 0; band >= 0; band--) {
       mask[band] = carried = max(mask[band]!, carried * downward[band]!);
     }
   }
 
-  private allowUnderMask(coarseness: number): void {
-    const { noise, mask, previousMask, share, heardLines } = this;
+  private allowUnderMask(from: number, to: number, coarseness: number): void {
+    const { noise, mask, maskBefore, share, heardLines } = this;
     const { min, max, pow } = Math;
     const nominalEnergy = this.tracker.energy * NOMINAL_ENERGY_SHARE;
-    for (let band = 0, bands = noise.length; band < bands; band++) {
+    const onsetShare = dbToPower(-this.fidelity.onsetDb);
+    for (let band = from; band < to; band++) {
       const masker = mask[band]!;
       const weakness = pow(nominalEnergy / (masker * heardLines[band]!), STRENGTH_EXPONENT);
       const allowed = masker * min(share[band]! * coarseness * weakness, LARGEST_SHARE);
-      noise[band] = max(allowed * ONSET_BOOST, min(allowed, previousMask[band]!));
+      const before = maskBefore[band]!;
+      noise[band] = allowed <= before ? allowed : max(allowed * onsetShare, before);
     }
   }
 
   /** Spends less and less on what lies far below the speaker's level, and nothing beyond the range. */
-  private fadeFaintBands(pause: number): void {
+  private fadeFaintBands(from: number, to: number, pause: number, backgroundPenaltyDb: number): void {
     const { noise, mask, steadyMask, heardLines, hiss } = this;
     const { standsOut, level } = this.tracker;
     const { rangeDb } = this.fidelity;
     const { min, max, pow } = Math;
     const speechEdge = level * dbToPower(-rangeDb);
-    const backgroundEdge = level * dbToPower((pause - 1) * (rangeDb - BACKGROUND_PENALTY_DB) - pause * PAUSE_RANGE_DB);
+    const backgroundEdge = level * dbToPower((pause - 1) * (rangeDb - backgroundPenaltyDb) - pause * PAUSE_RANGE_DB);
     const fade = FADE_IN_SPEECH + pause * (FADE_IN_PAUSE - FADE_IN_SPEECH);
-    for (let band = 0, bands = noise.length; band < bands; band++) {
+    for (let band = from; band < to; band++) {
       const masker = mask[band]!;
       // The background is judged by its average, or bands near the edge would twitter on and off.
       const before = steadyMask[band]!;
@@ -137,12 +156,18 @@ export class NoiseAllowance {
     }
   }
 
-  private countRisenBands(power: Float64Array): number {
-    const { noise, previousMask } = this;
+  /** Counts the bands that have leapt up, and remembers the frame. */
+  private compareWithBefore(power: Float64Array): number {
+    const { noise, mask, previousMask, maskBefore } = this;
     let risen = 0;
     for (let band = 0, bands = noise.length; band < bands; band++) {
-      if (power[band]! > noise[band]! && power[band]! > previousMask[band]! * ONSET_RISE) risen++;
+      const heard = power[band]!;
+      if (heard > maskBefore[band]! * ONSET_RISE && heard > noise[band]!) risen++;
+      const now = mask[band]!;
+      const previous = previousMask[band]!;
+      maskBefore[band] = now < previous ? now : previous;
     }
+    previousMask.set(mask);
     return risen;
   }
 }

@@ -20,6 +20,9 @@ const SOFTEST_SPEECH = dbToPower(25);
 /** A steady sound this near to the speech is no pause. */
 const PAUSE_DEPTH = dbToPower(-15);
 const FAINT_BEFORE_SPEECH = FULL_SCALE_ENERGY * dbToPower(-52);
+/** How far below the speaker a room starts to count as loud, and where it does so fully. */
+const QUIET_ROOM_DB = 50;
+const LOUD_ROOM_DB = 43;
 
 /** Follows the steady background and the speaker's level, so that nothing in the encoder depends on absolute levels. */
 export class SpeechTracker {
@@ -55,6 +58,12 @@ export class SpeechTracker {
   /** The speaker's level, as the energy of a loud frame. */
   get level(): number {
     return this.pauseFrames > 0 ? this.loudest : Math.min(this.loudest, this.energy * SOFTEST_SPEECH);
+  }
+
+  /** From 0 for a room that is hardly heard beside the speaker to 1 for one that is plainly there. */
+  get roomLoudness(): number {
+    const depthDb = 10 * Math.log10(this.loudest / Math.min(this.background, this.energy));
+    return depthDb < QUIET_ROOM_DB ? Math.min(1, (QUIET_ROOM_DB - depthDb) / (QUIET_ROOM_DB - LOUD_ROOM_DB)) : 0;
   }
 
   update(power: Float64Array): void {
