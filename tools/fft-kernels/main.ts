@@ -1,4 +1,4 @@
 import { writeFileSync } from 'node:fs';
-import { KERNELS_FILE, kernelsSource } from './source';
+import { KERNEL_FILES } from './source';
 
-writeFileSync(KERNELS_FILE, kernelsSource());
+for (const [file, text] of Object.entries(KERNEL_FILES)) writeFileSync(file, text);

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { KERNELS_FILE, kernelsSource } from '../../../tools/fft-kernels/source';
+import { KERNEL_FILES } from '../../../tools/fft-kernels/source';
 import { Fft } from './fft';
 
 test.each([512, 1024])('%i points agree with the definition, and come back', (size) => {
@@ -27,6 +27,6 @@ test.each([512, 1024])('%i points agree with the definition, and come back', (si
   inRe.forEach((value, n) => expect(re[n] / size).toBeCloseTo(value, 5));
 });
 
-test('the kernels are what their generator writes', () => {
-  expect(readFileSync(KERNELS_FILE, 'utf8')).toBe(kernelsSource());
+test.each(Object.keys(KERNEL_FILES))('%s is what its generator writes', (file) => {
+  expect(readFileSync(file, 'utf8')).toBe(KERNEL_FILES[file]);
 });

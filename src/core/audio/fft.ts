@@ -1,16 +1,16 @@
 import { dft16, dft32 } from './fft-kernels';
 
-const ROWS = 32;
+export const ROWS = 32;
 
 /**
  * A complex FFT laid out for an interpreter, where an array access costs as much as eight multiplications: it passes
  * over the data only twice, with kernels that keep a whole column or row of it in variables.
  */
 export class Fft {
-  private readonly cos: Float64Array;
-  private readonly sin: Float64Array;
-  private readonly spareRe: Float32Array;
-  private readonly spareIm: Float32Array;
+  protected readonly cos: Float64Array;
+  protected readonly sin: Float64Array;
+  protected readonly spareRe: Float32Array;
+  protected readonly spareIm: Float32Array;
 
   constructor(readonly size: 512 | 1024) {
     this.cos = new Float64Array(size / ROWS).map((_, column) => Math.cos((2 * Math.PI * column) / size));
@@ -21,11 +21,21 @@ export class Fft {
 
   /** The forward transform, in place and unscaled. `transform(im, re)` is the inverse, times `size`. */
   transform(re: Float32Array, im: Float32Array): void {
+    this.columnsFrom(re, im);
+    this.rowsInto(re, im);
+  }
+
+  protected columnsFrom(re: Float32Array, im: Float32Array): void {
     const { cos, sin, spareRe, spareIm } = this;
     const columns = this.size / ROWS;
     for (let column = 0; column < columns; column++) {
       dft32(re, im, column, columns, spareRe, spareIm, column, columns, cos[column]!, sin[column]!);
     }
+  }
+
+  protected rowsInto(re: Float32Array, im: Float32Array): void {
+    const { spareRe, spareIm } = this;
+    const columns = this.size / ROWS;
     const dft = columns === 32 ? dft32 : dft16;
     for (let row = 0; row < ROWS; row++) dft(spareRe, spareIm, row * columns, 1, re, im, row, ROWS, 1, 0);
   }

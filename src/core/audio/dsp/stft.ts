@@ -1,4 +1,4 @@
-import { Fft } from '../fft';
+import { WindowedFft } from './windowed-fft';
 
 /** Windows of 46 ms resolve the harmonics of a deep voice. They overlap by half. */
 export const HOP = 1024;
@@ -12,36 +12,30 @@ export interface Spectrum {
 
 export const createSpectrum = (bins = HOP): Spectrum => ({ re: new Float32Array(bins), im: new Float32Array(bins) });
 
+/** From one bin's twiddle to the next. Turning it costs less than reading it from a table. */
+const STEP_COS = Math.cos(Math.PI / HOP);
+const STEP_SIN = -Math.sin(Math.PI / HOP);
+
 /** The short-time Fourier transform with a sine window. Even and odd samples share one complex FFT of half the size. */
 export class Stft {
-  private readonly fft = new Fft(HOP);
-  private readonly window = new Float32Array(WINDOW).map((_, i) => Math.sin((Math.PI * (i + 0.5)) / WINDOW));
-  private readonly cos = new Float32Array(HOP / 2 + 1).map((_, k) => Math.cos((Math.PI * k) / HOP));
-  private readonly sin = new Float32Array(HOP / 2 + 1).map((_, k) => -Math.sin((Math.PI * k) / HOP));
+  private readonly fft = new WindowedFft();
 
   /** Transforms WINDOW samples. */
+  // prettier-ignore
   analyse(samples: Float32Array, { re, im }: Spectrum): void {
-    const { window, cos, sin } = this;
-    const hop = +HOP;
-    // The window is symmetric, so each weight is read once for both of its samples.
-    for (let i = 0, j = hop - 1, early = 0, late = 2 * hop - 1; i < j; i++, j--) {
-      const even = window[early]!;
-      re[i] = samples[early++]! * even;
-      im[j] = samples[late--]! * even;
-      const odd = window[early]!;
-      im[i] = samples[early++]! * odd;
-      re[j] = samples[late--]! * odd;
-    }
-    this.fft.transform(re, im);
+    this.fft.forward(samples, re, im);
     re[0] = im[0] = 0;
-    for (let k = 1, m = hop - 1; k <= m; k++, m--) {
-      const kRe = +re[k]!, kIm = +im[k]!, mRe = +re[m]!, mIm = +im[m]!, c = +cos[k]!, s = +sin[k]!; // prettier-ignore
-      const evenRe = kRe + mRe, evenIm = kIm - mIm, oddRe = kIm + mIm, oddIm = mRe - kRe; // prettier-ignore
-      const turnedRe = oddRe * c - oddIm * s, turnedIm = oddRe * s + oddIm * c; // prettier-ignore
+    const stepCos = +STEP_COS, stepSin = +STEP_SIN;
+    for (let k = 1, m = +HOP - 1, cos = stepCos, sin = stepSin; k <= m; k++, m--) {
+      const kRe = +re[k]!, kIm = +im[k]!, mRe = +re[m]!, mIm = +im[m]!;
+      const evenRe = kRe + mRe, evenIm = kIm - mIm, oddRe = kIm + mIm, oddIm = mRe - kRe;
+      const turnedRe = oddRe * cos - oddIm * sin, turnedIm = oddRe * sin + oddIm * cos;
       re[k] = evenRe + turnedRe;
       im[k] = evenIm + turnedIm;
       re[m] = evenRe - turnedRe;
       im[m] = turnedIm - evenIm;
+      const nextCos = cos * stepCos - sin * stepSin;
+      sin = sin * stepCos + cos * stepSin; cos = nextCos;
     }
   }
 
@@ -49,36 +43,21 @@ export class Stft {
    * Scales each bin by its gain and transforms back, using the spectrum up. The window's first half joins `overlap`
    * to give the HOP samples of `output`; its second half becomes the new `overlap`.
    */
+  // prettier-ignore
   synthesise({ re, im }: Spectrum, gains: Float32Array, overlap: Float32Array, output: Float32Array): void {
-    const { window, cos, sin } = this;
-    const hop = +HOP;
-    const scale = 1 / (4 * hop);
-    for (let k = 1, m = hop - 1; k <= m; k++, m--) {
-      const kGain = gains[k]! * scale, mGain = gains[m]! * scale, c = +cos[k]!, s = +sin[k]!; // prettier-ignore
-      const kRe = re[k]! * kGain, kIm = im[k]! * kGain, mRe = re[m]! * mGain, mIm = im[m]! * mGain; // prettier-ignore
-      const evenRe = kRe + mRe, evenIm = kIm - mIm, turnedRe = kRe - mRe, turnedIm = kIm + mIm; // prettier-ignore
-      const oddRe = turnedRe * c + turnedIm * s, oddIm = turnedIm * c - turnedRe * s; // prettier-ignore
+    const stepCos = +STEP_COS, stepSin = +STEP_SIN, scale = 1 / (4 * +HOP);
+    for (let k = 1, m = +HOP - 1, cos = stepCos, sin = stepSin; k <= m; k++, m--) {
+      const kGain = gains[k]! * scale, mGain = gains[m]! * scale;
+      const kRe = re[k]! * kGain, kIm = im[k]! * kGain, mRe = re[m]! * mGain, mIm = im[m]! * mGain;
+      const evenRe = kRe + mRe, evenIm = kIm - mIm, turnedRe = kRe - mRe, turnedIm = kIm + mIm;
+      const oddRe = turnedRe * cos + turnedIm * sin, oddIm = turnedIm * cos - turnedRe * sin;
       re[k] = evenRe - oddIm;
       im[k] = evenIm + oddRe;
       re[m] = evenRe + oddIm;
       im[m] = oddRe - evenIm;
+      const nextCos = cos * stepCos - sin * stepSin;
+      sin = sin * stepCos + cos * stepSin; cos = nextCos;
     }
-    this.fft.transform(im, re);
-    const half = hop / 2;
-    for (let i = 0, j = half - 1, early = 0, late = hop - 1; i < j; i++, j--, early++, late--) {
-      const iLate = i + half, jLate = j + half; // prettier-ignore
-      let rising = window[early]!;
-      let falling = window[late]!;
-      output[early] = overlap[early]! + re[i]! * rising;
-      output[late] = overlap[late]! + im[j]! * falling;
-      overlap[early] = re[iLate]! * falling;
-      overlap[late] = im[jLate]! * rising;
-      rising = window[++early]!;
-      falling = window[--late]!;
-      output[early] = overlap[early]! + im[i]! * rising;
-      output[late] = overlap[late]! + re[j]! * falling;
-      overlap[early] = im[iLate]! * falling;
-      overlap[late] = re[jLate]! * rising;
-    }
+    this.fft.inverse(re, im, overlap, output);
   }
 }
