@@ -24,8 +24,8 @@ export async function namedCopy({ path, name }: NamedFile): Promise<File> {
 const codeOf = (error: unknown): string => (error as { code?: string }).code ?? '';
 
 /** Never replaces a file. Android's folders cannot be asked for a name, and iOS does not say why it refuses a copy. */
-async function copyInto(folder: Directory, file: NamedFile): Promise<void> {
-  const copy = await namedCopy(file);
+async function copyInto(folder: Directory, copy: File): Promise<void> {
+  const { name } = copy;
   for (let collisions = 1; ; collisions++) {
     try {
       return await copy.copy(folder);
@@ -33,7 +33,7 @@ async function copyInto(folder: Directory, file: NamedFile): Promise<void> {
       const isTaken = Platform.OS === 'ios' ? new File(folder, copy.name).exists : /ALREADY_EXISTS/.test(codeOf(error));
       if (!isTaken) throw error;
     }
-    copy.rename(numberedName(file.name, collisions));
+    copy.rename(numberedName(name, collisions));
   }
 }
 
@@ -46,8 +46,10 @@ export const shell: Shell = {
   share: async (file) => shareAsync((await namedCopy(file)).uri, { mimeType: file.mimeType }),
   async save(file) {
     const folder = await Directory.pickDirectoryAsync().catch(nullIfCancelled);
-    if (folder) await copyInto(folder, file);
-    return folder !== null;
+    if (!folder) return false;
+    const copy = await namedCopy(file);
+    await copyInto(folder, copy).finally(() => copy.delete());
+    return true;
   },
   async pick(kind) {
     const { assets } = await getDocumentAsync({ type: kind === 'audio' ? 'audio/*' : '*/*' });

@@ -62,7 +62,10 @@ export function createAudioSession(app: AppProcess, events: AudioEvents) {
   }
 
   const module = {
-    setAudioSessionOptions: (category) => (session.category = category),
+    setAudioSessionOptions(category, _mode, options: string[]) {
+      session.category = category;
+      audio.throughEarpiece = isIos && category === 'playAndRecord' && !options.includes('defaultToSpeaker');
+    },
     observeAudioInterruptions(_focus, enabled) {
       // Android's second request takes the focus from the first.
       if (!isIos && enabled && session.observed)
