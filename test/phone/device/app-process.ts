@@ -22,6 +22,7 @@ export class AppProcess {
   /** What entitles the process to run in the background: audio, a service, or time that the system has granted. */
   readonly keptAliveBy = new Set<string>();
   alive = true;
+  openedDatabases = 0;
   private readonly timers = new Map<number, { due: number; every?: number; run(): void }>();
   private lastTimer = 0;
   private readonly held: (() => void)[] = [];

@@ -22,6 +22,7 @@ export function installSqlite(app: AppProcess) {
     initAsync() {
       return call(() => {
         this.connection = new DatabaseSync(this.path, { defensive: false, enableForeignKeyConstraints: false });
+        app.openedDatabases++;
         app.onKill(() => this.connection.isOpen && this.connection.close());
       });
     }
