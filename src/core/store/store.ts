@@ -48,6 +48,8 @@ export class Store {
   commit(statements: readonly Statement[]): Promise<void> {
     return this.turn(async () => {
       await this.rollBack();
+      // One statement is a transaction by itself, and a take's first sound waits for each trip to the database.
+      if (statements.length === 1) return void (await this.database.query(...statements[0]!));
       await this.database.query('BEGIN IMMEDIATE');
       try {
         for (const statement of statements) await this.database.query(...statement);
