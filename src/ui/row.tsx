@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 import { type Glyph, Icon } from './icon';
 import { Text } from './text';
@@ -27,8 +27,13 @@ export interface RowProps extends Omit<TouchableProps, 'children' | 'style' | 't
 export function Row({ title, detail, value, icon, color, chevron, indicator, trailing, ...props }: RowProps) {
   const styles = useStyles();
   const stacked = useLargeText();
+  const id = useId();
+  // A browser has no hints, and the label would keep the rest from a screen reader.
+  const described = {
+    'aria-describedby': [detail && `${id}detail`, value && `${id}value`].filter(Boolean).join(' ') || undefined,
+  };
   const valueText = !!value && (
-    <Text color="quiet" tabular style={!stacked && styles.value}>
+    <Text id={`${id}value`} color="quiet" tabular style={!stacked && styles.value}>
       {value}
     </Text>
   );
@@ -40,7 +45,7 @@ export function Row({ title, detail, value, icon, color, chevron, indicator, tra
           {title}
         </Text>
         {!!detail && (
-          <Text variant="small" color="quiet">
+          <Text id={`${id}detail`} variant="small" color="quiet">
             {detail}
           </Text>
         )}
@@ -55,7 +60,13 @@ export function Row({ title, detail, value, icon, color, chevron, indicator, tra
   return (
     <View style={styles.row}>
       {props.onPress ? (
-        <Touchable aria-label={title} accessibilityHint={detail ?? value} style={styles.content} {...props}>
+        <Touchable
+          aria-label={title}
+          accessibilityHint={detail ?? value}
+          style={styles.content}
+          {...described}
+          {...props}
+        >
           {content}
         </Touchable>
       ) : (

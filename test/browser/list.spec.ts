@@ -36,6 +36,7 @@ test('search and the filters find dictations, alone and combined', async ({ app,
   await openOffice(app);
   await expectRows(page, ALL);
   await expect(row(page, MUELLER)).toContainText(/0:02.*12 O 345\/26 · Pleading.*\d{4}, \d\d:\d\d.*Urgent.*Court/);
+  await expect(row(page, SCHMIDT)).toContainText('Sent');
   await expectAccessible(page);
 
   await chip(page, 'Court').click();
@@ -85,8 +86,14 @@ test('search and the filters find dictations, alone and combined', async ({ app,
   await expectRows(page, [WEBER, REPORT]);
 });
 
-test('a swipe and the menu both duplicate and delete, and deleting asks first', async ({ app, page }) => {
+test('a swipe and the menu both send, duplicate and delete, and deleting asks first', async ({ app, page }) => {
   await openOffice(app);
+  await swipeRow(page, WEBER);
+  for (const send of [() => press(page, 'Send'), () => fromMenu(page, WEBER, 'Send')]) {
+    await send();
+    await expect(page.getByText('Send with one tap')).toBeVisible();
+    await press(page, 'Back');
+  }
   await swipeRow(page, WEBER);
   await press(page, 'Duplicate');
   await expect(rows(page).first()).toContainText(/Weber site visit \(2\)0:02.*LettersSurvey/);
@@ -174,6 +181,9 @@ test('several dictations are tagged and deleted at once, also thousands', async 
   await row(page, SCHMIDT).click();
   await expect(page.getByRole('heading', { name: '2 selected' })).toBeVisible();
   await expectAccessible(page);
+  await press(page, 'Send');
+  await expect(page.getByRole('heading', { name: 'Send 2 dictations' })).toBeVisible();
+  await press(page, 'Back');
   await press(page, 'Tags');
   const court = sheet(page).getByRole('checkbox', { name: 'Court' });
   await expect(court).toHaveAttribute('aria-checked', 'mixed');
@@ -195,6 +205,9 @@ test('several dictations are tagged and deleted at once, also thousands', async 
   await expectRows(page, ALL);
   await page.reload();
   await expect(button(page, 'Recently deleted')).toContainText('2,001');
+  await press(page, 'Recently deleted');
+  await press(page, 'Put all back');
+  await expect(page.getByText('2,001 dictations are back in the list.')).toBeVisible();
 });
 
 test('the list is worked by keyboard alone, beside the other screens of a wide window', async ({ app, page }) => {

@@ -66,14 +66,15 @@ export const DictationRow = memo(function DictationRow(props: DictationRowProps)
           {selecting && <CheckMark checked={ticked} />}
           <RowSummary dictation={dictation} />
         </Touchable>
-        {!selecting && <DeliveryStatus dictation={dictation} onOpen={(path) => !swiped && onOpen(path)} />}
         {!selecting && (
-          <IconButton
-            label={t.actionsFor(name)}
-            icon={EllipsisVertical}
-            style={styles.menu}
-            onPress={() => !swiped && openSheet('menu')}
-          />
+          <View style={styles.keys}>
+            <IconButton
+              label={t.actionsFor(name)}
+              icon={EllipsisVertical}
+              onPress={() => !swiped && openSheet('menu')}
+            />
+            <DeliveryStatus dictation={dictation} onOpen={(path) => !swiped && onOpen(path)} />
+          </View>
         )}
         {isUrgent(dictation) && <View style={styles.urgent} />}
         <View style={styles.rule} />
@@ -95,7 +96,8 @@ const useStyles = makeStyles((colors) => ({
     paddingRight: space.xs,
   },
   alone: { paddingRight: GUTTER },
-  menu: { marginRight: space.xs },
+  // One column, so that the durations of all rows stand under each other.
+  keys: { justifyContent: 'space-between', marginRight: space.xs, paddingTop: 1 },
   urgent: { position: 'absolute', left: 0, top: 0, bottom: 1, width: 6, backgroundColor: colors.signal },
   rule: { position: 'absolute', left: GUTTER, right: GUTTER, bottom: 0, height: 1, backgroundColor: colors.rule },
 }));

@@ -55,7 +55,7 @@ export function FilterBar({ filter, tags, offerUrgent, onChange, onSelect }: Fil
       </Line>
       <ScrollView
         horizontal={!wrapped}
-        style={wrapped && styles.twoAndAHalfLines}
+        style={wrapped && styles.threeLines}
         role="group"
         aria-label={t.filters}
         keyboardShouldPersistTaps="handled"
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   search: { paddingHorizontal: GUTTER },
   field: { flex: 1 },
   select: { alignSelf: 'stretch', width: TARGET + space.xs },
-  twoAndAHalfLines: { maxHeight: 2.5 * (TARGET + space.xs) },
+  threeLines: { maxHeight: 3 * TARGET + 2 * space.xs },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   chips: { paddingHorizontal: GUTTER, gap: space.xs },
 });
