@@ -1,7 +1,9 @@
+import path from 'node:path';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Device } from '../support/device';
 import { expectNoOrphans, filesIn, range, stamped, stampsOf } from '../support/stamps';
+import { backUpTo, importFile, restoreFile } from '../transfer/material';
 
 /** A dictation as plain arrays: each version is its frames' stamps, and a mark is the stamp that it stands on. */
 class Model {
@@ -103,6 +105,28 @@ const ACTIONS = {
     await device.engine.tags.set(editor.dictationId, model.tags);
   },
   rename: ({ device, editor }, { a }) => device.engine.dictations.rename(editor.dictationId, `Name ${a}`),
+  setDetails: ({ device, editor }, { a }) => device.engine.dictations.setDetails(editor.dictationId, { note: `${a}` }),
+  async continueInNewPart({ device, editor, model, models }) {
+    const { id } = await device.engine.dictations.continueInNewPart(editor.dictationId);
+    models.set(id, Object.assign(new Model(), { tags: model.tags }));
+  },
+  async exportAndImport({ device, editor, model, models }) {
+    if (model.audio.length === 0) return;
+    const { id } = await importFile(device, await device.export(editor, 'wav'));
+    const imported = new Model();
+    imported.edit(await stampsOf(device.engine, (await device.engine.histories.read(id)).soundOf()));
+    expect(imported.audio).toEqual(model.audio);
+    models.set(id, imported);
+  },
+  /** To a new device, and back over the library itself. */
+  async backUpAndRestore({ device, models }) {
+    const { file } = await backUpTo(device, path.join(device.folder, 'backup.zip'));
+    const other = await Device.open();
+    await restoreFile(other, file);
+    for (const [id, model] of models) await expectLikeModel(other, id, model, { allVersions: true });
+    await other.close();
+    expect(await restoreFile(device, file)).toMatchObject({ added: 0, copies: 0, present: models.size });
+  },
   async toggleDeleted({ device, editor, model }) {
     model.deleted = !model.deleted;
     await device.engine.dictations[model.deleted ? 'delete' : 'undelete']([editor.dictationId]);

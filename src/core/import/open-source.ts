@@ -7,12 +7,12 @@ import { ImportRefusal, refuseAs, type ImportSource } from './source';
 import { isWave } from './wave-header';
 import { openWave } from './wave-source';
 
-/** Formats that some platforms decode, in one piece. The sizes are about 20 minutes at each one's lower rates. */
+/** Formats that some platforms decode, in one piece. The sizes are 20 to 25 minutes at the rates usual for speech. */
 const WHOLE_FORMATS = [
-  { format: 'AMR', magic: /^#!AMR/, maxBytes: 2_000_000 },
+  { format: 'AMR', magic: /^#!AMR/, maxBytes: 1_000_000 },
   { format: 'WMA', magic: /^0&\xb2u/, maxBytes: 5_000_000 },
   { format: 'AIFF', magic: /^FORM[^]{4}AIF[FC]/, maxBytes: 20_000_000 },
-  { format: 'CAF', magic: /^caff/, maxBytes: 10_000_000 },
+  { format: 'CAF', magic: /^caff/, maxBytes: 5_000_000 },
   { format: 'AU', magic: /^\.snd/, maxBytes: 10_000_000 },
   { format: 'Wave64', magic: /^riff\./, maxBytes: 20_000_000 },
   { format: 'WavPack', magic: /^wvpk/, maxBytes: 10_000_000 },
