@@ -55,7 +55,7 @@ test('hold to talk records, pauses, rewinds and listens under one thumb', async 
   await expectState(page, 'Paused');
 });
 
-test('the whole job is done by keyboard alone', async ({ page }) => {
+test('the whole job is done by keyboard alone', async ({ app, page }) => {
   const { keyboard } = page;
   await exposeMicrophone(page);
   await page.goto('/');
@@ -113,7 +113,8 @@ test('the whole job is done by keyboard alone', async ({ page }) => {
   await expect(button(page, 'Undo')).toContainText('Restore');
   await expect(totalTime(page)).toHaveText(total);
   await keyboard.press('Control+Enter');
-  await expect(page.getByRole('heading', { name: /^Send/ })).toBeVisible();
+  const { name } = await app.download(() => tabTo(page.getByRole('button', { name: /MPEG-4 audio/ }).last()));
+  expect(name).toBe('r. mol, j-s+.m4a');
 });
 
 test('a foot pedal is given a key, and plays for as long as it is held', async ({ page }) => {

@@ -33,10 +33,10 @@ test('voice activation waits through ten silent seconds and keeps only the speec
   await expect(transportState(page)).toHaveText('Waiting for voice');
   await expect(page.getByTestId('clock-bar')).toHaveCSS('background-color', 'rgb(255, 212, 0)');
   await expect(totalTime(page)).toHaveText('0:00');
-  await expectAccessible(page);
   await expect(totalTime(page)).not.toHaveText('0:00', { timeout: 30_000 });
   await expect(transportState(page)).toHaveText('Recording');
   await expect(transportState(page)).toHaveText('Waiting for voice');
+  await expectAccessible(page);
   await stop(page);
   await expect(totalTime(page)).toHaveText(/0:0[23]/);
 });

@@ -11,7 +11,7 @@ import { attempt } from '../shared/attempt';
 import { useEngine } from '../shared/engine';
 import { startRecording, useSlidToRewind } from '../shared/start-recording';
 import { messages } from './messages';
-import { DiscFace, useDiscStyles } from './transport-keys';
+import { DiscFace, useTransportStyles } from './transport-keys';
 
 const SWITCH_TRAVEL = TARGET;
 
@@ -33,7 +33,7 @@ interface ThumbSwitchProps {
 /** Stands in for the Record key while "Hold to talk" is on. */
 export function ThumbSwitch({ editor, label, capturing, size }: ThumbSwitchProps) {
   const styles = useStyles();
-  const discStyles = useDiscStyles();
+  const discStyles = useTransportStyles();
   const t = useMessages(messages);
   const { clock } = useEngine().platform;
   const [travel, setTravel] = useState(0);

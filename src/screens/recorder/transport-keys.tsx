@@ -12,7 +12,7 @@ interface TransportKeyProps extends Omit<TouchableProps, 'children'> {
 }
 
 export function TransportKey({ label, caption, icon, active, ...props }: TransportKeyProps) {
-  const styles = useDiscStyles();
+  const styles = useTransportStyles();
   const tone = active ? 'inverse' : 'neutral';
   return (
     <Touchable tone={tone} aria-label={label} style={styles.key} {...props}>
@@ -32,7 +32,7 @@ interface RecordKeyProps {
 }
 
 export function RecordKey({ label, capturing, size, onPress }: RecordKeyProps) {
-  const styles = useDiscStyles();
+  const styles = useTransportStyles();
   return (
     <Touchable
       tone={capturing ? 'plain' : 'record'}
@@ -48,7 +48,7 @@ export function RecordKey({ label, capturing, size, onPress }: RecordKeyProps) {
 
 /** What stands on the red disc, or inside its ring. */
 export function DiscFace({ icon, words, hollow, size }: { icon: Glyph; words: string; hollow: boolean; size: number }) {
-  const styles = useDiscStyles();
+  const styles = useTransportStyles();
   const ink = hollow ? 'danger' : 'onRecord';
   return (
     <>
@@ -65,7 +65,7 @@ export function DiscFace({ icon, words, hollow, size }: { icon: Glyph; words: st
   );
 }
 
-export const useDiscStyles = makeStyles((colors) => ({
+export const useTransportStyles = makeStyles((colors) => ({
   key: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   disc: { alignItems: 'center', justifyContent: 'center', gap: space.xs, borderRadius: 999 },
   ring: { borderWidth: 6, borderColor: colors.record },
