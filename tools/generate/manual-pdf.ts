@@ -20,6 +20,9 @@ const WIDTH = PAGE.width - MARGIN.left - MARGIN.right;
 const BODY = { size: 10.5, lineGap: 3.5 };
 const INDENT = 20;
 const BLOCK_GAP = 8;
+const CHAPTER_GAP = 26;
+/** A chapter begins on a page only if this much of it is left. */
+const CHAPTER_START = 200;
 
 /** The manual as a tagged PDF with a linked table of contents and bookmarks. */
 export function setManual(language: Language): Promise<Buffer> {
@@ -51,7 +54,8 @@ class Typesetter {
 
   set(): Promise<Buffer> {
     this.cover();
-    this.pdf.addPage();
+    // The table of contents is filled in last.
+    this.pdf.addPage().y = PAGE.height;
     const contents = this.pdf.struct('Sect');
     this.root.add(contents);
     const firstPages = chapters.map((chapter, index) => this.chapter(chapter, index + 1));
@@ -77,6 +81,7 @@ class Typesetter {
   private contents(section: PDFKit.PDFStructureElement, firstPages: number[]): void {
     const { pdf, language } = this;
     pdf.switchToPage(1);
+    pdf.y = MARGIN.top;
     this.title(this.t.contents, section);
     const top = pdf.y;
     const pitch = Math.min(40, (PAGE.height - MARGIN.bottom - top) / chapters.length);
@@ -100,7 +105,9 @@ class Typesetter {
   private chapter({ id, title, blocks }: Chapter, number: number): number {
     const { pdf } = this;
     const name = `${number}  ${title[this.language]}`;
-    pdf.addPage().addNamedDestination(id);
+    pdf.y += CHAPTER_GAP;
+    this.makeRoom(CHAPTER_START);
+    pdf.addNamedDestination(id, 'XYZ', 0, pdf.y - MARGIN.top, null);
     pdf.outline.addItem(name);
     const firstPage = pdf.bufferedPageRange().count;
     this.title(name);
@@ -111,7 +118,7 @@ class Typesetter {
   private title(text: string, parent = this.root): void {
     const { pdf } = this;
     pdf.font(HEAVY).fontSize(21).fillColor(colors.ink);
-    this.tag('H1', () => pdf.text(text, MARGIN.left, MARGIN.top), parent);
+    this.tag('H1', () => pdf.text(text, MARGIN.left), parent);
     this.decorate(() => pdf.rect(MARGIN.left, pdf.y + 6, WIDTH, 2.5).fill(colors.ink));
     pdf.y += 22;
   }
