@@ -47,8 +47,14 @@ export function Banner({ tone = 'info', title, message, actions = [], onDismiss 
         <Icon glyph={glyph} color={ink} size={20} />
       </View>
       <Column gap="xs" style={styles.words}>
-        {!!title && <Text variant="label">{title}</Text>}
-        <Text variant="small">{message}</Text>
+        {!!title && (
+          <Text variant="label" maxScale={1.5}>
+            {title}
+          </Text>
+        )}
+        <Text variant="small" maxScale={1.5}>
+          {message}
+        </Text>
         {actions.length > 0 && (
           <Line wrap gap="xs" style={styles.actions}>
             {actions.map(({ label, onPress }) => (
