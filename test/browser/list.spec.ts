@@ -170,7 +170,6 @@ test('job details suggest earlier values, save as they are typed and can be sear
   await field(page, 'Search').fill('gross copies');
   await expectRows(page, [WEBER]);
   await rows(page).click();
-  await press(page, 'More');
   await press(page, 'Job details');
   await expect(field(page, 'Note for the typist')).toHaveValue('Two copies\nto the client');
 });

@@ -38,7 +38,6 @@ test('each setting applies at once and outlives a restart', async ({ page }) => 
   await press(page, 'Back');
   await newDictation(page);
   await expect(page.getByRole('radio', { name: 'Overwrite' })).toBeChecked();
-  await press(page, 'More');
   await press(page, 'Job details');
   await expect(page.getByRole('textbox', { name: 'Author' })).toHaveValue('Dr. Öz');
   await expect(page.getByRole('radio', { name: 'Urgent' })).toBeChecked();

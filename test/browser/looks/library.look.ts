@@ -23,6 +23,17 @@ const LIST_STATES = {
     await press(page, 'Actions for Müller ./. Öz');
     await press(page, 'Job details');
   },
+  dates: (page) => press(page, 'Date'),
+  'unsaved-tag': async (page) => {
+    await press(page, `Actions for ${LONG.name}`);
+    await press(page, 'Tags');
+    await page.getByRole('textbox', { name: 'Find or add a tag' }).fill('e');
+    await press(page, 'Close');
+  },
+  delete: async (page) => {
+    await press(page, `Actions for ${LONG.name}`);
+    await press(page, 'Delete');
+  },
   'no-match': (page) => page.getByRole('textbox', { name: 'Search' }).fill('xyz'),
 };
 
