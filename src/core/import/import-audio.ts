@@ -7,6 +7,7 @@ import { versionTable } from '../editing/version';
 import { AppError } from '../errors';
 import { blankDictation, type Dictation } from '../library/dictation';
 import { fittedName } from '../library/names';
+import type { Quality } from '../library/settings';
 import { paceOf, type LongWork, type Pace } from '../pace';
 import type { Parts } from '../parts';
 import type { PickedFile } from '../ports/shell';
@@ -21,14 +22,15 @@ const STEP_SECONDS = 0.25;
 const FRAMES_BETWEEN_ROOM_CHECKS = 2048;
 
 /**
- * Makes a dictation of a file, as one take in the quality that is set. The take is opened
- * without an intent, so the launch after a kill throws it away.
+ * Makes a dictation of a file, as one take in the quality that is set. The take is opened without an intent, so
+ * the launch after a kill throws it away.
  */
 export async function importAudio(parts: Parts, picked: PickedFile, work: LongWork = {}): Promise<Dictation> {
   const { platform, store, library, settings } = parts;
+  const { quality, defaultDetails } = settings.values;
   const pace = paceOf(platform.clock, work);
   const dictation = blankDictation(platform.newId(), nameOf(picked), platform.clock.now());
-  const file = newTakeFile(platform.newId(), dictation.id, takeFormatOf(settings.values.quality), dictation.createdAt);
+  const file = newTakeFile(platform.newId(), dictation.id, takeFormatOf(quality), dictation.createdAt);
   // A demuxer may scan the whole file before the first sample.
   let fraction = 0;
   const read: PickedFile['read'] = (position, length) => pace(fraction).then(() => picked.read(position, length));
@@ -36,9 +38,9 @@ export async function importAudio(parts: Parts, picked: PickedFile, work: LongWo
     const source = await openSource({ ...picked, read }, platform.decoder);
     refuseIfPastLimits(source);
     await store.commit([openTake(file, null)]);
-    const take = await encode(parts, source, file, (done) => pace((fraction = done)));
+    const take = await encode(parts, source, file, quality, (done) => pace((fraction = done)));
     await pace(1);
-    await library.change(() => firstVersion({ ...dictation, details: settings.values.defaultDetails }, take));
+    await library.change(() => firstVersion({ ...dictation, details: defaultDetails }, take));
   } catch (error) {
     // What cannot be removed now goes at the next launch.
     await discardTakes(store, platform.files, [file.id]).catch(() => {});
@@ -56,14 +58,15 @@ function refuseIfPastLimits({ format, sampleRate, seconds }: ImportSource): void
 }
 
 async function encode(
-  { platform, settings, storage }: Parts,
+  { platform, storage }: Parts,
   source: ImportSource,
   file: TakeFile,
+  quality: Quality,
   pace: Pace,
 ): Promise<Take> {
   const { format, sampleRate, seconds } = source;
   const output = await platform.files.create(file.path);
-  const writer = new TakeWriter(file, settings.values.quality, async () => output, undefined, MAX_DICTATION_FRAMES + 1);
+  const writer = new TakeWriter(file, quality, async () => output, undefined, MAX_DICTATION_FRAMES + 1);
   const framer = new Framer((frame) => {
     if (writer.full) throw new ImportRefusal('too-long', format);
     writer.write(frame);

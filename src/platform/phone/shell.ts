@@ -8,9 +8,12 @@ import { fileAt, openFile } from './files';
 
 const outbox = () => new Directory(Paths.cache, 'shared');
 
-/** Android's receiver may read a shared file long after the sheet has closed, so copies stay until the next launch. */
+/**
+ * Android's receiver may read a shared file long after the sheet has closed, so copies stay until the next launch.
+ * The picker's copy of a file is left over only by a kill.
+ */
 export function clearSharedCopies(): void {
-  if (outbox().exists) outbox().delete();
+  for (const folder of [outbox(), new Directory(Paths.cache, 'DocumentPicker')]) if (folder.exists) folder.delete();
 }
 
 export async function namedCopy({ path, name }: NamedFile): Promise<File> {

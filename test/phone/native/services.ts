@@ -1,4 +1,4 @@
-import { copyFileSync, readFileSync } from 'node:fs';
+import { cpSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import appConfig from '../../../app.config';
@@ -77,8 +77,8 @@ export function installServices(app: AppProcess) {
   definePromised('ExpoDocumentPicker', {
     getDocumentAsync() {
       if (!phone.picks) return { canceled: true, assets: null };
-      const copy = join(phone.cache, crypto.randomUUID());
-      copyFileSync(phone.picks, copy);
+      const copy = join(phone.cache, 'DocumentPicker', crypto.randomUUID());
+      cpSync(phone.picks, copy);
       return { canceled: false, assets: [{ uri: pathToFileURL(copy).href, name: basename(phone.picks) }] };
     },
   });
