@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { openEngine, type Engine } from '@/core/engine';
 import { chooseLanguage, translate } from '@/i18n';
-import { holdWhileUploading } from './phone/background-time';
+import { holdWhileWorking } from './phone/background-time';
 import { followInputSetting } from './phone/inputs';
 import { followPlayback, followRecording } from './phone/lock-screen';
 import { notifyOfProblems } from './phone/notifications';
@@ -26,7 +26,7 @@ export const launchEngine = onceItSucceeds(async (): Promise<Engine> => {
   followPlayback(engine);
   followInputSetting(engine);
   notifyOfProblems(engine);
-  holdWhileUploading(engine);
+  holdWhileWorking(engine);
   wakeUps.follow(engine);
   offerQuickAction();
   engine.inBackground(Promise.resolve().then(clearSharedCopies));

@@ -1,5 +1,6 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
+import { createStore } from 'zustand/vanilla';
 import { isActive } from '@/core/delivery/queue/job';
 import type { Engine } from '@/core/engine';
 import { common, defineMessages, translate } from '@/i18n';
@@ -12,49 +13,60 @@ const messages = defineMessages({
 export const hasUploads = ({ deliveries }: Engine): boolean =>
   deliveries.state.getState().jobs.some((job) => job.needsNetwork && isActive(job));
 
+/** iOS may suspend the app as soon as the microphone closes. On Android the recording's service outlasts the save. */
+function hasWork(engine: Engine): boolean {
+  const isSaving = Platform.OS === 'ios' && engine.recorder.state.getState().status === 'saving';
+  return isSaving || (engine.deliveries.state.getState().busy && hasUploads(engine));
+}
+
 /**
- * Keeps the app running while it uploads. On Android this is a service with a headless task, which also keeps the
- * watchdogs' timers going. iOS grants about half a minute, after which the uploads stop at no cost.
+ * Keeps the app running while it uploads or saves. On Android this is a service with a headless task, which also keeps
+ * the watchdogs' timers going. iOS grants about half a minute, after which the uploads stop at no cost.
  */
-export function holdWhileUploading(engine: Engine): void {
-  const { deliveries } = engine;
-  const isUploading = () => deliveries.state.getState().busy && hasUploads(engine);
+export function holdWhileWorking(engine: Engine): void {
+  const { deliveries, recorder } = engine;
+  const working = createStore(() => false);
   let held = false;
 
+  const nextChange = () =>
+    new Promise<void>((resolve) => {
+      const unsubscribe = working.subscribe(() => resolve(unsubscribe()));
+    });
+
   // The library ends the service when this resolves. Ending it before its task has begun would crash the app.
-  async function untilUploaded(): Promise<void> {
-    while (isUploading()) {
-      await new Promise<void>((resolve) => {
-        const unsubscribe = deliveries.state.subscribe(() => resolve(unsubscribe()));
-      });
-    }
+  async function untilDone(): Promise<void> {
+    do {
+      if (working.getState()) await nextChange();
+      // Such as the notification of a failure.
+      await engine.backgroundDone();
+    } while (working.getState());
     held = false;
   }
 
   function hold(): void {
-    if (held || !isUploading()) return;
+    if (held || !working.getState()) return;
     held = true;
-    BackgroundService.start(untilUploaded, {
+    // Android may refuse it from the background. An upload then has the time of the wake-up that began it.
+    BackgroundService.start(untilDone, {
       taskName: 'uploads',
       taskTitle: translate(messages).sending,
       taskDesc: translate(common).appName,
       taskIcon: { name: NOTIFICATION_ICON, type: 'drawable' },
       foregroundServiceType: ['dataSync'],
-      // Android may refuse it from the background. The upload then has the time of the wake-up that began it.
     }).catch(() => (held = false));
   }
 
-  let wasUploading = false;
-  deliveries.state.subscribe(() => {
-    if (!wasUploading) hold();
-    wasUploading = isUploading();
-  });
+  const look = () => working.setState(hasWork(engine));
+  working.subscribe(hold);
+  deliveries.state.subscribe(look);
+  recorder.state.subscribe(look);
+  look();
+
   AppState.addEventListener('change', (state) => {
-    if (state === 'active') engine.inBackground(deliveries.runDue());
+    if (state === 'active') deliveries.runDue().catch(engine.notices.failed);
     hold();
   });
   BackgroundService.on('expiration', () => {
-    if (AppState.currentState !== 'active') engine.inBackground(deliveries.pause());
+    if (AppState.currentState !== 'active') deliveries.pause().catch(engine.notices.failed);
   });
-  hold();
 }

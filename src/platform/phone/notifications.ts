@@ -6,6 +6,8 @@ import { defineMessages, translate } from '@/i18n';
 export const NOTIFICATION_ICON = 'notification_icon';
 const CHANNEL = 'problems';
 
+type Problem = 'delivery' | 'take';
+
 /** Never a dictation's or a preset's name: these show on a locked screen. */
 const messages = defineMessages({
   channel: { en: 'Problems', de: 'Probleme' },
@@ -30,7 +32,7 @@ async function askOnce(): Promise<void> {
 }
 
 /** A later one of the same kind replaces it. Without the permission the system drops it. */
-async function show(kind: 'delivery' | 'take'): Promise<void> {
+async function show(kind: Problem): Promise<void> {
   const { AndroidImportance, scheduleNotificationAsync, setNotificationChannelAsync } = await library();
   const words = translate(messages);
   const isAndroid = Platform.OS === 'android';
@@ -44,9 +46,12 @@ async function show(kind: 'delivery' | 'take'): Promise<void> {
 }
 
 /** Tells of what goes wrong while the app is away. In front, its banners do. */
-export function notifyOfProblems({ deliveries, notices, recorder }: Engine): void {
+export function notifyOfProblems(engine: Engine): void {
+  const { deliveries, notices, recorder } = engine;
   const isInFront = () => AppState.currentState === 'active';
-  const tell = (kind: 'delivery' | 'take') => void (isInFront() || show(kind).catch(() => {}));
+  function tell(kind: Problem): void {
+    if (!isInFront()) engine.inBackground(show(kind).catch(() => {}));
+  }
   deliveries.onFailed(() => tell('delivery'));
   notices.state.subscribe((now, before) => {
     const added = now.notices.filter((notice) => !before.notices.includes(notice));

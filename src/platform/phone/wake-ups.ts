@@ -51,6 +51,8 @@ export class WakeUps {
     // A failure here shows when the user next opens the app.
     const engine = await this.launch().catch(() => null);
     await engine?.deliveries.runDue().catch(engine.notices.failed);
+    // Such as the notification of a failure.
+    await engine?.backgroundDone();
     BackgroundFetch.finish(taskId);
     this.running--;
     if (engine) this.schedule(engine);

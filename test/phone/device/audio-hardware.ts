@@ -44,7 +44,11 @@ export class AudioHardware {
   /** From now on the microphone hears `sound` at the clock's own pace. */
   keepHearing(sound: Sound) {
     let last = this.phone.now();
-    this.phone.on('tick', () => this.hear(-(last - (last = this.phone.now())) / 1000, sound));
+    this.phone.on('tick', () => {
+      const now = this.phone.now();
+      this.hear((now - last) / 1000, sound);
+      last = now;
+    });
   }
 
   setCall(inCall: boolean) {

@@ -60,7 +60,9 @@ export function createContext(app: AppProcess, events: AudioEvents, sampleRate: 
     ...app.promised({ resume: () => setRunning(true), suspend: () => setRunning(false) }),
   };
   phone.follow(app, 'tick', () => {
-    const seconds = -(lastTick - (lastTick = phone.now())) / 1000;
+    const now = phone.now();
+    const seconds = (now - lastTick) / 1000;
+    lastTick = now;
     audio.playing = false;
     if (!running) return;
     context.currentTime += seconds;
