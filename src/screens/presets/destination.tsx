@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { useMessages } from '@/i18n';
 import { Banner } from '@/ui';
 import { Verbatim } from '../queue/host-key';
@@ -36,6 +37,7 @@ export function Destination({ editor }: { editor: PresetEditor }) {
         <>
           {targetType === 'ftp' && <Banner tone="warning" title={t.unencrypted} message={t.unencryptedDetail} />}
           {targetType === 'email' && !platform.mail.attaches && <Banner message={t.mailInBrowser} />}
+          {targetType === 'webdav' && Platform.OS === 'web' && <Banner message={t.webDavInBrowser} />}
           {editor.fields.map((name) => (
             <TargetField key={`${targetType} ${name}`} editor={editor} name={name} />
           ))}

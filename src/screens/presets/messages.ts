@@ -35,6 +35,10 @@ export const messages = defineMessages({
     en: 'A browser cannot attach files. It opens the mail and downloads the file, and you attach it.',
     de: 'Ein Browser kann nichts anhängen. Er öffnet die E-Mail und lädt die Datei herunter; Sie fügen sie dann bei.',
   },
+  webDavInBrowser: {
+    en: 'A browser reaches a WebDAV server only if its operator has allowed this page (CORS). Otherwise it counts as not reachable. The phone app needs no such permission.',
+    de: 'Ein Browser erreicht einen WebDAV-Server nur, wenn dessen Betreiber diese Seite freigegeben hat (CORS). Sonst gilt er als nicht erreichbar. Die Telefon-App braucht keine Freigabe.',
+  },
 
   file: { en: 'File', de: 'Datei' },
   format: { en: 'Format', de: 'Format' },

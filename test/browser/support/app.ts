@@ -20,6 +20,7 @@ export class App {
   /** Uncaught errors and breaches of the content policy. A test fails if any are left at its end. */
   readonly errors: string[] = [];
   private readonly folder = mkdtempSync(join(tmpdir(), 'dictation-browser-'));
+  readonly profile = join(this.folder, 'profile');
   private readonly microphoneFile = join(this.folder, 'microphone.wav');
   private downloads = 0;
 
@@ -36,7 +37,7 @@ export class App {
 
   /** Starts the browser on a blank page. */
   async launch() {
-    this.context = await chromium.launchPersistentContext(join(this.folder, 'profile'), {
+    this.context = await chromium.launchPersistentContext(this.profile, {
       ...this.options,
       baseURL: this.url,
       executablePath: findProgram('chromium'),

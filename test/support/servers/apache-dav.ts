@@ -4,10 +4,23 @@ import { join } from 'node:path';
 import { makeCertificate } from './certificate';
 import { startFileServer } from './file-server';
 
-const MODULES = 'mpm_event authn_core authn_file authz_core authz_user auth_basic alias dav dav_fs ssl'.split(' ');
+const MODULES = 'mpm_event authn_core authn_file authz_core authz_user auth_basic alias headers dav dav_fs ssl'.split(
+  ' ',
+);
+
+/** What a browser needs before it lets a page of this origin use the server. */
+const corsFor = (origin: string) => `
+  Header always set Access-Control-Allow-Origin ${origin}
+  Header always set Access-Control-Allow-Methods "PROPFIND, MKCOL, PUT, MOVE, DELETE, GET, HEAD"
+  Header always set Access-Control-Allow-Headers "Authorization, Content-Type, Depth, Destination, Overwrite"
+  <If "%{REQUEST_METHOD} == 'OPTIONS'">
+    Require all granted
+    Redirect 204
+  </If>
+`;
 
 /** Apache's mod_dav over HTTPS, with the account's home at `/dav`. Its folder `read-only` takes no files. */
-export async function startApacheDav() {
+export async function startApacheDav({ allowOrigin = '' } = {}) {
   let certificate = '';
   const server = await startFileServer('apache2-bin', async ({ programs, folder, port, username, password }) => {
     const { cert, key } = makeCertificate(folder);
@@ -38,6 +51,7 @@ export async function startApacheDav() {
         AuthzSendForbiddenOnFailure on
         Require method PROPFIND
       </Location>
+      ${allowOrigin && corsFor(allowOrigin)}
     `;
     await writeFile(join(folder, 'config'), config);
     await writeFile(

@@ -1,0 +1,137 @@
+import { startApacheDav } from '../support/servers/apache-dav';
+import { startBucketBackend } from '../support/servers/bucket-backend';
+import { expectAccessible } from './support/accessibility';
+import {
+  addPreset,
+  choose,
+  expectTestToSay,
+  field,
+  fill,
+  jobs,
+  openQueueFrom,
+  rowOf,
+  savePreset,
+  shown,
+  startPreset,
+  swipeSend,
+} from './support/delivery';
+import { expect, test } from './support/fixtures';
+import { OFFICE, openOffice } from './support/office';
+import { button, press } from './support/screens';
+
+const TWO = ['Letter', 'Memo'].map((name) => ({ name, daysAgo: 0 })) as typeof OFFICE;
+
+test('the editor names each problem beside its field, and loses nothing without a question', async ({ page }) => {
+  await page.goto('/presets');
+  await expectAccessible(page);
+  await press(page, 'Add a preset');
+  await press(page, 'Save');
+  await expect(field(page, 'Name')).toBeFocused();
+  await expect(shown(page, 'Fill in this field.')).toHaveCount(4);
+  await fill(page, { Name: 'Office', Server: 'ftps://localhost', Port: '70000', 'File name': '{nmae}' });
+  await field(page, 'File name').blur();
+  await expect(field(page, 'Server')).toHaveAccessibleDescription(/another kind of destination/);
+  await expect(field(page, 'Port')).toHaveAccessibleDescription(/from 1 to 65535/);
+  await expect(field(page, 'File name')).toHaveAccessibleDescription(/unknown/);
+
+  await press(page, 'Destination');
+  await expect(page.getByRole('radio')).toHaveCount(8);
+  await expect(page.getByRole('radio').first()).toHaveAccessibleName('SFTP');
+  await page.getByRole('radio', { name: 'iCloud Drive' }).click();
+  await expect(shown(page, 'only in the app on an iPhone or iPad')).toBeVisible();
+  await choose(page, 'Destination', 'E-mail');
+  await fill(page, { 'File name': '{name}' });
+
+  await press(page, 'Back');
+  await press(page, 'Cancel');
+  await expect(field(page, 'Name')).toHaveValue('Office');
+  await page.goBack();
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+  await press(page, 'Office');
+  await fill(page, { Name: 'Another name' });
+  await press(page, 'Back');
+  await press(page, 'Discard');
+  await press(page, 'Office');
+  await press(page, 'Delete preset');
+  await press(page, 'Delete');
+  await expect(shown(page, 'No presets yet.')).toBeVisible();
+});
+
+test('a selection goes to the bucket’s server, and a bucket without an address stays here', async ({ app, page }) => {
+  const backend = await startBucketBackend();
+  try {
+    await openOffice(app, TWO);
+    await startPreset(page, 'Cloud Bucket', {
+      Address: backend.url,
+      Bucket: 'office',
+      'Access token': backend.readToken,
+    });
+    await expectTestToSay(page, 'No permission');
+    await fill(page, { 'Access token': backend.writeToken });
+    await savePreset(page);
+    await addPreset(page, 'Cloud Bucket', { Name: 'Archive', Bucket: 'archive' });
+
+    await press(page, 'Select dictations');
+    for (const { name } of TWO) await rowOf(page, name).getByRole('checkbox').click();
+    await press(page, 'Send');
+    await press(page, 'Send to Office');
+    for (const { name } of TWO) await expect(rowOf(page, name)).toContainText('Sent');
+    expect(Object.keys(await backend.files()).sort()).toEqual(['Letter.m4a', 'Memo.m4a']);
+
+    await press(page, 'Actions for Memo');
+    await press(page, 'Send…');
+    await press(page, 'Archive');
+    await expect(jobs(page)).toContainText('Saved on this device');
+    await press(page, 'Done');
+    await expect(rowOf(page, 'Memo')).toContainText('Saved on this device');
+  } finally {
+    await backend.stop();
+  }
+});
+
+test('without a preset a swipe explains itself, and a mail is never called sent', async ({ app, page }) => {
+  // The link would start the machine's own mail program.
+  await page.addInitScript(() => {
+    const { click } = HTMLElement.prototype;
+    HTMLAnchorElement.prototype.click = function () {
+      if (this.protocol === 'mailto:') document.documentElement.dataset.mail = decodeURIComponent(this.href);
+      else click.call(this);
+    };
+  });
+  await openOffice(app, TWO.slice(0, 1));
+  await swipeSend(page, 'Letter');
+  await expect(shown(page, 'Send with one tap')).toBeVisible();
+  await press(page, 'Add a preset');
+  await choose(page, 'Destination', 'E-mail');
+  await fill(page, { Name: 'Office', Recipients: 'anna@example.org; ben@example.org', Subject: 'Dictation {name}' });
+  await expect(button(page, 'Test connection')).toHaveCount(0);
+  await press(page, 'Save');
+  expect((await app.download(() => press(page, 'Send to Office'))).name).toBe('Letter.m4a');
+  const mail = 'mailto:anna@example.org,ben@example.org?subject=Dictation Letter';
+  await expect(page.locator('html')).toHaveAttribute('data-mail', mail);
+  await press(page, 'Done');
+  await expect(rowOf(page, 'Letter')).toContainText('Handed to the mail app');
+  await openQueueFrom(page, 'Letter');
+  await expect(jobs(page)).toContainText(/Handed to the mail app.*attach it to the mail/);
+});
+
+test.describe(() => {
+  test.use({ contextOptions: { ignoreHTTPSErrors: true } });
+
+  test('WebDAV takes a dictation over HTTPS', async ({ app, page }) => {
+    const dav = await startApacheDav({ allowOrigin: new URL(app.url).origin });
+    try {
+      await openOffice(app, TWO.slice(0, 1));
+      const login = { 'User name': dav.username, Password: dav.password };
+      await startPreset(page, 'WebDAV', { Address: `https://127.0.0.1:${dav.port}/dav`, ...login, Folder: 'in' });
+      await expect(shown(page, 'CORS')).toBeVisible();
+      await expectTestToSay(page, 'The connection works');
+      await savePreset(page);
+      await swipeSend(page, 'Letter');
+      await expect(rowOf(page, 'Letter')).toContainText('Sent');
+      expect(Object.keys(await dav.files('in'))).toEqual(['Letter.m4a']);
+    } finally {
+      await dav.stop();
+    }
+  });
+});

@@ -1,0 +1,54 @@
+import { startOpenSsh } from '../../support/servers/openssh';
+import { contactSheet } from '../support/contact-sheet';
+import { addPreset, choose, expectTestToSay, fill, jobs, loginFor, rowOf } from '../support/delivery';
+import { expect, test } from '../support/fixtures';
+import { openOffice } from '../support/office';
+import { button, press } from '../support/screens';
+
+test('delivery', async ({ app, page }) => {
+  const ssh = await startOpenSsh();
+  const openSendSheet = async (name: string) => {
+    await page.goto('/');
+    await rowOf(page, name).getByRole('button').first().click();
+    await press(page, 'Send');
+    await expect(page).toHaveURL(/send$/);
+  };
+  try {
+    await openOffice(app);
+    await openSendSheet('Müller');
+    await contactSheet(page, 'send-empty', page.url());
+    await page.goto('/');
+    await addPreset(page, 'SFTP', { ...loginFor(ssh), Folder: 'Diktate/Eingang' });
+    await addPreset(page, 'SFTP', { ...loginFor(ssh), Name: 'Schreibdienst Hoffmann & Partner', Password: 'wrong' });
+    await addPreset(page, 'Cloud Bucket', { Name: 'Archive', Bucket: 'archive' });
+    for (const [name, preset, outcome] of [
+      ['Letter to', 'Archive', 'Saved'],
+      ['Weber', 'Office', 'Sent'],
+      ['Müller', 'Schreibdienst Hoffmann & Partner', 'Failed'],
+    ]) {
+      await openSendSheet(name);
+      await press(page, preset);
+      await expect(jobs(page)).toContainText(outcome);
+    }
+    await openSendSheet('Weber');
+    await contactSheet(page, 'send', page.url());
+    await contactSheet(page, 'delivery-status', '/');
+    await contactSheet(page, 'queue', '/queue');
+    await contactSheet(page, 'presets', '/presets');
+    await contactSheet(page, 'preset-new', '/presets/new', async () => {
+      await press(page, 'Save');
+    });
+    await contactSheet(page, 'preset-targets', '/presets/new', () => press(page, 'Destination'));
+    await contactSheet(page, 'preset-tested', '/presets', async () => {
+      await press(page, 'Office');
+      await expectTestToSay(page, 'The connection works');
+      await button(page, 'Insert Seconds').scrollIntoViewIfNeeded();
+    });
+    await contactSheet(page, 'preset-cloud', '/presets/new', async () => {
+      await fill(page, { Name: 'Cloud' });
+      await choose(page, 'Destination', 'OneDrive');
+    });
+  } finally {
+    await ssh.stop();
+  }
+});
