@@ -36,7 +36,7 @@ export const messages = defineMessages({
     de: 'Groß, für Schreibprogramme, die dieses Format verlangen',
   },
 
-  deleteTitle: { en: (name: string) => `Delete “${name}”?`, de: (name: string) => `„${name}“ löschen?` },
+  deleteTitle: { en: (name: string) => `Delete “${name}”?`, de: (name: string) => `Löschen: „${name}“?` },
   deleteSeveral: {
     en: (count: number) => plural(count, 'Delete # dictation?', 'Delete # dictations?'),
     de: (count: number) => plural(count, '# Diktat löschen?', '# Diktate löschen?'),
