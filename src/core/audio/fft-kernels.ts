@@ -1,4 +1,4 @@
-// Written by `npm run generate:fft`. Change tools/fft-kernels/ instead.
+// Written by `npm run generate:dsp`. Change tools/dsp-kernels/ instead.
 
 // prettier-ignore
 export function dft16(re: Float32Array, im: Float32Array, at: number, step: number, toRe: Float32Array, toIm: Float32Array, to: number, toStep: number): void {

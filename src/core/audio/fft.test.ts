@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { KERNEL_FILES } from '../../../tools/fft-kernels/source';
+import { KERNEL_FILES } from '../../../tools/dsp-kernels/files';
 import { Fft } from './fft';
 
 test.each([512, 1024])('%i points agree with the definition, and come back', (size) => {

@@ -3,7 +3,7 @@ import { dft16, dft32 } from './fft-kernels';
 export const ROWS = 32;
 
 /**
- * A complex FFT laid out for an interpreter, where an array access costs as much as eight multiplications: it passes
+ * A complex FFT laid out for an interpreter, where an array access costs as much as four multiplications: it passes
  * over the data only twice, with kernels that keep a whole column or row of it in variables.
  */
 export class Fft {

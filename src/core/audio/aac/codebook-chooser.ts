@@ -6,7 +6,7 @@ const SECTION_BITS = 9;
 const QUAD_BASE = 3;
 const PAIR_BASE = ESCAPE + 1;
 /** A band is tried with the first book that can hold it, and with this many from there. */
-const CANDIDATES = 6;
+const CANDIDATES = 4;
 
 /** The bits that a group of magnitudes takes. A signed book's cost hardly depends on the signs. */
 function groupBits(book: number, magnitudes: number[]): number {

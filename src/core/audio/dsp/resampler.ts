@@ -1,6 +1,7 @@
 import { AppError } from '../../errors';
 import { SAMPLE_RATE } from '../grid';
-import { designKernel, TAP_GROUP, type Kernel, type Taps } from './resampler-kernel';
+import { designKernel, TAP_GROUP, type Kernel } from './resampler-kernel';
+import { applyTaps } from './resampler-taps';
 import type { SampleSink, Stage } from './stage';
 
 export const MIN_RATE = 1000;
@@ -25,7 +26,8 @@ export class Resampler implements Stage {
     }
     const rate = Math.round(inputRate);
     this.kernel = rate === SAMPLE_RATE ? null : designKernel(rate);
-    this.input = new Float32Array(BLOCK + (this.kernel?.taps ?? 0));
+    // The taps read up to a group of samples past those that they use.
+    this.input = new Float32Array(BLOCK + (this.kernel?.taps ?? 0) + TAP_GROUP);
     this.output = new Float32Array(Math.ceil((this.input.length * SAMPLE_RATE) / rate) + 1);
   }
 
@@ -67,34 +69,5 @@ export class Resampler implements Stage {
     this.filled -= used;
     this.phase = phase + count * down - used * up;
     this.sink(output);
-  }
-}
-
-/**
- * Twelve taps with their samples in variables: on an interpreter, moving one costs far less than reading it again.
- * The phases repeat, so an early and a late part of the block are filtered side by side and share each row.
- */
-// prettier-ignore
-function applyTaps(
-  kernel: Kernel, rows: Taps[], firstPhase: number, input: Float32Array, output: Float32Array, add: boolean,
-): void {
-  const up = +kernel.up, down = +kernel.down, count = +output.length;
-  const rowsPerPhase = (rows.length - 1) / up;
-  const periods = +Math.floor(count / up / 2), earlyCount = periods * up, lead = periods * down;
-  let a = 0, b = 0, c = 0, d = 0, e = 0, f = 0, g = 0, h = 0, i = 0, j = 0, k = 0, l = 0;
-  let m = 0, n = 0, o = 0, p = 0, q = 0, r = 0, s = 0, t = 0, u = 0, v = 0, w = 0, x = 0;
-  let phase = +firstPhase + (+TAP_GROUP - 1) * up;
-  for (let from = 0, early = 0, late = earlyCount; late < count; from++, phase -= up) {
-    a = b; b = c; c = d; d = e; e = f; f = g; g = h; h = i; i = j; j = k; k = l; l = +input[from + lead]!;
-    m = n; n = o; o = p; p = q; q = r; r = s; s = t; t = u; u = v; v = w; w = x; x = +input[from]!;
-    for (; phase < up && late < count; early++, late++, phase += down) {
-      const { t0, t1, t2, t3, t4, t5, t6, t7, t8, t9, t10, t11 } =
-        rows[rowsPerPhase === 1 ? phase : Math.round(phase * rowsPerPhase)]!;
-      let sum = a * t0 + b * t1 + c * t2 + d * t3 + e * t4 + f * t5 + g * t6 + h * t7 + i * t8 + j * t9 + k * t10 + l * t11;
-      output[late] = add ? output[late]! + sum : sum;
-      if (early >= earlyCount) continue;
-      sum = m * t0 + n * t1 + o * t2 + p * t3 + q * t4 + r * t5 + s * t6 + t * t7 + u * t8 + v * t9 + w * t10 + x * t11;
-      output[early] = add ? output[early]! + sum : sum;
-    }
   }
 }

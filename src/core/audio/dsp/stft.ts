@@ -12,21 +12,20 @@ export interface Spectrum {
 
 export const createSpectrum = (bins = HOP): Spectrum => ({ re: new Float32Array(bins), im: new Float32Array(bins) });
 
-/** From one bin's twiddle to the next. Turning it costs less than reading it from a table. */
-const STEP_COS = Math.cos(Math.PI / HOP);
-const STEP_SIN = -Math.sin(Math.PI / HOP);
-
 /** The short-time Fourier transform with a sine window. Even and odd samples share one complex FFT of half the size. */
 export class Stft {
   private readonly fft = new WindowedFft();
+  private readonly cosines = new Float32Array(HOP / 2 + 1).map((_, k) => Math.cos((Math.PI * k) / HOP));
+  private readonly sines = new Float32Array(HOP / 2 + 1).map((_, k) => -Math.sin((Math.PI * k) / HOP));
 
   /** Transforms WINDOW samples. */
   // prettier-ignore
   analyse(samples: Float32Array, { re, im }: Spectrum): void {
     this.fft.forward(samples, re, im);
     re[0] = im[0] = 0;
-    const stepCos = +STEP_COS, stepSin = +STEP_SIN;
-    for (let k = 1, m = +HOP - 1, cos = stepCos, sin = stepSin; k <= m; k++, m--) {
+    const { cosines, sines } = this;
+    for (let k = 1, m = +HOP - 1; k <= m; k++, m--) {
+      const cos = cosines[k]!, sin = sines[k]!;
       const kRe = +re[k]!, kIm = +im[k]!, mRe = +re[m]!, mIm = +im[m]!;
       const evenRe = kRe + mRe, evenIm = kIm - mIm, oddRe = kIm + mIm, oddIm = mRe - kRe;
       const turnedRe = oddRe * cos - oddIm * sin, turnedIm = oddRe * sin + oddIm * cos;
@@ -34,8 +33,6 @@ export class Stft {
       im[k] = evenIm + turnedIm;
       re[m] = evenRe - turnedRe;
       im[m] = turnedIm - evenIm;
-      const nextCos = cos * stepCos - sin * stepSin;
-      sin = sin * stepCos + cos * stepSin; cos = nextCos;
     }
   }
 
@@ -45,8 +42,10 @@ export class Stft {
    */
   // prettier-ignore
   synthesise({ re, im }: Spectrum, gains: Float32Array, overlap: Float32Array, output: Float32Array): void {
-    const stepCos = +STEP_COS, stepSin = +STEP_SIN, scale = 1 / (4 * +HOP);
-    for (let k = 1, m = +HOP - 1, cos = stepCos, sin = stepSin; k <= m; k++, m--) {
+    const { cosines, sines } = this;
+    const scale = 1 / (4 * +HOP);
+    for (let k = 1, m = +HOP - 1; k <= m; k++, m--) {
+      const cos = cosines[k]!, sin = sines[k]!;
       const kGain = gains[k]! * scale, mGain = gains[m]! * scale;
       const kRe = re[k]! * kGain, kIm = im[k]! * kGain, mRe = re[m]! * mGain, mIm = im[m]! * mGain;
       const evenRe = kRe + mRe, evenIm = kIm - mIm, turnedRe = kRe - mRe, turnedIm = kIm + mIm;
@@ -55,8 +54,6 @@ export class Stft {
       im[k] = evenIm + oddRe;
       re[m] = evenRe + oddIm;
       im[m] = oddRe - evenIm;
-      const nextCos = cos * stepCos - sin * stepSin;
-      sin = sin * stepCos + cos * stepSin; cos = nextCos;
     }
     this.fft.inverse(re, im, overlap, output);
   }

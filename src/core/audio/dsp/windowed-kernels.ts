@@ -1,4 +1,4 @@
-// Written by `npm run generate:fft`. Change tools/fft-kernels/ instead.
+// Written by `npm run generate:dsp`. Change tools/dsp-kernels/ instead.
 
 // prettier-ignore
 export function dftWindowed(samples: Float32Array, window: Float64Array, at: number, toRe: Float32Array, toIm: Float32Array, to: number, toStep: number, cos: number, sin: number): void {

@@ -1,4 +1,4 @@
-import { Kernel, type Complex } from './kernel';
+import { Kernel, type Complex } from './split-radix';
 
 // A unary plus tells Hermes that a value is a number, which makes all arithmetic on it cheaper.
 
@@ -76,29 +76,23 @@ function dft(
   return `\n// prettier-ignore\nexport function ${name}(${parameters.join(', ')}): void {\n${lines}}\n`;
 }
 
-const NOTE = '// Written by `npm run generate:fft`. Change tools/fft-kernels/ instead.\n';
+export const PLAIN_KERNELS =
+  dft('dft16', 16, [...FROM, ...TO], loadPlain, storePlain) +
+  dft('dft32', 32, [...FROM, ...TO, ...ANGLE], loadPlain, storeEither);
 
-/** The text of each generated file, by its path. */
-export const KERNEL_FILES = {
-  'src/core/audio/fft-kernels.ts':
-    NOTE +
-    dft('dft16', 16, [...FROM, ...TO], loadPlain, storePlain) +
-    dft('dft32', 32, [...FROM, ...TO, ...ANGLE], loadPlain, storeEither),
-  'src/core/audio/dsp/windowed-kernels.ts':
-    NOTE +
-    dft(
-      'dftWindowed',
-      32,
-      [...arrays('samples'), WINDOW, ...numbers('at'), ...TO, ...ANGLE],
-      loadWindowed,
-      storeTurned,
-      windowFrom('at'),
-    ) +
-    dft(
-      'dftOverlapped',
-      32,
-      [...FROM, WINDOW, ...arrays('overlap', 'output'), ...numbers('to')],
-      loadPlain,
-      storeOverlapped,
-    ),
-};
+export const WINDOWED_KERNELS =
+  dft(
+    'dftWindowed',
+    32,
+    [...arrays('samples'), WINDOW, ...numbers('at'), ...TO, ...ANGLE],
+    loadWindowed,
+    storeTurned,
+    windowFrom('at'),
+  ) +
+  dft(
+    'dftOverlapped',
+    32,
+    [...FROM, WINDOW, ...arrays('overlap', 'output'), ...numbers('to')],
+    loadPlain,
+    storeOverlapped,
+  );
