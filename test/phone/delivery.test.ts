@@ -3,6 +3,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { startBucketBackend } from '../support/servers/bucket-backend';
+import { CLIENT_ID } from '../support/servers/cloud-provider';
+import { startDropbox } from '../support/servers/dropbox';
+import { startGraph } from '../support/servers/graph';
 import { startOpenSsh } from '../support/servers/openssh';
 import { startVsftpd } from '../support/servers/vsftpd';
 import { PLATFORMS, type Os } from './device/bundle';
@@ -132,6 +135,19 @@ describe.each(PLATFORMS)('on %s', (os) => {
     await phone.open();
     await showsStatus(phone, 'Sent');
     expect(Object.keys(await backend.files())).toEqual([expect.stringMatching(/^Müller.*\.m4a$/)]);
+  });
+
+  test.each([
+    ['Dropbox', startDropbox],
+    ['OneDrive', startGraph],
+  ])('after a sign-in, a dictation goes to a stand-in for %s', async (name, start) => {
+    const provider = await start();
+    onTestFinished(provider.stop);
+    const phone = await openPhone(os, (phone) => (phone.provider = provider.url));
+    await prepareToSend(phone, name, { 'Client ID': CLIENT_ID, Folder: 'In' });
+    await swipeSend(phone);
+    await showsStatus(phone, 'Sent');
+    expect(Object.keys(await provider.files('In'))).toEqual([expect.stringMatching(/^Müller.*\.m4a$/)]);
   });
 
   test('a mail counts as sent only where the system knows', async () => {

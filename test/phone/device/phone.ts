@@ -33,6 +33,8 @@ export class Phone extends EventEmitter {
   freeBytes = 10e9;
   battery = 0.8;
   online = true;
+  /** The server on loopback that answers for every host on the internet. */
+  provider: string | null = null;
   /** What the user says when the system asks, and what they have said so far. */
   readonly answers = { microphone: true, notifications: true, identity: true };
   readonly granted: { microphone?: boolean; notifications?: boolean } = {};

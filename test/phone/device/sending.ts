@@ -34,6 +34,10 @@ export async function prepareToSend(
     await screen.press('Format');
     await screen.press(format, 'radio');
   }
+  if (fields['Client ID']) {
+    await screen.press('Sign in');
+    await screen.sees('Signed in');
+  }
   await screen.press('Save');
   await screen.find('button', 'Add a preset');
   await screen.press('Back');

@@ -65,7 +65,4 @@ export function installDelivery(app: AppProcess) {
       }),
     };
   }
-
-  for (const name of ['ExpoWebBrowser', 'ExpoCrypto', 'ExpoApplication']) defineExpoModule(app, name);
-  defineExpoModule(app, 'ExpoCryptoAES', { EncryptionKey: class {}, SealedData: class {} });
 }

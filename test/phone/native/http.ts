@@ -4,9 +4,11 @@ import type { AppProcess } from '../device/app-process';
 import { codedError, defineExpoModule, SharedObject } from './expo';
 
 /** Only the tests' own servers can be reached. */
-async function send({ phone }: AppProcess, url: string, request: RequestInit) {
-  if (!phone.online || new URL(url).hostname !== '127.0.0.1') throw codedError('ERR_NETWORK', 'No route to the host');
-  const response = await fetch(url, request);
+export async function send({ phone }: AppProcess, url: string, request: RequestInit) {
+  const { hostname, pathname, search } = new URL(url);
+  const origin = hostname === '127.0.0.1' ? new URL(url).origin : phone.provider;
+  if (!phone.online || !origin) throw codedError('ERR_NETWORK', 'No route to the host');
+  const response = await fetch(origin + pathname + search, request);
   return { response, body: await response.arrayBuffer() };
 }
 

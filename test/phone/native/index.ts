@@ -11,6 +11,7 @@ import { installFetch } from './http';
 import { installNotifications } from './notifications';
 import { installReactNative } from './react-native';
 import { installServices } from './services';
+import { installSignIn } from './sign-in';
 import { installSqlite } from './sqlite';
 
 const INSTALLERS = [
@@ -25,6 +26,7 @@ const INSTALLERS = [
   installAudio,
   installCrypto,
   installDelivery,
+  installSignIn,
   installBackground,
   installNotifications,
 ];
