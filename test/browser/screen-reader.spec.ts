@@ -15,5 +15,5 @@ test('record, stop and send work by name and keyboard alone, and nothing is anno
   await expect(transportState(page)).toHaveText('Total');
   await expect(page.locator(SPEAKING)).not.toHaveCount(0);
   await button(page, 'Send').press('Enter');
-  await expect(page.getByRole('heading', { name: /^Send/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Send', exact: true })).toBeVisible();
 });
