@@ -79,6 +79,7 @@ export class Recorder {
       if (storage.state.getState().room === 'full' && (await storage.checkRoom()) === 'full') {
         throw new AppError('storage-full', 'Less than 10 MB are free');
       }
+      session.writer.prepare();
       const microphone = await platform.microphone.open({
         onSamples: (samples, sampleRate) => this.onSamples(session, samples, sampleRate),
         onInterrupted: () => void this.finish(session, 'interrupted'),
@@ -181,7 +182,7 @@ export class Recorder {
         return salvageTake(platform.files, writer.file);
       });
       if (take) await save(take);
-      else if (failure) await discardTakes(store, platform.files, [writer.file.id]).catch(() => recovery.owe());
+      else await discardTakes(store, platform.files, [writer.file.id]).catch(() => recovery.owe());
       if (failure) notices.post({ kind: 'take-cut-short', dictationId, error: failure });
       else if (reason) notices.post({ kind: 'take-ended', dictationId, reason });
     } catch (error) {

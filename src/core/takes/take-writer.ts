@@ -31,7 +31,6 @@ export class TakeWriter {
   constructor(
     readonly file: TakeFile,
     quality: Quality,
-    /** Called for the first frame, so that a take without sound leaves no trace. */
     private readonly createFile: () => Promise<FileWriter>,
     private readonly onFailure?: (error: AppError) => void,
     private readonly maxFrames = MAX_TAKE_FRAMES,
@@ -42,6 +41,11 @@ export class TakeWriter {
 
   get full(): boolean {
     return this.frames >= this.maxFrames;
+  }
+
+  /** Makes the file, and writes what is waiting. Called early, it spares the first frames that wait. */
+  prepare(): void {
+    this.writing ??= this.writeAll();
   }
 
   /** The caller checks `full` first. */
@@ -81,14 +85,14 @@ export class TakeWriter {
 
   /** Null if there was no frame. After a rejection the file holds whatever reached it. */
   async finish(): Promise<Take | null> {
-    if (this.frames === 0) return null;
-    if (this.encoder) this.append(this.sequel ?? this.encoder.finish());
+    if (this.encoder && this.frames > 0) this.append(this.sequel ?? this.encoder.finish());
     try {
       await this.drained();
     } finally {
       await this.output?.close();
     }
     const { frames, sizeBytes } = this;
+    if (frames === 0) return null;
     const packetSizes = this.encoder && new Uint16Array(this.packetSizes);
     return { ...this.file, frames, sizeBytes, packetSizes, peaks: this.peaks.values.slice(0, frames) };
   }
@@ -98,7 +102,7 @@ export class TakeWriter {
     this.packetSizes.push(bytes.length);
     this.sizeBytes += bytes.length;
     this.unwritten.push(bytes);
-    this.writing ??= this.writeAll();
+    this.prepare();
   }
 
   private async writeAll(): Promise<void> {
