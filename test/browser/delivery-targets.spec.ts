@@ -98,7 +98,11 @@ test('without a preset a swipe explains itself, and a mail is never called sent'
       else click.call(this);
     };
   });
-  await openOffice(app, TWO.slice(0, 1));
+  await openOffice(app, [{ name: 'Letter', daysAgo: 0, failed: true }]);
+  await openQueueFrom(page, 'Letter');
+  await expect(shown(page, 'is no longer in the queue')).toBeVisible();
+  await expect(button(page, 'Send again')).toBeVisible();
+  await press(page, 'Back');
   await swipeSend(page, 'Letter');
   await expect(shown(page, 'Send with one tap')).toBeVisible();
   await press(page, 'Add a preset');

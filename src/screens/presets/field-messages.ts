@@ -37,8 +37,8 @@ export const fieldMessages = defineMessages({
   example: { en: (text: string) => `Example: ${text}`, de: (text: string) => `Beispiel: ${text}` },
   insert: { en: (word: string) => `Insert ${word}`, de: (word: string) => `${word} einfügen` },
   formatsHint: {
-    en: 'Other forms: {date:YYYYMMDD}, {time:HHmmss}, {priority:1|0}',
-    de: 'Andere Formen: {date:TT.MM.JJJJ}, {time:HHmmss}, {priority:eilig|normal}',
+    en: 'Tap a word to insert it. Other forms: {date:YYYYMMDD}, {time:HHmmss}, {priority:1|0}',
+    de: 'Antippen fügt den Platzhalter ein. Andere Formen: {date:TT.MM.JJJJ}, {time:HHmmss}, {priority:eilig|normal}',
   },
 
   stored: { en: 'Stored safely. Type to replace it.', de: 'Sicher gespeichert. Eine Eingabe ersetzt es.' },

@@ -6,7 +6,7 @@ export const messages = defineMessages({
   empty: { en: 'No presets yet.', de: 'Noch keine Versandprofile.' },
   emptyDetail: {
     en: 'A preset knows where a dictation goes, in which format and under which name. Then one tap sends it.',
-    de: 'Ein Versandprofil weiß, wohin ein Diktat geht, in welchem Format und unter welchem Namen. Dann genügt ein Tipp.',
+    de: 'Ein Versandprofil weiß, wohin ein Diktat geht, in welchem Format und unter welchem Namen. Dann genügt ein Fingertipp.',
   },
   add: { en: 'Add a preset', de: 'Versandprofil anlegen' },
   default: { en: 'Default', de: 'Standard' },
@@ -16,7 +16,7 @@ export const messages = defineMessages({
   newPreset: { en: 'New preset', de: 'Neues Profil' },
   editPreset: { en: 'Edit preset', de: 'Profil bearbeiten' },
   name: { en: 'Name', de: 'Name' },
-  nameExample: { en: 'Such as “Office”', de: 'Zum Beispiel „Sekretariat“' },
+  nameExample: { en: 'e.g. Office', de: 'z. B. Büro' },
   destination: { en: 'Destination', de: 'Ziel' },
   needsIphone: {
     en: 'iCloud Drive works only in the app on an iPhone or iPad. Choose another destination.',

@@ -1,15 +1,20 @@
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import type { Dictation } from '@/core/library/dictation';
 import { useMessages } from '@/i18n';
 import { Icon, Text, Touchable } from '@/ui';
+import { useEngine } from '../shared/engine';
 import { QUEUE_PATH } from '../shared/routes';
 import { messages } from './messages';
 import { SIGNS, stateOfDictation } from './states';
 
+const useDeliveryState = (dictation: Dictation) =>
+  useStore(useEngine().deliveries.state, ({ jobs }) => stateOfDictation(dictation, jobs));
+
 /** The pictogram at the end of a row, which opens the queue. Nothing for a dictation that was never sent. */
 export function DeliveryStatus({ dictation, onOpen }: { dictation: Dictation; onOpen(path: string): void }) {
   const t = useMessages(messages);
-  const state = stateOfDictation(dictation);
+  const state = useDeliveryState(dictation);
   if (!state) return null;
   return (
     <Touchable
@@ -25,7 +30,7 @@ export function DeliveryStatus({ dictation, onOpen }: { dictation: Dictation; on
 /** The word that goes with the pictogram. */
 export function DeliveryWord({ dictation }: { dictation: Dictation }) {
   const t = useMessages(messages);
-  const state = stateOfDictation(dictation);
+  const state = useDeliveryState(dictation);
   if (!state) return null;
   return (
     <Text variant="label" color={SIGNS[state].color}>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import type { Failure } from '@/core/delivery/connection';
 import { canRetry, isFinished, type Job } from '@/core/delivery/queue/job';
 import { common, useMessages } from '@/i18n';
 import { type Action, Button, Dialog, Line } from '@/ui';
@@ -9,6 +10,10 @@ import { useEngine } from '../shared/engine';
 import { presetPath } from '../shared/routes';
 import { HostKeySheet } from './host-key';
 import { messages } from './messages';
+
+/** A share sheet does not tell whether it was used, so it ends only those jobs that have no other way out. */
+const DEAD_ENDS = ['no-mail-account', 'not-available-here', 'too-large'] as const;
+const MENDED_IN_THE_PRESET = ['sign-in-needed', 'no-such-folder', 'no-permission', 'name-refused'] as const;
 
 /** What can be done about a job. The most promising step comes first. */
 export function JobKeys({ job }: { job: Job }) {
@@ -29,18 +34,20 @@ export function JobKeys({ job }: { job: Job }) {
     attempt(deliveries.cancel(id));
   }
 
-  const share = { label: t.shareInstead, onPress: () => attempt(deliveries.shareInstead(id)) };
-  const sharesFirst = lastError?.code === 'no-mail-account';
+  const isOneOf = (codes: readonly Failure['code'][]) => failed && codes.some((code) => code === lastError?.code);
   const waitsItsTurn = status === 'pending' && job.nextAttemptAt === null;
+  const share = { label: t.shareInstead, onPress: () => attempt(deliveries.shareInstead(id)) };
+  const retry = preset &&
+    canRetry(job) &&
+    !waitsItsTurn && { label: t.retry, onPress: () => attempt(deliveries.retry([id])) };
+  const edit = preset &&
+    lastError &&
+    !isFinished(job) &&
+    job.targetType !== 'email' && { label: t.editPreset, onPress: () => router.push(presetPath(preset.id)) };
   const keys = [
     newKey && { label: t.reviewKey, onPress: () => setQuestion({ about: 'key', jobId: id }) },
-    failed && sharesFirst && share,
-    preset && canRetry(job) && !waitsItsTurn && { label: t.retry, onPress: () => attempt(deliveries.retry([id])) },
-    preset &&
-      lastError &&
-      !isFinished(job) &&
-      job.targetType !== 'email' && { label: t.editPreset, onPress: () => router.push(presetPath(preset.id)) },
-    failed && !sharesFirst && share,
+    (isOneOf(DEAD_ENDS) || (failed && (isOnlyCopy || !preset))) && share,
+    ...(isOneOf(MENDED_IN_THE_PRESET) ? [edit, retry] : [retry, edit]),
     !isFinished(job) && {
       label: words.cancel,
       onPress: isOnlyCopy ? () => setQuestion({ about: 'cancel', jobId: id }) : cancel,

@@ -37,8 +37,12 @@ export function stateOfJob({ status, outcome, needsNetwork, targetType }: Job, o
   return outcome === 'handed-over' && targetType !== 'email' ? 'shared' : (outcome ?? 'sent');
 }
 
-export function stateOfDictation(dictation: Dictation): State | null {
+export function stateOfDictation(dictation: Dictation, jobs: readonly Job[]): State | null {
   const { deliveryStatus: status } = dictation;
   if (status === 'none') return null;
-  return status !== 'queued' && status !== 'failed' && changedSinceSent(dictation) ? 'changed' : status;
+  if (status === 'queued' || status === 'failed') return status;
+  if (changedSinceSent(dictation)) return 'changed';
+  if (status !== 'handed-over') return status;
+  const last = jobs.filter((job) => job.dictationId === dictation.id && job.outcome === status).pop();
+  return last ? stateOfJob(last, true) : status;
 }

@@ -9,7 +9,7 @@ export const messages = defineMessages({
   sendTo: { en: (preset: string) => `Send to ${preset}`, de: (preset: string) => `An ${preset} senden` },
   otherWays: { en: 'Send…', de: 'Senden …' },
   managePresets: { en: 'Edit presets', de: 'Versandprofile bearbeiten' },
-  firstTime: { en: 'Send with one tap', de: 'Mit einem Tipp senden' },
+  firstTime: { en: 'Send with one tap', de: 'Senden per Fingertipp' },
   firstTimeDetail: {
     en: 'Say once where your dictations go: to the office’s server, by e-mail or into the cloud.',
     de: 'Legen Sie einmal fest, wohin Ihre Diktate gehen: auf den Server im Büro, per E-Mail oder in die Cloud.',

@@ -16,7 +16,7 @@ import { messages } from './messages';
 import { DefaultPresetKey, PresetChoices } from './preset-choices';
 
 export function SendScreen({ dictationId }: { dictationId: string }) {
-  const { deliveries } = useEngine();
+  const { deliveries, platform } = useEngine();
   const t = useMessages(messages);
   const shared = useMessages(sharedMessages);
   const words = useMessages(common);
@@ -24,28 +24,28 @@ export function SendScreen({ dictationId }: { dictationId: string }) {
   const preset = useDefaultPreset();
   const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
   const queuing = useRef(false);
-  const [startedHere, setStartedHere] = useState<readonly string[]>([]);
+  const [openedAt] = useState(() => platform.clock.now());
+  const [hasSent, setSent] = useState(false);
   const jobs = useStore(deliveries.state, (queue) => queue.jobs).filter(
-    (job) => job.dictationId === dictationId && (!isFinished(job) || startedHere.includes(job.id)),
+    (job) => job.dictationId === dictationId && (!isFinished(job) || (job.finishedAt ?? 0) >= openedAt),
   );
 
   async function send({ id }: Preset) {
     // A double tap sends once.
     if (queuing.current) return;
     queuing.current = true;
-    const ids = await deliveries.send([dictationId], id).finally(() => (queuing.current = false));
+    await deliveries.send([dictationId], id).finally(() => (queuing.current = false));
     haptic('tick');
-    setStartedHere((before) => [...before, ...ids]);
+    setSent(true);
     scroll.current?.scrollTo({ y: 0, animated: false });
   }
   const choose = (chosen: Preset) => attempt(send(chosen));
 
-  const footer =
-    startedHere.length > 0 ? (
-      <Button tone="primary" label={words.done} onPress={goBack} />
-    ) : (
-      preset && <DefaultPresetKey preset={preset} onChoose={choose} />
-    );
+  const footer = hasSent ? (
+    <Button tone="primary" label={words.done} onPress={goBack} />
+  ) : (
+    preset && <DefaultPresetKey preset={preset} onChoose={choose} />
+  );
 
   return (
     <Screen title={words.send} scrollRef={scroll} footer={footer}>
