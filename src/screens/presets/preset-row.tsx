@@ -8,6 +8,8 @@ import { presetPath } from '../shared/routes';
 import { messages } from './messages';
 import { TARGET_ICONS, targetNames } from './targets';
 
+const breakAtSlashes = (path: string) => path.split('/').join('/\u200B');
+
 export function PresetRow({ preset, ...row }: { preset: Preset; chevron?: boolean; onPress(): void }) {
   const { presets } = useEngine();
   const t = useMessages(messages);
@@ -18,7 +20,7 @@ export function PresetRow({ preset, ...row }: { preset: Preset; chevron?: boolea
     <Row
       icon={TARGET_ICONS[targetType]}
       title={name}
-      detail={[names[targetType], trouble || presets.describe(preset)].filter(Boolean).join(' · ')}
+      detail={[names[targetType], trouble || breakAtSlashes(presets.describe(preset))].filter(Boolean).join(' · ')}
       color={trouble ? 'danger' : undefined}
       value={isDefault ? t.default : undefined}
       {...row}
