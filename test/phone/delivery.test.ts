@@ -180,6 +180,16 @@ test('Android wakes the closed app to deliver, and opening it then finds the sam
   expect(phone.app!.openedDatabases).toBe(1);
 });
 
+test('without a mail account the app says so and offers the share sheet', async () => {
+  const phone = await openPhone('ios', (phone) => (phone.hasMailAccount = false));
+  await prepareToSend(phone, 'E-mail', { Recipients: 'office@example.org' });
+  await swipeSend(phone);
+  await phone.screen.sees('No mail account');
+  await phone.screen.press('Share instead');
+  await eventually(() => phone.shared).toMatchObject([{ name: expect.stringMatching(/^Müller.*\.m4a$/) }]);
+  expect(phone.mails).toEqual([]);
+});
+
 test('iOS puts a dictation into iCloud Drive without a network', async () => {
   const phone = await openPhone('ios', (phone) => (phone.online = false));
   await prepareToSend(phone, 'iCloud Drive', {});

@@ -42,6 +42,7 @@ export class Phone extends EventEmitter {
   readonly keychain = new Map<string, object>();
   readonly notifications: { title: string; body: string }[] = [];
   readonly shared: { name: string; mimeType: string; bytes: Buffer }[] = [];
+  hasMailAccount = true;
   readonly mails: { recipients: string[]; subject: string; attachments: string[] }[] = [];
   /** The path that the user chooses in a file or folder picker. Null cancels it. */
   picks: string | null = null;

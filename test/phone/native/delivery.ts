@@ -45,7 +45,7 @@ export function installDelivery(app: AppProcess) {
     app,
     'ExpoMailComposer',
     app.promised({
-      isAvailableAsync: () => true,
+      isAvailableAsync: () => phone.hasMailAccount,
       composeAsync(mail) {
         phone.mails.push({ ...mail, attachments: mail.attachments.map((uri) => basename(fileURLToPath(uri))) });
         return { status: 'sent' };
