@@ -43,14 +43,18 @@ async function dictate(engine, { name, tags = [], details = {}, overwritten, sen
 }
 
 /** Makes a library with the real engine, brings it into the app as a backup, and ends on the list. */
-export async function openOffice(app: App, entries = OFFICE, { blanks = 0 } = {}) {
+export async function openOffice(
+  app: App,
+  entries = OFFICE,
+  { blanks = 0, voice = soundFile('0.3*sin(2*PI*440*t)', 2) } = {},
+) {
   const folder = mkdtempSync(join(tmpdir(), 'dictation-office-'));
   const platform = nodePlatform(folder);
   let daysAgo = 0;
   const now = () => Date.now() - daysAgo * DAY_MS;
   const engine = await openEngine({ ...platform, clock: { ...platform.clock, now } });
   await engine.settings.update({ noiseReduction: false });
-  platform.microphone.load(soundFile('0.3*sin(2*PI*440*t)', 2));
+  platform.microphone.load(voice);
   for (const entry of [...entries].reverse()) {
     daysAgo = entry.daysAgo;
     const id = await dictate(engine, entry);
