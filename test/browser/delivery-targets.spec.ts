@@ -23,6 +23,7 @@ const TWO = ['Letter', 'Memo'].map((name) => ({ name, daysAgo: 0 })) as typeof O
 
 test('the editor names each problem beside its field, and loses nothing without a question', async ({ page }) => {
   await page.goto('/presets');
+  await expect(shown(page, 'No presets yet.')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Add a preset');
   await press(page, 'Save');
