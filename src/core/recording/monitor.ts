@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { AppError } from '../errors';
 import type { LongWork } from '../pace';
 import type { Parts } from '../parts';
-import type { MicrophoneSession } from '../ports/audio';
+import type { MicrophoneListener } from '../ports/audio';
 import { CaptureChain } from './capture-chain';
 import { proposeThreshold } from './threshold';
 
@@ -14,6 +14,8 @@ export class Monitor {
   /** Null while the microphone is closed. */
   readonly state = createStore<{ levelDb: number | null }>(() => ({ levelDb: null }));
   private release: (() => Promise<void>) | null = null;
+  /** A phone has one recorder, and a late close would silence whoever opened it next. */
+  private closed = Promise.resolve();
 
   constructor(private readonly parts: Omit<Parts, 'monitor'>) {}
 
@@ -29,13 +31,14 @@ export class Monitor {
     }
     const chain = new CaptureChain(settings.values, { hold() {}, keep() {}, drop() {} });
     chain.setPaused(true);
-    const opening: Promise<MicrophoneSession> = platform.microphone.open({
+    const listener: MicrophoneListener = {
       onSamples: (samples, sampleRate) => {
         chain.push(samples, sampleRate);
         if (this.release) this.state.setState({ levelDb: chain.reading.levelDb });
       },
       onInterrupted: () => void this.stop(),
-    });
+    };
+    const opening = this.closed.then(() => platform.microphone.open(listener));
     this.release = () => opening.then((microphone) => microphone.close()).catch(() => {});
     await opening.catch(async (error: unknown) => {
       await this.stop();
@@ -43,12 +46,15 @@ export class Monitor {
     });
   }
 
+  /** Resolves once the microphone is closed, also if an earlier call began that. */
   async stop(): Promise<void> {
     const { release } = this;
-    if (!release) return;
-    this.release = null;
-    this.state.setState({ levelDb: null });
-    await release();
+    if (release) {
+      this.release = null;
+      this.state.setState({ levelDb: null });
+      this.closed = release();
+    }
+    await this.closed;
   }
 
   /** Listens to the room for a few seconds and proposes a threshold. Leaves the monitor running. */
