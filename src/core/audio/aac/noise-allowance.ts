@@ -91,7 +91,8 @@ export class NoiseAllowance {
     this.hiss = byBand((band) => dbToPower(bandCentreHz(band) > HISS_FROM_HZ ? HISS_PENALTY_DB : 0));
     this.noise = new Float64Array(bands);
     this.mask = new Float64Array(bands);
-    this.previousMask = new Float64Array(bands);
+    // The second packet starts a take at a join, where other sound comes before it, not silence.
+    this.previousMask = new Float64Array(bands).fill(Infinity);
     this.maskBefore = new Float64Array(bands);
     this.steadyMask = new Float64Array(bands);
   }
