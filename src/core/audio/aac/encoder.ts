@@ -32,6 +32,7 @@ export class AacEncoder {
   private readonly quantizer: Quantizer;
   private readonly packets: PacketWriter;
   private readonly budget: BitBudget;
+  private closing = false;
 
   /** `bitrateKbps` is the ceiling of the average rate. */
   constructor(bitrateKbps: number) {
@@ -53,7 +54,8 @@ export class AacEncoder {
     this.mdct.transform(frame, spectrum);
     measureBands(spectrum, power);
     allowance.update(power, budget.coarsenessDb);
-    if (allowance.onset) this.shaper.shape(spectrum, power, allowance.noise);
+    // The mirror's kink looks like an onset, and noise that is gathered there would click at the join.
+    if (allowance.onset && !this.closing) this.shaper.shape(spectrum, power, allowance.noise);
     else this.shaper.skip();
     quantizer.prepare(spectrum, power, allowance.noise);
 
@@ -73,6 +75,7 @@ export class AacEncoder {
 
   /** The last packet overlaps what follows at a join. Silence there would be a step, and click; a mirror image is not. */
   finish(): Uint8Array {
+    this.closing = true;
     return this.encode(this.lastFrame.slice().reverse());
   }
 
