@@ -22,9 +22,11 @@ export const callSchema: z.ZodType<RelayCall> = z.discriminatedUnion('call', [
     login,
     id: z.string(),
     name: z.string(),
+    hasSheet: z.boolean().optional(),
     size,
     checkpoint: z.string().nullable(),
   }),
+  z.object({ call: z.literal('abandon'), login, id: z.string(), checkpoint: z.string().nullable() }),
   z.object({ call: z.literal('remove'), login, receipt: z.object({ remoteName: z.string(), size }) }),
   z.object({ call: z.literal('readHostKey'), address }),
   z.object({ call: z.literal('importKey'), text: z.string(), passphrase: z.string() }),
@@ -44,12 +46,15 @@ export function perform(call: RelayCall, job: Job): Promise<unknown> {
       return targetOf(call.login).upload({
         id: call.id,
         name: call.name,
+        hasSheet: call.hasSheet,
         file: { size: call.size, read: (position, length) => job.ask({ event: 'read', position, length }) },
         checkpoint: call.checkpoint,
         saveCheckpoint: async (checkpoint) => void (await job.ask({ event: 'checkpoint', checkpoint })),
         onProgress: (sentBytes) => job.report(sentBytes),
         signal,
       });
+    case 'abandon':
+      return targetOf(call.login).abandon({ id: call.id, checkpoint: call.checkpoint, signal });
     case 'remove':
       return targetOf(call.login).remove(call.receipt, signal);
     case 'readHostKey':

@@ -79,6 +79,13 @@ export function describeTarget(
       await expectFiles(files);
     });
 
+    test('passes over a name whose job sheet the office has left behind', async () => {
+      const { target } = await setUp();
+      await target.upload(await uploadOf(seededBytes(90), 'Letter.txt'));
+      const upload = { ...(await uploadOf(seededBytes(900))), hasSheet: true };
+      expect(await target.upload(upload)).toMatchObject({ remoteName: 'Letter-1.m4a' });
+    });
+
     test('makes missing folders', async () => {
       const { target, expectFiles } = await setUp({ folder: `${randomUUID()}/Kanzlei Müller/2027` });
       const bytes = seededBytes(900);
@@ -113,6 +120,23 @@ export function describeTarget(
       expect(await held()).not.toHaveProperty([NAME]);
       await target.upload(upload);
       await expectFiles({ [NAME]: bytes });
+    });
+
+    test('leaves no temporary file of an upload that is given up at any checkpoint', async () => {
+      // Large enough for OneDrive to use a temporary name.
+      const bytes = seededBytes(4_000_000);
+      for (let last = 1, saves = Infinity; saves >= last && last < 6; last++) {
+        const { target, held } = await setUp();
+        const [upload, cancel] = [await uploadOf(bytes), new AbortController()];
+        saves = 0;
+        const saveCheckpoint = async (checkpoint: string) => {
+          await upload.saveCheckpoint(checkpoint);
+          if (++saves === last) cancel.abort();
+        };
+        await target.upload({ ...upload, saveCheckpoint, signal: cancel.signal }).catch(() => {});
+        await target.abandon?.(upload);
+        expect([{}, { [NAME]: summary(bytes) }], `checkpoint ${last}`).toContainEqual(await held());
+      }
     });
 
     test('sends nothing when cancelled beforehand', async () => {

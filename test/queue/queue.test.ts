@@ -50,6 +50,31 @@ describe('tapping twice', () => {
     expect(await device.send(letter, preset)).toMatchObject({ status: 'done', version: 1 });
     expect([device.job(first.id).status, device.statusOf(letter)]).toEqual(['cancelled', 'sent']);
   });
+
+  test('a corrected version never overtakes the one that waits, and its job sheet names that', async () => {
+    const { device, preset, letter, server } = await setUp({ format: 'wav', jobSheet: 'en' });
+    server.before(/upload/, () => answer(500, 'Down'));
+    expect(await device.send(letter, preset)).toMatchObject({ status: 'pending', attempts: 1 });
+    await device.record(letter, stamped([1]));
+    await device.engine.dictations.setDetails(letter.dictationId, { priority: 'urgent' });
+    await device.send(letter, preset);
+    const files = await server.files();
+    expect([files['Letter.wav'], files['Letter-1.wav']].map((wave) => stampsIn(wave).length)).toEqual([8, 9]);
+    expect(files['Letter-1.txt'].toString()).toContain('Sent before as: Letter.wav\r\n');
+  });
+
+  test('file name, tags and job sheet all hold the details of the last tap', async () => {
+    const { device, preset, letter, server } = await setUp({ filenamePattern: '{ref}', jobSheet: 'en' });
+    const file = (reference) => device.engine.dictations.setDetails(letter.dictationId, { reference });
+    device.network.switch(false);
+    for (const reference of ['Wrong case', 'Right case'])
+      await file(reference).then(() => device.queue(letter, preset));
+    await file('Never sent');
+    device.network.switch(true);
+    await device.settle();
+    const cases = Object.entries(await server.files()).map(([name, bytes]) => [name, bytes.includes('Right case')]);
+    expect(Object.fromEntries(cases)).toEqual({ 'Right case.m4a': true, 'Right case.txt': true });
+  });
 });
 
 test('cancelling stops the upload and shows the earlier status again; Retry sends one file', async () => {
@@ -161,7 +186,7 @@ test('the job sheet takes the name that the audio got, and its failure sends no 
     'Länge: 00:00:00',
     'Priorität: EILT',
     'Aktenzeichen: 12 O 345/26',
-    'Notiz: Bitte',
+    'Hinweis: Bitte',
     '  zweifach',
     'Marke 1: 00:00:00 Absatz prüfen',
     '',

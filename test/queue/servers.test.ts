@@ -110,14 +110,15 @@ describe.each(Object.entries(OFFICES))('%s', (targetType, start) => {
     expect(expected.equals(arrived['Letter.wav'])).toBe(true);
   });
 
-  test('half an upload is not finished with other bytes after a cancel and an edit of the details', async () => {
+  test('half an upload is not finished with other bytes after a cancel and a new mark', async () => {
     const { device, form, files, link } = await setUp({ format: 'wav' });
     const letter = await device.letter('Letter', 200);
     const preset = await form.save();
     link.restore({ bytes: 200_000 });
     const { id } = await device.send(letter, preset);
     await device.engine.deliveries.cancel(id);
-    await device.engine.dictations.setDetails(letter.dictationId, { author: 'Someone else' });
+    await device.settle();
+    await letter.marks.add('New paragraph');
     link.restore({ bytes: 200_000 });
     await device.engine.deliveries.retry([id]);
     await device.settle();
@@ -125,6 +126,20 @@ describe.each(Object.entries(OFFICES))('%s', (targetType, start) => {
     link.restore();
     await device.wait(MINUTE);
     expect(readFileSync(await device.export(letter, 'wav')).equals((await files())['Letter.wav'])).toBe(true);
+  });
+
+  test('a cancelled upload is removed from the server once it can be reached, also of a deleted dictation', async () => {
+    const { device, form, files, link } = await setUp({ format: 'wav' });
+    const letter = await device.letter('Letter', 200);
+    link.restore({ bytes: 200_000 });
+    const { id } = await device.send(letter, await form.save());
+    await device.engine.deliveries.cancel(id);
+    await device.engine.dictations.deleteForGood([letter.dictationId]);
+    await device.settle();
+    link.restore();
+    await device.restart();
+    await device.settle();
+    expect([await files(), device.job(id), device.notices]).toEqual([{}, undefined, []]);
   });
 
   const moments = ['sftp', 'ftp', 'webdav'].includes(targetType) ? ['last byte', 'final name'] : ['last byte'];

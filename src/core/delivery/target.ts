@@ -9,13 +9,22 @@ export interface Target {
   upload(upload: Upload): Promise<Receipt>;
   /** Removes a delivered file, for the connection test. Absent where the target cannot. */
   remove?: (receipt: Receipt, signal: AbortSignal) => Promise<void>;
+  /**
+   * Removes what an upload that is given up left under a temporary name, and tells whether there was anything.
+   * Absent where uploads leave nothing.
+   */
+  abandon?: (upload: AbandonedUpload) => Promise<boolean>;
 }
+
+export type AbandonedUpload = Pick<Upload, 'id' | 'checkpoint' | 'signal'>;
 
 export interface Upload {
   /** The same on every attempt, and safe in a file name. */
   id: string;
   /** Already safe for every target. Collisions count up through `numberedName`. */
   name: string;
+  /** A job sheet follows, so a name also counts as taken while its `sheetName` is. */
+  hasSheet?: boolean;
   file: OutgoingFile;
   /** What the last attempt saved, or null on the first. */
   checkpoint: string | null;
@@ -41,6 +50,8 @@ export interface Receipt {
   /** What the provider said of it, such as a path, an id or a hash. */
   details?: Record<string, string>;
 }
+
+export const sheetName = (audioName: string): string => audioName.replace(/\.[^.]*$/, '.txt');
 
 /** `Letter.m4a`, then `Letter-1.m4a`, `Letter-2.m4a`. */
 export function numberedName(name: string, collisions: number): string {

@@ -1,8 +1,8 @@
 import type { FileInfo } from '../audio/file-info';
+import { factsOf, type Facts } from '../delivery/pattern';
 import { loadMarks, placeMarks, type PlacedMark } from '../editing/marks';
 import { AppError } from '../errors';
 import { writeWhole } from '../file-access';
-import type { Dictation, Tag } from '../library/dictation';
 import type { Dictations } from '../library/dictations';
 import { paceOf, type LongWork } from '../pace';
 import type { Parts } from '../parts';
@@ -15,6 +15,8 @@ export interface RenderRequest extends LongWork {
   dictationId: string;
   version: number;
   format: ExportFormat;
+  /** For the file's tags. */
+  facts: Facts;
   /** In the app's folder. */
   path: string;
 }
@@ -40,22 +42,18 @@ export class Exporter {
   async toFile(dictationId: string, format: ExportFormat, work: LongWork = {}): Promise<NamedFile> {
     const version = await this.versionToSend(dictationId);
     const path = `${EXPORTS_FOLDER}/${dictationId}.${format}`;
-    await this.render({ ...work, dictationId, version, format, path });
-    const name = safeFileName(this.parts.library.get(dictationId).name, format);
+    const facts = factsOf(this.parts.library.get(dictationId), this.parts.library);
+    await this.render({ ...work, dictationId, version, format, facts, path });
+    const name = safeFileName(facts.name, format);
     return { path, name, mimeType: FORMATS[format].mimeType };
   }
 
   /** Writes the whole file or none. Audio with a gap is refused, so that nothing goes out as whole that is not. */
-  async render({ dictationId, version, format, path, ...work }: RenderRequest): Promise<void> {
-    const { platform, histories, library, store, damage } = this.parts;
+  async render({ dictationId, version, format, facts, path, ...work }: RenderRequest): Promise<void> {
+    const { platform, histories, store, damage } = this.parts;
     const history = await histories.read(dictationId);
     const sound = history.soundOf(history.version(version));
-    const dictation = library.get(dictationId);
-    const info = fileInfoOf(
-      dictation,
-      library.tagsOf(dictation),
-      placeMarks(await loadMarks(store, dictationId), sound),
-    );
+    const info = fileInfoOf(facts, placeMarks(await loadMarks(store, dictationId), sound));
     const refuse: OnDamage = (take, frames) => {
       damage.note(take, frames);
       this.parts.inBackground(damage.inspect(sound.takes.values(), 'thorough'));
@@ -75,7 +73,7 @@ export class Exporter {
   }
 }
 
-function fileInfoOf({ name, createdAt, details }: Dictation, tags: Tag[], marks: PlacedMark[]): FileInfo {
+function fileInfoOf({ name, createdAt, details, tags }: Facts, marks: PlacedMark[]): FileInfo {
   const chapters = new Map<number, string>();
   marks.forEach(({ at, note }, index) =>
     chapters.set(at, [chapters.get(at), note || index + 1].filter(Boolean).join('; ')),
@@ -86,7 +84,7 @@ function fileInfoOf({ name, createdAt, details }: Dictation, tags: Tag[], marks:
     genre: details.workType,
     collection: details.reference,
     comment: [details.priority === 'urgent' && '[urgent]', details.note].filter(Boolean).join(' '),
-    keywords: tags.map(({ label }) => label).join('; '),
+    keywords: tags.join('; '),
     createdAt,
     chapters: [...chapters].map(([frame, title]) => ({ frame, title })),
   };

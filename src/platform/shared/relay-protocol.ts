@@ -12,7 +12,16 @@ export const RELAY_GREETING = 'file-server relay 1';
 export type RelayLogin = FtpLogin | Omit<SftpLogin, 'pinHostKey'>;
 
 export type RelayCall =
-  | { call: 'upload'; login: RelayLogin; id: string; name: string; size: number; checkpoint: string | null }
+  | {
+      call: 'upload';
+      login: RelayLogin;
+      id: string;
+      name: string;
+      hasSheet?: boolean;
+      size: number;
+      checkpoint: string | null;
+    }
+  | { call: 'abandon'; login: RelayLogin; id: string; checkpoint: string | null }
   | { call: 'remove'; login: RelayLogin; receipt: Receipt }
   | { call: 'readHostKey'; address: ServerAddress }
   | { call: 'importKey'; text: string; passphrase: string };

@@ -1,5 +1,5 @@
 import { DeliveryError } from '@/core/delivery/delivery-error';
-import { numberedName, type Receipt } from '@/core/delivery/target';
+import { type AbandonedUpload, numberedName, type Receipt, sheetName } from '@/core/delivery/target';
 import { allowed, isRefusal, type PlainUpload, type RemoteFolder } from './remote-folder';
 
 /** Each is stored before the step that it announces, so that the next attempt knows what may have happened. */
@@ -19,10 +19,18 @@ interface Checkpoint {
 const START: Checkpoint = { step: 'staging', part: 0, solid: null, name: '', showsSizes: false };
 const MAX_COLLISIONS = 1000;
 
+const stateOf = ({ checkpoint }: AbandonedUpload): Checkpoint => (checkpoint ? JSON.parse(checkpoint) : START);
+const partNameOf = ({ id }: AbandonedUpload, { part }: Checkpoint): string => `${id}-${part}.part`;
+
 /** Uploads under a temporary name, checks the size and renames, going on from wherever the last attempt stopped. */
 export async function deliver(folder: RemoteFolder, upload: PlainUpload): Promise<Receipt> {
   if (/[/\\\p{Cc}]/u.test(upload.name)) throw new DeliveryError('name-refused', 'The name is not a plain file name');
   return new Delivery(folder, upload).run();
+}
+
+/** A file under its final name stays, because by now that name may be another dictation's. */
+export function abandon(folder: RemoteFolder, upload: AbandonedUpload): Promise<boolean> {
+  return allowed(folder.remove(partNameOf(upload, stateOf(upload))));
 }
 
 class Delivery {
@@ -33,7 +41,7 @@ class Delivery {
     private readonly folder: RemoteFolder,
     private readonly upload: PlainUpload,
   ) {
-    this.state = upload.checkpoint ? JSON.parse(upload.checkpoint) : START;
+    this.state = stateOf(upload);
   }
 
   async run(): Promise<Receipt> {
@@ -49,7 +57,7 @@ class Delivery {
   }
 
   private get partName(): string {
-    return `${this.upload.id}-${this.state.part}.part`;
+    return partNameOf(this.upload, this.state);
   }
 
   private async wasDelivered(): Promise<boolean> {
@@ -107,11 +115,12 @@ class Delivery {
 
   /** Where the server hides what it holds, only a name with the upload's id is sure to replace nothing. */
   private async freeName(restarts = 0): Promise<string> {
-    const { id, name } = this.upload;
+    const { id, name, hasSheet } = this.upload;
+    const isFree = async (candidate: string) => (await this.folder.sizeOf(candidate)) === null;
     if (!this.state.showsSizes) return numberedName(name.replace(/(\.[^.]*)?$/, `-${id.slice(-8)}$1`), restarts);
     for (let collisions = 0; collisions < MAX_COLLISIONS; collisions++) {
       const candidate = numberedName(name, collisions);
-      if ((await this.folder.sizeOf(candidate)) === null) return candidate;
+      if ((await isFree(candidate)) && (!hasSheet || (await isFree(sheetName(candidate))))) return candidate;
       this.report(0);
     }
     throw new DeliveryError('name-refused', `The folder already holds ${MAX_COLLISIONS} files of this name`);

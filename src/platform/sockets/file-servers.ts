@@ -1,5 +1,5 @@
 import type { FileServerLogin, FileServers } from '@/core/ports/file-servers';
-import { deliver } from './deliver';
+import { abandon, deliver } from './deliver';
 import type { PlainUpload, RemoteFolder } from './remote-folder';
 import { Session } from './session';
 
@@ -8,6 +8,7 @@ export const socketFileServers = {
   target: (login) => ({
     upload: (upload: PlainUpload) => inFolder(login, upload.signal, (folder) => deliver(folder, upload)),
     remove: (receipt, signal) => inFolder(login, signal, (folder) => folder.remove(receipt.remoteName)),
+    abandon: (upload) => inFolder(login, upload.signal, (folder) => abandon(folder, upload)),
   }),
 
   async readHostKey(address, signal) {

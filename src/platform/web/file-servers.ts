@@ -8,10 +8,14 @@ import { isLoopbackHost, RELAY_GREETING, RELAY_PATH, type RelayCall, type RelayS
 export const webFileServers: FileServers = {
   target: (login) => ({
     upload(upload) {
-      const { id, name, file, checkpoint, signal } = upload;
-      return relay({ call: 'upload', login, id, name, size: file.size, checkpoint }, { signal, login, upload });
+      const { id, name, hasSheet, file, checkpoint, signal } = upload;
+      return relay(
+        { call: 'upload', login, id, name, hasSheet, size: file.size, checkpoint },
+        { signal, login, upload },
+      );
     },
     remove: (receipt, signal) => relay({ call: 'remove', login, receipt }, { signal, login }),
+    abandon: ({ id, checkpoint, signal }) => relay({ call: 'abandon', login, id, checkpoint }, { signal, login }),
   }),
   readHostKey: (address, signal) => relay({ call: 'readHostKey', address }, { signal }),
   importKey: (text, passphrase) => relay({ call: 'importKey', text, passphrase }, {}),

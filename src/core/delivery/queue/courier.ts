@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Parts } from '../../parts';
 import type { NamedFile } from '../../ports/shell';
-import { withConnection, withOutgoingFile, type Connection } from '../connection';
+import { failureOf, withConnection, withOutgoingFile, type Connection } from '../connection';
 import { DeliveryError } from '../delivery-error';
 import { kindOf } from '../kinds';
 import type { UploadKind } from '../kinds/kind';
@@ -9,9 +9,10 @@ import type { Preset, PresetConfig } from '../presets/preset';
 import type { Presets } from '../presets/presets';
 import { serverOf } from '../presets/vault';
 import type { Receipt } from '../target';
-import { planFor, type Job, type Outcome } from './job';
+import { planFor, type Checkpoint, type Job, type Outcome } from './job';
 import type { JobList } from './job-list';
 import { audioOf, filesOf, sheetOf, type Outbox } from './outbox';
+import { isOutOfReach, stopsThePreset } from './retry-rules';
 
 /** Makes one attempt at one job. */
 export class Courier {
@@ -53,6 +54,28 @@ export class Courier {
     }
   }
 
+  /** Removes a cancelled job's half file from the server. Rejects if that is worth another try. */
+  async tidyUp(job: Job, signal: AbortSignal): Promise<void> {
+    const part = job.receipt ? 'sheet' : 'audio';
+    const wasThere = await this.abandon(job, job.checkpoints[part], signal).catch((error: unknown) => {
+      if (signal.aborted || isOutOfReach(failureOf(error))) throw error;
+    });
+    // With no half file the whole one may have arrived, and a retry needs the checkpoint to tell.
+    const checkpoints = wasThere ? { ...job.checkpoints, [part]: undefined } : job.checkpoints;
+    await this.jobs.update(job.id, ({ status }) => ({ checkpoints, isTidied: status === 'cancelled' }));
+  }
+
+  private async abandon(job: Job, left: Checkpoint | undefined, signal: AbortSignal): Promise<boolean | undefined> {
+    const preset = this.presets.find(job.presetId);
+    if (!left || !preset || stopsThePreset(job.lastError)) return false;
+    const kind = kindOf(preset);
+    if ('handOver' in kind || planFor(preset, job.facts, job).route !== job.route) return false;
+    const place = { kind, config: preset.config, access: await this.presets.accessTo(preset) };
+    return withConnection(place, signal, async ({ target, signal }) =>
+      target.abandon?.({ id: left.uploadId, checkpoint: left.saved, signal }),
+    );
+  }
+
   private async upload(job: Job, kind: UploadKind<PresetConfig>, preset: Preset, signal: AbortSignal): Promise<void> {
     // The secrets of `preset` are gone if it was saved with new ones during the rendering.
     const now = this.presets.find(preset.id);
@@ -74,6 +97,7 @@ export class Courier {
       connection.target.upload({
         id: uploadId,
         name: named.name,
+        hasSheet: part === 'audio' && job.jobSheet !== 'none',
         file,
         checkpoint: saved,
         saveCheckpoint: (next) =>

@@ -79,7 +79,9 @@ export class Deliveries {
     if (orders.length === 0) throw new AppError('empty-dictation', 'The dictation has no audio');
     let ids: string[] = [];
     await this.jobs.change((before) => {
-      const after = withOrders(before, orders, this.presets.get(presetId), this.now);
+      const after = withOrders(before, orders, this.presets.get(presetId), this.now, (id) =>
+        this.dispatcher.isDelivering(id),
+      );
       ids = after.ids;
       return after.jobs;
     });
@@ -96,7 +98,8 @@ export class Deliveries {
   /** Also gives up a failed job. */
   async cancel(id: string): Promise<void> {
     await this.jobs.update(id, (job) => !isFinished(job) && cancelled(job, this.now));
-    this.dispatcher.abort((job) => job.id === id);
+    this.dispatcher.abort((job) => job.id === id && job.status === 'pending');
+    this.dispatcher.dispatch();
     await this.tidyUp();
   }
 
@@ -165,13 +168,8 @@ export class Deliveries {
     }
   }
 
-  /** After dictations were deleted for good, the queue keeps only what is still on its way. */
   async forgetDeleted(): Promise<void> {
-    const isKept = (job: Job) =>
-      this.parts.library.find(job.dictationId) ||
-      job.status === 'pending' ||
-      (job.status === 'failed' && job.isOnlyCopy);
-    await this.jobs.change((jobs) => jobs.filter(isKept));
+    await this.jobs.forgetDeleted();
     await this.tidyUp();
   }
 

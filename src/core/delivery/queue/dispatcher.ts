@@ -1,7 +1,7 @@
 import type { Parts } from '../../parts';
 import { failureOf, Suspended } from '../connection';
 import type { Courier } from './courier';
-import { isUrgent, type Job } from './job';
+import { isUrgent, needsTidying, type Job } from './job';
 import type { JobList } from './job-list';
 import type { Outbox } from './outbox';
 import { afterFailure, isOutOfReach, needsUser, waitOf } from './retry-rules';
@@ -11,12 +11,22 @@ const REST_AFTER_FAILED_SAVE_MS = 60_000;
 /** One job of a preset runs at a time, and the presets run side by side. There is only one mail window. */
 const laneOf = (job: Job): string => (needsUser(job) ? 'user' : job.presetId);
 
+/** Urgent jobs first. A dictation's versions keep their order, or the office would take the older for the correction. */
+function inTurn(waiting: readonly Job[]): Job[] {
+  const keyOf = ({ presetId, dictationId }: Job) => `${presetId} ${dictationId}`;
+  const latestFirst = [...waiting].sort((a, b) => a.createdAt - b.createdAt).reverse();
+  const earliest = new Map(latestFirst.map((job) => [keyOf(job), job]));
+  return [...new Set([...waiting.filter(isUrgent), ...waiting].map((job) => earliest.get(keyOf(job))!))];
+}
+
 /** Decides when each job is tried, and stores what came of it. */
 export class Dispatcher {
   private readonly runs = new Map<string, { job: Job; stop: AbortController; done: Promise<void> }>();
   /** Jobs that may try a new network before their time, at no cost. */
   private readonly early = new Set<string>();
   private readonly restsUntil = new Map<string, number>();
+  /** Cancelled jobs whose server was out of reach on this network. */
+  private readonly untidied = new Set<string>();
   private isPaused = true;
   private isClosed = false;
   private cancelTimer = () => {};
@@ -66,6 +76,10 @@ export class Dispatcher {
     for (const { job, stop } of this.runs.values()) if (isMeant(job)) stop.abort();
   }
 
+  isDelivering(id: string): boolean {
+    return [...this.runs.values()].some(({ job }) => job.id === id && job.status === 'pending');
+  }
+
   /** Until `hurry`. */
   holdBack(id: string): void {
     this.restsUntil.set(id, Infinity);
@@ -74,20 +88,28 @@ export class Dispatcher {
   /** For a job that the user wants tried now. */
   hurry(id: string): void {
     this.restsUntil.delete(id);
+    this.untidied.delete(id);
   }
 
   dispatch(): void {
     this.cancelTimer();
     const { clock } = this.parts.platform;
     const { online } = this.jobs.state.getState();
-    const waiting = this.jobs.stored.filter((job) => job.status === 'pending' && (online || !job.needsNetwork));
+    const possible = this.isPaused ? [] : this.jobs.stored.filter((job) => online || !job.needsNetwork);
     let shortestWait = Infinity;
-    for (const job of this.isPaused ? [] : [...waiting.filter(isUrgent), ...waiting.filter((job) => !isUrgent(job))]) {
-      if (this.runs.has(laneOf(job))) continue;
+    for (const job of inTurn(possible.filter(({ status }) => status === 'pending'))) {
+      const run = this.runs.get(laneOf(job));
+      if (run?.job.status === 'pending') continue;
       const wait = Math.max(waitOf(job, clock.now()), (this.restsUntil.get(job.id) ?? 0) - clock.now());
       const isDue = wait <= 0;
-      if (this.early.delete(job.id) || isDue) this.begin(job, isDue);
-      else shortestWait = Math.min(shortestWait, wait);
+      if (!isDue && !this.early.has(job.id)) shortestWait = Math.min(shortestWait, wait);
+      // No dictation waits for tidying.
+      else if (run) run.stop.abort();
+      else this.begin(job, (signal) => this.attempt(job, isDue, signal));
+    }
+    for (const job of possible.filter(needsTidying)) {
+      if (!this.runs.has(laneOf(job)) && !this.untidied.has(job.id))
+        this.begin(job, (signal) => this.tidyUp(job, signal));
     }
     if (shortestWait < Infinity) this.cancelTimer = clock.after(shortestWait, () => this.dispatch());
     const busy = this.runs.size > 0;
@@ -96,6 +118,7 @@ export class Dispatcher {
 
   private networkChanged(online: boolean): void {
     this.jobs.state.setState({ online });
+    this.untidied.clear();
     if (!online) this.abort(({ needsNetwork }) => needsNetwork);
     for (const job of online ? this.jobs.stored : []) {
       if (job.status === 'pending' && isOutOfReach(job.lastError) && !job.busyUntil) this.early.add(job.id);
@@ -103,11 +126,12 @@ export class Dispatcher {
     this.dispatch();
   }
 
-  private begin(job: Job, isDue: boolean): void {
+  private begin(job: Job, work: (signal: AbortSignal) => Promise<void>): void {
     const { notices, platform } = this.parts;
     const stop = new AbortController();
+    this.early.delete(job.id);
     const run = async () => {
-      await this.attempt(job, isDue, stop.signal).catch((error: unknown) => {
+      await work(stop.signal).catch((error: unknown) => {
         // The job is still pending in the store, and its checkpoint keeps it from arriving twice.
         this.restsUntil.set(job.id, needsUser(job) ? Infinity : platform.clock.now() + REST_AFTER_FAILED_SAVE_MS);
         notices.failed(error);
@@ -138,6 +162,15 @@ export class Dispatcher {
     const end = result === 'cancelled' ? { status: result } : { status: 'done' as const, outcome: result };
     const finishedAt = clock.now();
     await this.jobs.update(job.id, () => ({ ...end, finishedAt, nextAttemptAt: null, lastError: null }));
+  }
+
+  private async tidyUp(job: Job, signal: AbortSignal): Promise<void> {
+    try {
+      await this.courier.tidyUp(job, signal);
+      await this.jobs.forgetDeleted();
+    } catch {
+      if (!signal.aborted) this.untidied.add(job.id);
+    }
   }
 
   private isOnline(): Promise<boolean> {

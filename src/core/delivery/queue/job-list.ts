@@ -5,7 +5,7 @@ import type { DeliveryStatus, Dictation } from '../../library/dictation';
 import type { Parts } from '../../parts';
 import { isJob } from '../../store/intact';
 import { documentTable } from '../documents';
-import { isFinished, type Job, type JobStatus } from './job';
+import { isFinished, needsTidying, type Job, type JobStatus } from './job';
 
 export const KEPT_FINISHED_JOBS = 200;
 
@@ -64,6 +64,16 @@ export class JobList {
 
   update(id: string, edit: (job: Job) => Partial<Job> | false): Promise<void> {
     return this.updateAll((job) => job.id === id && edit(job));
+  }
+
+  /** Of dictations that were deleted for good, keeps only what is still on its way or half on a server. */
+  forgetDeleted(): Promise<void> {
+    const isKept = (job: Job) =>
+      this.parts.library.find(job.dictationId) ||
+      job.status === 'pending' ||
+      (job.status === 'failed' && job.isOnlyCopy) ||
+      needsTidying(job);
+    return this.change((jobs) => jobs.filter(isKept));
   }
 
   /** `plan` runs when all earlier changes are stored, and keeps the objects of the jobs that it leaves alone. */

@@ -16,6 +16,7 @@ const WORDS = {
     reference: 'Reference',
     tags: 'Tags',
     note: 'Note',
+    sentBefore: 'Sent before as',
     mark: 'Mark',
   },
   de: {
@@ -26,11 +27,12 @@ const WORDS = {
     priority: 'Priorität',
     urgent: 'EILT',
     normal: 'normal',
-    author: 'Autor',
-    workType: 'Auftragsart',
+    author: 'Verfasser',
+    workType: 'Dokumentart',
     reference: 'Aktenzeichen',
     tags: 'Schlagwörter',
-    note: 'Notiz',
+    note: 'Hinweis',
+    sentBefore: 'Zuvor gesendet als',
     mark: 'Marke',
   },
 };
@@ -42,11 +44,17 @@ function clockTime(frames: number): string {
 }
 
 /** One `Label: value` a line, and further lines of a value indented. The BOM and CRLF are for Windows. */
-export function jobSheetText(facts: Facts, marks: readonly PlacedMark[], language: keyof typeof WORDS): string {
+export function jobSheetText(
+  facts: Facts,
+  marks: readonly PlacedMark[],
+  sentBeforeAs: readonly string[],
+  language: keyof typeof WORDS,
+): string {
   const words = WORDS[language];
   const { details } = facts;
   const rows = [
     [words.name, facts.name],
+    [words.sentBefore, sentBeforeAs.join('\n')],
     [words.recorded, formatDate(facts.createdAt, words.date)],
     [words.length, clockTime(facts.frames)],
     [words.priority, words[details.priority ?? 'normal']],

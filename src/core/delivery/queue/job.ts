@@ -35,10 +35,12 @@ export interface Job extends Plan {
   isOnlyCopy: boolean;
   /** Of the rendered audio. A checkpoint holds only for the bytes that it was made with. */
   rendered: { size: number; md5: string } | null;
+  /** Of a cancelled job: its half files have been looked for on the server. */
+  isTidied?: boolean;
 }
 
 /** An upload that starts afresh gets a new id, so that it does not meet its own half file on the server. */
-interface Checkpoint {
+export interface Checkpoint {
   uploadId: string;
   saved: string;
 }
@@ -65,6 +67,9 @@ export const isRunning = ({ status }: Job): boolean => status === 'rendering' ||
 export const isActive = (job: Job): boolean => job.status === 'pending' || isRunning(job);
 
 export const isFinished = ({ status }: Job): boolean => status === 'done' || status === 'cancelled';
+
+export const needsTidying = ({ status, isTidied, checkpoints }: Job): boolean =>
+  status === 'cancelled' && !isTidied && !!(checkpoints.audio ?? checkpoints.sheet);
 
 export const isUrgent = ({ facts }: Job): boolean => facts.details.priority === 'urgent';
 

@@ -22,6 +22,7 @@ export const revived = (job: Job): Job => ({
   nextAttemptAt: null,
   busyUntil: null,
   finishedAt: null,
+  isTidied: false,
 });
 
 export const cancelled = (job: Job, now: number): Job => ({
@@ -32,7 +33,13 @@ export const cancelled = (job: Job, now: number): Job => ({
 });
 
 /** The list after a tap on Send, and the job that serves each order. */
-export function withOrders(before: readonly Job[], orders: readonly Order[], preset: Preset, now: number) {
+export function withOrders(
+  before: readonly Job[],
+  orders: readonly Order[],
+  preset: Preset,
+  now: number,
+  isDelivering: (id: string) => boolean,
+) {
   const jobs = new Map(before.map((job) => [job.id, job]));
   const byDictation = new Map<string, Job[]>(orders.map(({ dictation }) => [dictation.id, []]));
   for (const job of before) byDictation.get(job.dictationId)?.push(job);
@@ -43,23 +50,41 @@ export function withOrders(before: readonly Job[], orders: readonly Order[], pre
   const ids = orders.map((order) => {
     const siblings = byDictation.get(order.dictation.id)!;
     const own = siblings.filter(({ presetId }) => presetId === preset.id);
-    const job = reused(own, order, preset, now) ?? newJob(order, siblings, preset, now);
+    const job =
+      reused(own, order, now) ??
+      renewed(
+        own.filter(({ id }) => !isDelivering(id)),
+        order,
+        preset,
+        now,
+      ) ??
+      newJob(order, siblings, preset, now);
     // The office wants the corrected dictation, and not the one that never arrived as well.
     for (const old of own) if (old.status === 'failed') jobs.set(old.id, cancelled(old, now));
-    jobs.set(job.id, job.status === 'pending' ? { ...job, busyUntil, nextAttemptAt: busyUntil } : job);
+    // An earlier version that waits goes first, so it is hurried too.
+    for (const next of [...own, job].filter(({ status }) => status === 'pending')) {
+      jobs.set(next.id, { ...next, busyUntil, nextAttemptAt: busyUntil });
+    }
     return job.id;
   });
   return { jobs: [...jobs.values()], ids };
 }
 
-/** An unfinished job of the same version goes on, since its file may have arrived unnoticed. */
-function reused(own: readonly Job[], { version, facts }: Order, preset: Preset, now: number): Job | undefined {
-  const same = own.filter((job) => job.version === version);
-  const open = same.find(({ status }) => status === 'pending' || status === 'failed');
-  if (!open)
-    return same.find(({ status, createdAt }) => status === 'done' && Math.abs(now - createdAt) < DOUBLE_TAP_MS);
-  const isUntouched = open.status === 'failed' && !open.checkpoints.audio && !open.receipt && !open.isOnlyCopy;
-  return { ...revived(open), createdAt: now, ...(isUntouched && { facts, ...planFor(preset, facts) }) };
+const isOpen = ({ status }: Job) => status === 'pending' || status === 'failed';
+
+/** An unfinished job for the very same file goes on, since that file may have arrived unnoticed. */
+function reused(own: readonly Job[], { version, facts }: Order, now: number): Job | undefined {
+  const same = own.filter((job) => job.version === version && JSON.stringify(job.facts) === JSON.stringify(facts));
+  const open = same.find(isOpen);
+  if (open) return { ...revived(open), createdAt: now };
+  return same.find(({ status, createdAt }) => status === 'done' && Math.abs(now - createdAt) < DOUBLE_TAP_MS);
+}
+
+/** While nothing of it has left the device, a job takes on a new name, tags or job details. */
+function renewed(own: readonly Job[], { version, facts }: Order, preset: Preset, now: number): Job | undefined {
+  const isUntouched = ({ checkpoints, receipt, isOnlyCopy }: Job) => !checkpoints.audio && !receipt && !isOnlyCopy;
+  const open = own.find((job) => job.version === version && isOpen(job) && isUntouched(job));
+  return open && { ...revived(open), ...planFor(preset, facts), facts, rendered: null, createdAt: now };
 }
 
 function newJob({ id, dictation, version, facts }: Order, siblings: readonly Job[], preset: Preset, now: number): Job {

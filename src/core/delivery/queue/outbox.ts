@@ -7,6 +7,7 @@ import { withReader, writeWhole } from '../../file-access';
 import type { LongWork } from '../../pace';
 import type { Parts } from '../../parts';
 import type { NamedFile } from '../../ports/shell';
+import { sheetName } from '../target';
 import { isFinished, type Job } from './job';
 import type { JobList } from './job-list';
 import { jobSheetText } from './job-sheet';
@@ -22,7 +23,7 @@ export const audioOf = ({ id, format, fileName }: Job): NamedFile => ({
 /** Has the name that the audio got, so that the two stay a pair after a collision. */
 export function sheetOf({ id, jobSheet, fileName, receipt }: Job): NamedFile | null {
   if (jobSheet === 'none') return null;
-  const name = (receipt?.remoteName ?? fileName).replace(/\.[^.]*$/, '.txt');
+  const name = sheetName(receipt?.remoteName ?? fileName);
   return { path: `${OUTBOX_FOLDER}/${id}.${jobSheet}.txt`, name, mimeType: 'text/plain' };
 }
 
@@ -79,10 +80,13 @@ export class Outbox {
   private async render(job: Job, work: LongWork): Promise<void> {
     const { files } = this.parts.platform;
     const { path } = audioOf(job);
-    if (!job.rendered || job.rendered.size !== (await this.sizeOf(path))) {
+    const isMissing = !job.rendered || job.rendered.size !== (await this.sizeOf(path));
+    if (isMissing) {
       if (job.isOnlyCopy) throw new AppError('not-found', 'The audio has been deleted');
-      const { dictationId, version, format } = job;
-      await this.whole(path, (draft) => this.exporter.render({ ...work, dictationId, version, format, path: draft }));
+      const { dictationId, version, format, facts } = job;
+      await this.whole(path, (draft) =>
+        this.exporter.render({ ...work, dictationId, version, format, facts, path: draft }),
+      );
       const rendered = { size: (await this.sizeOf(path))!, md5: await files.digest(path, 'md5') };
       const isSame = rendered.md5 === job.rendered?.md5;
       await this.jobs.update(job.id, ({ checkpoints: { audio, sheet } }) => ({
@@ -91,8 +95,9 @@ export class Outbox {
       }));
     }
     const sheet = sheetOf(job);
-    if (sheet && job.jobSheet !== 'none' && !(await this.sizeOf(sheet.path))) {
-      const text = jobSheetText(job.facts, job.isOnlyCopy ? [] : await this.marksOf(job), job.jobSheet);
+    if (sheet && job.jobSheet !== 'none' && (isMissing || !(await this.sizeOf(sheet.path)))) {
+      const marks = job.isOnlyCopy ? [] : await this.marksOf(job);
+      const text = jobSheetText(job.facts, marks, this.sentBeforeAs(job), job.jobSheet);
       await this.whole(sheet.path, (draft) => writeWhole(files, draft, (writer) => writer.append(strToU8(text))));
       await this.jobs.update(
         job.id,
@@ -105,6 +110,13 @@ export class Outbox {
   private async whole(path: string, write: (draft: string) => Promise<void>): Promise<void> {
     await write(`${path}.part`);
     await this.parts.platform.files.move(`${path}.part`, path);
+  }
+
+  private sentBeforeAs({ id, dictationId, route }: Job): string[] {
+    const earlier = this.jobs.stored.filter(
+      (job) => job.id !== id && job.dictationId === dictationId && job.route === route,
+    );
+    return earlier.flatMap(({ receipt }) => receipt?.remoteName ?? []);
   }
 
   private async marksOf({ dictationId, version }: Job) {

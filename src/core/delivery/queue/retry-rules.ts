@@ -25,6 +25,9 @@ export const needsUser = (job: Job): boolean => 'handOver' in kindOf(job);
 export const isOutOfReach = (failure: Failure | null): boolean =>
   failure?.code === 'unreachable' || failure?.code === 'timed-out';
 
+export const stopsThePreset = (failure: Failure | null): boolean =>
+  !!failure && STOPS_THE_PRESET.includes(failure.code);
+
 export const failed = (lastError: Failure, now: number): Partial<Job> => ({
   status: 'failed',
   lastError,
@@ -43,7 +46,7 @@ export function afterFailure(job: Job, error: unknown, now: number): (other: Job
   return (other) => {
     if (other.status !== 'pending' || other.presetId !== job.presetId) return false;
     if (other.id !== job.id) {
-      if (STOPS_THE_PRESET.includes(lastError.code)) return failed(lastError, now);
+      if (stopsThePreset(lastError)) return failed(lastError, now);
       return busyUntil !== null && { busyUntil, nextAttemptAt: Math.max(busyUntil, other.nextAttemptAt ?? 0) };
     }
     const attempts = other.attempts + 1;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { AppError } from '../../errors';
 import type { Http } from '../../ports/http';
 import { DeliveryError } from '../delivery-error';
-import { numberedName, type OutgoingFile, type Receipt, type Upload } from '../target';
+import { numberedName, sheetName, type OutgoingFile, type Receipt, type Upload } from '../target';
 
 /** A folder that can tell what it holds, and can make a whole file without replacing another. */
 export interface RemoteFolder<Entry> {
@@ -69,6 +69,7 @@ export class Attempt {
       let entry = await folder.find(name);
       if (!entry) {
         if (this.upload.signal.aborted) throw new AppError('cancelled');
+        if (!mayBeOurs && this.upload.hasSheet && (await folder.find(sheetName(name)))) continue;
         if (!mayBeOurs) await this.save({ claimed: collisions });
         const created = await folder.create(name);
         if (created) return this.finish(folder.receipt(created, name));
@@ -93,7 +94,7 @@ export class Attempt {
 }
 
 /** A preset's type may have been changed since, and another target's checkpoint means nothing here. */
-function parseCheckpoint(saved: string | null): z.infer<typeof checkpointShape> {
+export function parseCheckpoint(saved: string | null): z.infer<typeof checkpointShape> {
   try {
     return checkpointShape.parse(JSON.parse(saved ?? '{}'));
   } catch {

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import type { Http, HttpResponse } from '../../ports/http';
 import { DeliveryError } from '../delivery-error';
+import type { AbandonedUpload } from '../target';
 import { parseHttpAddress } from './http-address';
 import { resultOf } from './http-answers';
-import { type Attempt, damagedInTransit } from './http-attempt';
+import { type Attempt, damagedInTransit, parseCheckpoint } from './http-attempt';
 import { type DriveFolder, type DriveItem, graphRefusal, itemShape } from './onedrive-api';
 
 /** Graph takes multiples of 320 KiB, and advises 5 to 10 MiB. */
@@ -35,7 +36,15 @@ export async function stageInFragments(staging: Staging): Promise<DriveItem> {
 }
 
 /** The attempt's note counts its sessions. */
-const temporaryName = ({ id, note }: Attempt) => `${id}-${note}.part`;
+const temporaryName = ({ id, note }: Pick<Attempt, 'id' | 'note'>) => `${id}-${note}.part`;
+
+/** A session that is still open expires by itself. */
+export async function removeStaged(folder: DriveFolder, { id, checkpoint }: AbandonedUpload): Promise<boolean> {
+  const { note } = parseCheckpoint(checkpoint);
+  const left = note ? await folder.find(temporaryName({ id, note })) : null;
+  if (left) await folder.remove(left.name);
+  return left !== null;
+}
 
 async function resume(staging: Staging): Promise<DriveItem | null> {
   const { folder, attempt, sendUnsigned, sessionUrls } = staging;

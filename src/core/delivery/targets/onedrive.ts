@@ -5,7 +5,7 @@ import { secureAddress } from './http-address';
 import { Attempt, damagedInTransit } from './http-attempt';
 import { DriveFolder, type DriveItem } from './onedrive-api';
 import { quickXorHash } from './onedrive-hash';
-import { stageInFragments } from './onedrive-session';
+import { removeStaged, stageInFragments } from './onedrive-session';
 
 const SIMPLE_UPLOAD_BYTES = 4_000_000;
 
@@ -29,6 +29,8 @@ export function createOneDriveTarget({ account, folder: path }: { account: Cloud
   const { apiUrl } = account.service;
   const sessionUrls = sessionsByAccount.get(account) ?? new Map<string, string>();
   sessionsByAccount.set(account, sessionUrls);
+  const folderUntil = (signal: AbortSignal) =>
+    new DriveFolder(apiUrl, path, (request) => account.send({ ...request, signal }));
 
   return {
     async upload(upload) {
@@ -64,7 +66,7 @@ export function createOneDriveTarget({ account, folder: path }: { account: Cloud
         receipt: ({ id, name, size }) => ({ remoteName: name, size, details: { id } }),
       });
     },
-    remove: ({ remoteName }, signal) =>
-      new DriveFolder(apiUrl, path, (request) => account.send({ ...request, signal })).remove(remoteName),
+    remove: ({ remoteName }, signal) => folderUntil(signal).remove(remoteName),
+    abandon: (upload) => removeStaged(folderUntil(upload.signal), upload),
   };
 }

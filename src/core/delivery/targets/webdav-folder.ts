@@ -68,9 +68,11 @@ export class WebDavFolder {
     throw davRefusal(response);
   }
 
-  async remove(name: string): Promise<void> {
+  /** False if it was not there. */
+  async remove(name: string): Promise<boolean> {
     const response = await this.request('DELETE', this.urlOf(name));
     if (!succeeded(response) && response.status !== 404) throw davRefusal(response);
+    return response.status !== 404;
   }
 
   /** The folder's own address ends in a slash, without which servers redirect. */

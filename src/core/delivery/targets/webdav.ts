@@ -6,15 +6,18 @@ import { WebDavFolder, type WebDavLogin } from './webdav-folder';
 /** The note that the whole file has been seen under its temporary name. */
 const STAGED = 'staged';
 
+/** Nextcloud refuses names that end in ".part". */
+const temporaryNameOf = (uploadId: string) => `${uploadId}.uploading`;
+
 /** A PUT is neither atomic nor safe from overwriting on every server, so a MOVE gives the file its name. */
 export function createWebDavTarget({ http, ...login }: WebDavLogin & { http: Http }): Target {
+  const folderUntil = (signal: AbortSignal) => new WebDavFolder(login, (request) => http.send({ ...request, signal }));
   return {
     async upload(upload) {
       const attempt = new Attempt(upload);
       const { file } = upload;
       const folder = new WebDavFolder(login, attempt.watch(http.send));
-      // Nextcloud refuses names that end in ".part".
-      const temporaryName = `${upload.id}.uploading`;
+      const temporaryName = temporaryNameOf(upload.id);
       const isStaged = async () => (await folder.find(temporaryName))?.size === file.size;
 
       async function stage(): Promise<void> {
@@ -42,7 +45,7 @@ export function createWebDavTarget({ http, ...login }: WebDavLogin & { http: Htt
         receipt: ({ size }, name) => ({ remoteName: name, size }),
       });
     },
-    remove: ({ remoteName }, signal) =>
-      new WebDavFolder(login, (request) => http.send({ ...request, signal })).remove(remoteName),
+    remove: async ({ remoteName }, signal) => void (await folderUntil(signal).remove(remoteName)),
+    abandon: ({ id, signal }) => folderUntil(signal).remove(temporaryNameOf(id)),
   };
 }
