@@ -45,6 +45,19 @@ export const messages = defineMessages({
     en: 'Recently deleted keeps dictations for 30 days. Deleting for good removes all versions at once and cannot be undone.',
     de: 'In „Zuletzt gelöscht“ bleiben Diktate 30 Tage erhalten. Endgültiges Löschen entfernt sofort alle Versionen und lässt sich nicht rückgängig machen.',
   },
+  stillSend: { en: 'Send all the same', de: 'Trotzdem senden' },
+  stillGoesOut: {
+    en: (count: number) =>
+      plural(count, '# delivery is waiting and will still go out.', '# deliveries are waiting and will still go out.'),
+    de: (count: number) =>
+      plural(count, '# Sendung wartet und geht noch hinaus.', '# Sendungen warten und gehen noch hinaus.'),
+  },
+  staysUnsent: {
+    en: (count: number) =>
+      plural(count, '# waiting delivery will be cancelled.', '# waiting deliveries will be cancelled.'),
+    de: (count: number) =>
+      plural(count, '# wartende Sendung wird abgebrochen.', '# wartende Sendungen werden abgebrochen.'),
+  },
   moveToDeleted: { en: 'Move to Recently deleted', de: 'In „Zuletzt gelöscht“ verschieben' },
   deleteForGood: { en: 'Delete for good', de: 'Endgültig löschen' },
   movedToDeleted: {

@@ -96,9 +96,9 @@ export class Deliveries {
   }
 
   /** Also gives up a failed job. */
-  async cancel(id: string): Promise<void> {
-    await this.jobs.update(id, (job) => !isFinished(job) && cancelled(job, this.now));
-    this.dispatcher.abort((job) => job.id === id && job.status === 'pending');
+  async cancel(...ids: string[]): Promise<void> {
+    await this.jobs.updateAll((job) => ids.includes(job.id) && !isFinished(job) && cancelled(job, this.now));
+    this.dispatcher.abort((job) => ids.includes(job.id) && job.status === 'pending');
     this.dispatcher.dispatch();
     await this.tidyUp();
   }

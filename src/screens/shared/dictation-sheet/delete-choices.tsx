@@ -1,7 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { isActive } from '@/core/delivery/queue/job';
 import { common, useMessages } from '@/i18n';
-import { Button, Column, showToast, Text } from '@/ui';
+import { Button, Column, showToast, SwitchRow, Text } from '@/ui';
 import { attempt } from '../attempt';
 import { useEngine } from '../engine';
 import { messages } from '../messages';
@@ -15,12 +18,22 @@ interface DeleteChoicesProps {
 
 /** The content of a sheet that confirms a deletion. */
 export function DeleteChoices({ ids, onDelete, onCancel }: DeleteChoicesProps) {
-  const { dictations } = useEngine();
+  const { dictations, deliveries } = useEngine();
   const t = useMessages(messages);
   const { cancel } = useMessages(common);
+  const [stillSends, setStillSends] = useState(true);
+  const chosen = new Set(ids);
+  const waiting = useStore(deliveries.state, (queue) => queue.jobs).filter(
+    (job) => isActive(job) && chosen.has(job.dictationId),
+  );
+
+  async function begin() {
+    onDelete();
+    if (!stillSends) await deliveries.cancel(...waiting.map(({ id }) => id));
+  }
 
   async function moveToDeleted() {
-    onDelete();
+    await begin();
     await dictations.delete(ids);
     showToast(t.movedToDeleted(ids.length), {
       action: { label: t.undo, onPress: () => attempt(dictations.undelete(ids)) },
@@ -28,13 +41,21 @@ export function DeleteChoices({ ids, onDelete, onCancel }: DeleteChoicesProps) {
   }
 
   async function deleteForGood() {
-    onDelete();
+    await begin();
     await dictations.deleteForGood(ids);
   }
 
   return (
     <>
       <Text>{t.deleteMessage}</Text>
+      {waiting.length > 0 && (
+        <SwitchRow
+          title={t.stillSend}
+          detail={stillSends ? t.stillGoesOut(waiting.length) : t.staysUnsent(waiting.length)}
+          value={stillSends}
+          onChange={setStillSends}
+        />
+      )}
       <Column gap="xs">
         <Button tone="primary" icon={Trash} label={t.moveToDeleted} onPress={() => attempt(moveToDeleted())} />
         <Button tone="danger" icon={X} label={t.deleteForGood} onPress={() => attempt(deleteForGood())} />
