@@ -124,6 +124,10 @@ export const problemWords = defineMessages({
     en: 'Enter a folder like Dictations/Inbox, without “..” or special characters.',
     de: 'Geben Sie einen Ordner wie Diktate/Eingang ein, ohne „..“ und Sonderzeichen.',
   },
+  'path-on-computer': {
+    en: 'This is the folder’s path on a computer. Enter it as the destination knows it, like Dictations/Inbox.',
+    de: 'Das ist der Pfad des Ordners auf einem Computer. Geben Sie ihn so ein, wie das Ziel ihn kennt, etwa Diktate/Eingang.',
+  },
   'invalid-bucket': {
     en: 'Enter the bucket’s name as you were given it, such as office-1.',
     de: 'Geben Sie den Namen des Buckets so ein, wie Sie ihn erhalten haben, etwa buero-1.',
@@ -158,7 +162,7 @@ export const keyProblemWords = defineMessages({
     de: 'Diese Passphrase öffnet den Schlüssel nicht.',
   },
   'unsupported-key': {
-    en: 'This kind of key cannot be used. Ask for an Ed25519, ECDSA or RSA key in OpenSSH format.',
-    de: 'Diese Art von Schlüssel lässt sich nicht verwenden. Bitten Sie um einen Ed25519-, ECDSA- oder RSA-Schlüssel im OpenSSH-Format.',
+    en: 'This kind of key cannot be used. Ask for an Ed25519, ECDSA or RSA key in OpenSSH format. PuTTYgen converts a .ppk file under Conversions, Export OpenSSH key.',
+    de: 'Diese Art von Schlüssel lässt sich nicht verwenden. Bitten Sie um einen Ed25519-, ECDSA- oder RSA-Schlüssel im OpenSSH-Format. Eine .ppk-Datei wandelt PuTTYgen unter „Conversions, Export OpenSSH key“ um.',
   },
 }) satisfies Words<KeyErrorCode>;

@@ -7,7 +7,7 @@ const ADDRESS = /^[^\s@<>()[\]\\:"]+@([\p{L}\d-]+\.)+[\p{L}\d-]{2,}$/u;
 
 /** Takes lists as mail programs copy them, such as `"Müller, Anna" <a@x.de>; b@x.de`. Null if one is no address. */
 function addressesIn(typed: string): string[] | null {
-  const words = typed.replace(/"[^"]*"|mailto:/gi, '').match(/<[^<>]*>|[^\s,;<]+|[<;]/g) ?? [];
+  const words = typed.replace(/"[^"]*"(?=\s*<)|"|mailto:/gi, '').match(/<[^<>]*>|[^\s,;<]+|[<;]/g) ?? [];
   const addresses: string[] = [];
   let inName = false;
   for (const word of words) {

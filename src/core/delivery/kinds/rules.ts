@@ -1,10 +1,13 @@
 import { z } from 'zod';
+import { INVISIBLE } from '../../library/names';
 import { patternProblem } from '../pattern';
 import type { Problem } from '../presets/preset';
 import { parseHttpAddress } from '../targets/http-address';
 
 const FIELD_LIMIT = 500;
-const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const QUOTED = /^["'„“”‚‘](.*)["'“”‘’]$/;
+/** A Windows share or variable. No server knows it, and each would make a new folder of it that nobody looks into. */
+const WINDOWS_PATH = /^["'„“]?(\\\\|%\w+%)/;
 
 /** A rule's message is a code, and this checks it. */
 export const problem = (code: Problem): string => code;
@@ -32,7 +35,7 @@ export const username = text().regex(/^\P{Cc}*$/u, problem('invalid-username'));
 
 /** With `/` between the names and none at the end. Null if it cannot be a folder. */
 export function cleanFolder(typed: string): string | null {
-  const path = typed.replace(/^"(.*)"$/, '$1').replace(/\\/g, '/');
+  const path = typed.replace(QUOTED, '$1').replace(/\\/g, '/');
   const names = path
     .split('/')
     .map((name) => name.trim())
@@ -43,13 +46,16 @@ export function cleanFolder(typed: string): string | null {
 }
 
 /** On a file server, where a leading `/` means the root and not the home folder. */
-export const serverFolder = text().transform(
-  (typed, context) => cleanFolder(typed) ?? refuse(context, 'invalid-folder'),
+export const serverFolder = text().transform((typed, context) =>
+  WINDOWS_PATH.test(typed)
+    ? refuse(context, 'path-on-computer')
+    : (cleanFolder(typed) ?? refuse(context, 'invalid-folder')),
 );
 
 /** In a drive or bucket, which offices mirror to Windows disks. */
 export const driveFolder = serverFolder
   .transform((folder) => folder.replace(/^\//, ''))
+  .refine((folder) => !/^([a-z]:|~)(\/|$)/i.test(folder), { error: problem('path-on-computer'), abort: true })
   .refine((folder) => !/[:*?"<>|]|\.(\/|$)/.test(folder), problem('invalid-folder'));
 
 /** Null for an empty field. */

@@ -24,6 +24,17 @@ test.each([
   ['sftp', { ...login, folder: ' \\Diktate\\Mu\u0308ller \\' }, { ...server, folder: '/Diktate/Müller' }],
   ['sftp', { ...login, folder: '"C:\\Diktate"' }, { ...server, folder: '/C:/Diktate' }],
   ['sftp', { ...login, host: '[2001:DB8::1]:2222' }, { ...server, host: '2001:db8::1', port: 2222 }],
+  [
+    'sftp',
+    { ...login, host: '192.168.001.010 : 2222 /in' },
+    { ...server, host: '192.168.1.10', port: 2222, folder: '/in' },
+  ],
+  [
+    'sftp',
+    { host: 'FIRM\\User@files.example.org', folder: '„In“' },
+    { ...server, username: 'FIRM\\User', folder: 'In' },
+  ],
+  ['sftp', { host: 'sftp://User;fingerprint=ssh-ed25519-abc@files.example.org/' }, server],
   ['sftp', { ...login, host: '2001:db8::1' }, { ...server, host: '2001:db8::1' }],
   [
     'ftp',
@@ -51,6 +62,7 @@ test.each([
   ' a@Example.ORG  b@example.org\n',
   'mailto:a@example.org,b@example.org,a@example.org',
   '"Müller, Anna" <a@example.org>; Öz, Bert <b@example.org>',
+  '"a@example.org"; "b@example.org" <b@example.org>',
   "'a@example.org', Bert<b@example.org>",
 ])('recipients %j', (recipients) =>
   expect(check('email', { recipients }).config?.recipients).toEqual(['a@example.org', 'b@example.org']),
@@ -94,6 +106,23 @@ test.each([
 ])('%s names the cause in case %#', (targetType, typed, problems) =>
   expect(check(targetType, typed).problems).toEqual(problems),
 );
+
+test.each([
+  ['sftp', 'host', 'invalid-host', ['sftp:/nas.example', 'sftp//nas.example', 'sftp a@nas.example', 'Server: nas']],
+  ['sftp', 'host', 'invalid-host', ['C:\\In', '\\\\nas\\in', '192.168.1']],
+  ['sftp', 'host', 'invalid-port', ['nas.example:22a']],
+  ['sftp', 'folder', 'path-on-computer', ['\\\\nas\\in', '%USERPROFILE%\\In']],
+  ['dropbox', 'folder', 'path-on-computer', ['C:\\Users\\anna\\Dropbox', '~/Dropbox']],
+  [
+    'webdav',
+    'url',
+    'invalid-address',
+    ['https//nas.example', 'https://https://nas.example', '\\\\nas@SSL\\dav', '/dav'],
+  ],
+])('%s does not take a slip in %s for another place: %s', (targetType, field, problem, slips) => {
+  for (const slip of slips)
+    expect(check(targetType, { ...login, [field]: slip }).problems, slip).toEqual({ [field]: problem });
+});
 
 test('any text gives problem codes, or a config that is the same when typed again', () => {
   const pieces = [

@@ -70,6 +70,8 @@ export type Problem =
   | 'differs-from-address'
   | 'invalid-username'
   | 'invalid-folder'
+  /** Such as `\\nas\in`, or `C:\Users\anna\OneDrive` for a cloud drive. */
+  | 'path-on-computer'
   | 'invalid-bucket'
   | 'invalid-client-id'
   | 'invalid-token'

@@ -4,10 +4,18 @@ export type HttpAddress = { url: string; username?: string } | { problem: 'inval
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
+/** Starts that would pass for a host and be sent the password: a mistyped scheme, a drive letter or a path. */
+export const NO_HOST = /^((https?|s?ftps?|ssh|scp)[:\s/]+[^/]*\.|[a-z]:[/\\]|[/\\])/i;
+
+/** Devices show addresses as `192.168.001.010`, which resolvers would read as octal. */
+export const withoutLeadingZeros = (address: string): string =>
+  address.replace(/^(\d+\.){3}\d+(?=$|[:/])/, (ip) => ip.split('.').map(Number).join('.'));
+
 /** Takes a server's address as people type or paste it. The result has no password, query or closing slash. */
 export function parseHttpAddress(typed: string): HttpAddress {
-  const [, scheme, rest] = /^(?:([a-z]+):\/\/)?(.*)$/is.exec(typed.trim().replace(/\\/g, '/')) ?? [];
-  if (scheme && !/^(https?|(web)?davs?)$/i.test(scheme)) return { problem: 'invalid-address' };
+  const [, scheme, place = ''] = /^(?:([a-z]+):\/\/)?(.*)$/is.exec(typed.trim().replace(/\\/g, '/')) ?? [];
+  if ((scheme && !/^(https?|(web)?davs?)$/i.test(scheme)) || NO_HOST.test(place)) return { problem: 'invalid-address' };
+  const rest = withoutLeadingZeros(place);
   try {
     const { hostname } = new URL(`https://${rest}`);
     const plain = scheme ? !/s$/i.test(scheme) : LOOPBACK.test(hostname);
