@@ -3,14 +3,20 @@ import { AppError, toAppError } from '@/core/errors';
 import type { Decoder } from '@/core/ports/audio';
 import { mixToMono } from '../shared/mono';
 
+/** The library reads a whole buffer on another thread, through a pointer that does not keep it from being collected. */
+const beingRead = new Set<ArrayBuffer>();
+
 export const decoder: Decoder = {
   async decode(file, sampleRate) {
     if (file.length === 0) throw new AppError('undecodable', 'The file is empty');
+    const copy = new Uint8Array(file).buffer;
+    beingRead.add(copy);
     try {
-      // The library reads a whole buffer, on another thread, so it gets a copy of the view.
-      return mixToMono(await decodeAudioData(new Uint8Array(file).buffer, sampleRate));
+      return mixToMono(await decodeAudioData(copy, sampleRate));
     } catch (error) {
       throw toAppError(error, 'undecodable');
+    } finally {
+      beingRead.delete(copy);
     }
   },
 };
