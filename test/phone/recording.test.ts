@@ -39,6 +39,16 @@ describe.each(PLATFORMS)('on %s', (os) => {
     expect(sound.length / 1024).toBe(Math.ceil((31.02 * RATE) / 1024));
   });
 
+  test('a take goes on at its true pitch when a microphone is plugged in', async () => {
+    const phone = await recordingPhone(os);
+    await lock(phone);
+    phone.audio.setHeadset(true);
+    await phone.pass(4, VOICE, 0.1);
+    await phone.open();
+    await user.stopRecording(phone);
+    expect(user.pitchesAt(await user.sharedSound(phone), [0.5, 2.5, 3.5])).toEqual([440, 440, 440]);
+  });
+
   test('the screen stays awake exactly while it records', async () => {
     const phone = await recordingPhone(os);
     const awake = () => eventually(() => phone.awakeTags.size > 0);

@@ -6,6 +6,8 @@ import type { MicrophoneInput, MicrophoneInputs } from '@/core/ports/audio';
 /** Android's types 11 and 22 are USB devices. Its Bluetooth microphones need a call that the library does not make. */
 const ANDROID_PLUGGED_IN = ['Wired Headset', 'Other (11)', 'Other (22)'];
 
+const BUFFERS_BETWEEN_LOOKS = 8;
+
 let preferredId: string | null = null;
 let hasChosen = false;
 
@@ -22,6 +24,25 @@ export async function listInputs(): Promise<MicrophoneInputs> {
   }
   const pluggedIn = availableInputs.find(({ category }) => ANDROID_PLUGGED_IN.includes(category));
   return { current: pluggedIn ? inputOf(pluggedIn) : { id: '', name: null }, choices: [] };
+}
+
+/**
+ * Android reports no change of microphone, so the caller calls the result as each buffer arrives. `onChange` comes at
+ * two looks in a row, because the list of devices can change before the stream does.
+ */
+export function watchPluggedInput(onChange: () => void): () => void {
+  let buffers = 0;
+  let lastTwo: (string | undefined)[] = [];
+
+  async function look(): Promise<void> {
+    const id = (await listInputs()).current?.id;
+    if (lastTwo.some((earlier) => earlier !== id)) onChange();
+    lastTwo = [...lastTwo, id].slice(-2);
+  }
+
+  return () => {
+    if (Platform.OS === 'android' && buffers++ % BUFFERS_BETWEEN_LOOKS === 0) look().catch(() => {});
+  };
 }
 
 /** Only a session that can record lists its inputs. The library cannot take a choice back, so it makes the system's. */

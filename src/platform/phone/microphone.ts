@@ -4,7 +4,7 @@ import { AppError, toAppError } from '@/core/errors';
 import type { Microphone, MicrophoneListener, MicrophoneSession } from '@/core/ports/audio';
 import { claimAudio } from './audio-session';
 import { clock } from './clock';
-import { listInputs, selectPreferredInput } from './inputs';
+import { listInputs, selectPreferredInput, watchPluggedInput } from './inputs';
 
 const FORMAT = { sampleRate: SAMPLE_RATE, bufferLength: 2048, channelCount: 1 };
 const LAST_BUFFER_MS = 60;
@@ -35,8 +35,19 @@ async function capture(listener: MicrophoneListener): Promise<MicrophoneSession>
   const pauses = RecordingNotificationManager.addEventListener('recordingNotificationPause', () => recorder.resume());
 
   let lastFrames = 0;
+  let isOpen = true;
+
+  // Android moves to a new microphone, but converts from the old one's rate and channels until it is listened to anew.
+  const checkInput = watchPluggedInput(() => isOpen && listen());
+  const listen = () =>
+    recorder.onAudioReady(FORMAT, ({ buffer, numFrames }) => {
+      lastFrames = numFrames;
+      checkInput();
+      listener.onSamples(buffer.getChannelData(0).subarray(0, numFrames), buffer.sampleRate);
+    });
 
   async function close(): Promise<void> {
+    isOpen = false;
     pauses.remove();
     try {
       lastFrames = FORMAT.bufferLength;
@@ -52,10 +63,7 @@ async function capture(listener: MicrophoneListener): Promise<MicrophoneSession>
   try {
     await selectPreferredInput().catch(() => {});
     recorder.onError(() => listener.onInterrupted());
-    const listening = recorder.onAudioReady(FORMAT, ({ buffer, numFrames }) => {
-      lastFrames = numFrames;
-      listener.onSamples(buffer.getChannelData(0).subarray(0, numFrames), buffer.sampleRate);
-    });
+    const listening = listen();
     const result = listening.status === 'error' ? listening : await recorder.start();
     if (result.status === 'error') throw new Error(result.message);
   } catch (error) {

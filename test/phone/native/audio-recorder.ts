@@ -15,6 +15,8 @@ export function createRecorder(app: AppProcess, events: AudioEvents, session: Au
   let callback: { bufferLength: number; callbackId: string } | null = null;
   let waiting = new Float32Array(0);
   let emitted = 0;
+  /** Android reopens the stream on another microphone, but goes on converting from the first one's format. */
+  let preparedFor = audio.input;
 
   function emit(numFrames: number) {
     const event = { buffer: bufferOf(waiting.slice(0, numFrames), RATE), numFrames, when: emitted / RATE };
@@ -27,6 +29,7 @@ export function createRecorder(app: AppProcess, events: AudioEvents, session: Au
     if (state !== 'recording' || !callback || (phone.os === 'ios' && audio.inCall)) return;
     // Android hands zeros to an app that is in the background with no microphone service, or during a call.
     const muted = phone.os === 'android' && (audio.inCall || !(phone.inFront || app.keptAliveBy.has('recording')));
+    if (phone.os === 'android' && preparedFor !== audio.input) samples = samples.filter((_, i) => i % 2 === 0);
     const joined = new Float32Array(waiting.length + samples.length);
     joined.set(waiting);
     if (!muted) joined.set(samples, waiting.length);
@@ -56,6 +59,8 @@ export function createRecorder(app: AppProcess, events: AudioEvents, session: Au
     ...inert('setOnError', 'clearOnError'),
     setOnAudioReady(options) {
       callback = options;
+      preparedFor = audio.input;
+      waiting = new Float32Array(0);
       return SUCCESS;
     },
     clearOnAudioReady: () => (callback = null),
