@@ -50,6 +50,16 @@ describe.each(PLATFORMS)('on %s', (os) => {
     expect(await pitchNow(phone)).toBe(440);
   });
 
+  test('playback goes on after the headset was changed during a pause', async () => {
+    const phone = await playingPhone(os);
+    const { audio } = phone;
+    audio.pressMediaKey('pause');
+    await eventually(() => audio.outputOpen).toBe(false);
+    audio.setHeadset(false);
+    audio.pressMediaKey('play');
+    expect(await pitchNow(phone)).toBe(440);
+  });
+
   test('a call pauses playback for good, and so does pulling the headset out', async () => {
     const phone = await playingPhone(os);
     const { audio } = phone;
@@ -57,7 +67,7 @@ describe.each(PLATFORMS)('on %s', (os) => {
     await pauses(phone);
     audio.setCall(false);
     await phone.pass(1);
-    expect(audio.playing).toBe(false);
+    expect(audio).toMatchObject({ playing: false, outputOpen: false });
 
     audio.pressMediaKey('play');
     await user.listen(phone, 0.5);
@@ -66,4 +76,13 @@ describe.each(PLATFORMS)('on %s', (os) => {
     await pauses(phone);
     expect(audio.playing).toBe(false);
   });
+});
+
+test('swiping Android’s paused player away ends its service', async () => {
+  const phone = await playingPhone('android');
+  phone.audio.pressMediaKey('pause');
+  await pauses(phone);
+  expect(phone.app.keptAliveBy).toContain('playback');
+  phone.emit('playbackSwipedAway');
+  await eventually(() => phone.app.keptAliveBy).not.toContain('playback');
 });

@@ -79,10 +79,15 @@ export function followPlayback(engine: Engine): void {
     if (dictationId) engine.inBackground(inTurn(() => showPlayback(playing !== null, isNew)));
   });
 
-  // Some headsets send "play" as they connect, which would close the take.
-  engine.recorder.state.subscribe(({ status }) => {
-    if (status !== 'starting' || !dictationId) return;
+  function withdrawKeys(): void {
+    if (!dictationId) return;
     dictationId = null;
     engine.inBackground(inTurn(() => PlaybackNotificationManager.hide()));
+  }
+  // Some headsets send "play" as they connect, which would close the take.
+  engine.recorder.state.subscribe(({ status }) => status === 'starting' && withdrawKeys());
+  // Android's service would outlive a notification that was swiped away. Playback still needs it.
+  PlaybackNotificationManager.addEventListener('playbackNotificationDismissed', () => {
+    if (!engine.player.state.getState().playing) withdrawKeys();
   });
 }

@@ -1,14 +1,15 @@
-import { AudioContext } from 'react-native-audio-api';
+import type { AudioContext } from 'react-native-audio-api';
 import { SAMPLE_RATE } from '@/core/audio/grid';
 import { toAppError } from '@/core/errors';
 import type { Speaker, SpeakerListener, SpeakerSession } from '@/core/ports/audio';
+import { closeOutput, openOutput } from './audio-output';
 import { claimAudio } from './audio-session';
 import { watchHeadset } from './headset';
 
-let sharedContext: AudioContext | undefined;
-
-/** The next session waits for this, or the last one's suspension would silence it. */
-let closing = Promise.resolve();
+/** The library keeps a source's listener for ever, and with it all that the listener holds, such as decoded sound. */
+function detachable(listener: (() => void) | null) {
+  return { call: () => listener?.(), detach: () => void (listener = null) };
+}
 
 function play(context: AudioContext, listener: SpeakerListener, release: () => Promise<void>): SpeakerSession {
   const source = context.createBufferQueueSource();
@@ -18,14 +19,14 @@ function play(context: AudioContext, listener: SpeakerListener, release: () => P
   let closed = false;
 
   const headset = watchHeadset(() => listener.onInterrupted());
-  source.onBufferEnded = () => {
-    if (closed) return;
+  const bufferEnded = detachable(() => {
     const length = queuedLengths.shift() ?? 0;
     endedSamples += length;
     headStartedAt = Math.min(context.currentTime, headStartedAt + length / SAMPLE_RATE);
     headset.check();
     listener.onBufferEnded();
-  };
+  });
+  source.onBufferEnded = bufferEnded.call;
   source.connect(context.destination);
   // The library refuses its own default offset.
   source.start(0, 0);
@@ -46,10 +47,10 @@ function play(context: AudioContext, listener: SpeakerListener, release: () => P
       if (closed) return;
       closed = true;
       headset.stop();
-      source.onBufferEnded = null;
+      bufferEnded.detach();
       source.stop();
       source.disconnect();
-      closing = context.suspend().then(release, release);
+      void closeOutput().then(release, release);
     },
   };
 }
@@ -58,11 +59,8 @@ export const speaker: Speaker = {
   async open(listener) {
     let release: (() => Promise<void>) | undefined;
     try {
-      await closing;
       release = await claimAudio('playback', () => listener.onInterrupted());
-      const context = (sharedContext ??= new AudioContext({ sampleRate: SAMPLE_RATE }));
-      await context.resume();
-      return play(context, listener, release);
+      return play(await openOutput(), listener, release);
     } catch (error) {
       await release?.();
       throw toAppError(error, 'speaker-failed');

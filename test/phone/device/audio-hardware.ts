@@ -23,6 +23,7 @@ export class AudioHardware {
   /** The buffers that the speaker has played to their end. */
   readonly played: Float32Array[] = [];
   playing = false;
+  outputOpen = false;
   throughEarpiece = false;
   /** iOS's active session, or Android's focus. */
   claimed = false;

@@ -14,10 +14,16 @@ export function createContext(app: AppProcess, events: AudioEvents, sampleRate: 
   const { audio } = phone;
   const sources = new Set<(seconds: number) => void>();
   let running = false;
+  let disconnected = false;
   let lastTick = phone.now();
 
+  // A paused stream of Android's gets no callback when its output changes, and cannot be started again.
+  phone.follow(app, 'headset', () => (disconnected ||= phone.os === 'android' && !running));
+  phone.follow(app, 'call', () => (running &&= !(phone.os === 'ios' && audio.inCall)));
+
   function setRunning(value: boolean) {
-    running = value;
+    if (value && disconnected) throw new Error('Failed to resume audio context.');
+    running = audio.outputOpen = value;
     if (phone.os === 'ios') app.keptAliveBy[running ? 'add' : 'delete']('speaker');
   }
 
@@ -57,14 +63,22 @@ export function createContext(app: AppProcess, events: AudioEvents, sampleRate: 
     currentTime: 0,
     destination: {},
     createBufferQueueSource,
-    ...app.promised({ resume: () => setRunning(true), suspend: () => setRunning(false) }),
+    get state() {
+      return running ? 'running' : 'suspended';
+    },
+    ...app.promised({
+      resume: () => setRunning(true),
+      // AudioContext.cpp takes one that the system has stopped for suspended already, and leaves its output open.
+      suspend: () => running && setRunning(false),
+      close: () => setRunning(false),
+    }),
   };
   phone.follow(app, 'tick', () => {
     const now = phone.now();
     const seconds = (now - lastTick) / 1000;
     lastTick = now;
-    audio.playing = false;
     if (!running) return;
+    audio.playing = false;
     context.currentTime += seconds;
     for (const play of sources) play(seconds);
   });

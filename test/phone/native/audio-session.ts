@@ -35,6 +35,7 @@ export function createAudioSession(app: AppProcess, events: AudioEvents) {
     phone.graceEndsAt = phone.now() + 5000;
     events.dispatch(`playbackNotification${control[0].toUpperCase()}${control.slice(1)}`);
   });
+  phone.follow(app, 'playbackSwipedAway', () => events.dispatch('playbackNotificationDismissed'));
   app.onKill(() => {
     audio.claimed = false;
     for (const type of types.values()) delete audio.shown[type];
