@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -15,7 +15,19 @@ export function DateField({ label, value, onChange }: DateFieldProps) {
   const language = useLanguage();
   const scheme = useScheme();
   const { info } = useColors();
-  const [picking, setPicking] = useState<Date | null>(null);
+  const [isOpen, setOpen] = useState(false);
+  const showsCalendar = isOpen && value !== undefined;
+  const choose = (day: Date) => onChange(day.setHours(0, 0, 0, 0));
+  const onValueChange = (_event: unknown, day: Date) => choose(day);
+
+  function toggle(): void {
+    const day = new Date(value ?? Date.now());
+    // As a component, Android's dialog goes back to its first day whenever this renders.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open({ mode: 'date', value: day, onValueChange });
+    // iOS reports no tap on the day that is already marked, so that day has to be the value.
+    choose(day);
+    setOpen(!showsCalendar);
+  }
 
   return (
     <View>
@@ -23,27 +35,21 @@ export function DateField({ label, value, onChange }: DateFieldProps) {
         icon={Calendar}
         title={label}
         value={value === undefined ? undefined : format.date(value)}
-        aria-expanded={picking !== null}
-        onPress={() => setPicking(picking ? null : new Date(value ?? Date.now()))}
+        aria-expanded={showsCalendar}
+        onPress={toggle}
         trailing={
           value !== undefined && <IconButton label={t.clear(label)} icon={X} onPress={() => onChange(undefined)} />
         }
       />
-      {picking && (
+      {showsCalendar && (
         <DateTimePicker
           mode="date"
-          value={picking}
-          {...(Platform.OS === 'ios' && {
-            display: 'inline',
-            locale: language,
-            themeVariant: scheme,
-            accentColor: info,
-          })}
-          onValueChange={(_event, day) => {
-            setPicking(null);
-            onChange(day.setHours(0, 0, 0, 0));
-          }}
-          onDismiss={() => setPicking(null)}
+          value={new Date(value)}
+          display="inline"
+          locale={language}
+          themeVariant={scheme}
+          accentColor={info}
+          onValueChange={onValueChange}
         />
       )}
     </View>

@@ -101,13 +101,28 @@ describe.each(PLATFORMS)('on %s', (os) => {
     await eventually(() => user.rows(phone)).toHaveLength(2);
   });
 
+  test('the system’s calendar can choose today', async () => {
+    const phone = await openPhone(os);
+    await user.newDictation(phone);
+    for (const name of ['Back', 'Date', 'From', 'Done']) await phone.screen.press(name);
+    await phone.screen.find('button', /^Date: From /);
+  });
+
+  test('a shared dictation keeps its name, brackets and all, and its extension', async () => {
+    const phone = await openPhone(os);
+    await user.newDictation(phone, 'Müller [Akte 12^3]');
+    await user.record(phone, 1);
+    await user.handOver(phone, 'Share…');
+    await eventually(() => phone.shared).toMatchObject([{ name: 'Müller [Akte 12^3].m4a' }]);
+  });
+
   test('the Manual goes to the share sheet as a PDF', async () => {
     const phone = await openPhone(os);
     await phone.screen.press('Settings');
     await phone.screen.press(/^Manual/);
     await phone.screen.press('Share as PDF');
     await eventually(() => phone.shared).toMatchObject([
-      { name: expect.stringMatching(/\.pdf$/), mimeType: 'application/pdf' },
+      { name: expect.stringMatching(/\.pdf$/), mimeType: os === 'ios' ? undefined : 'application/pdf' },
     ]);
     expect(execFileSync('pdftotext', ['-', '-'], { input: phone.shared[0].bytes }).toString()).toContain(
       'Your first dictation',

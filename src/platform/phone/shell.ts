@@ -16,10 +16,13 @@ export function clearSharedCopies(): void {
   for (const folder of [outbox(), new Directory(Paths.cache, 'DocumentPicker')]) if (folder.exists) folder.delete();
 }
 
+/** The library's own joining leaves `[`, `]` and `^` as they are, which Android refuses in an address. */
+const fileIn = (folder: Directory, name: string) => new File(folder.uri + encodeURIComponent(name));
+
 export async function namedCopy({ path, name }: NamedFile): Promise<File> {
   const folder = new Directory(outbox(), String(Date.now()));
   folder.create({ intermediates: true, idempotent: true });
-  const copy = new File(folder, name);
+  const copy = fileIn(folder, name);
   await fileAt(path).copy(copy, { overwrite: true });
   return copy;
 }
@@ -33,7 +36,7 @@ async function copyInto(folder: Directory, copy: File): Promise<void> {
     try {
       return await copy.copy(folder);
     } catch (error) {
-      const isTaken = Platform.OS === 'ios' ? new File(folder, copy.name).exists : /ALREADY_EXISTS/.test(codeOf(error));
+      const isTaken = Platform.OS === 'ios' ? fileIn(folder, copy.name).exists : /ALREADY_EXISTS/.test(codeOf(error));
       if (!isTaken) throw error;
     }
     copy.rename(numberedName(name, collisions));
@@ -46,7 +49,10 @@ function nullIfCancelled(error: unknown): null {
 }
 
 export const shell: Shell = {
-  share: async (file) => shareAsync((await namedCopy(file)).uri, { mimeType: file.mimeType }),
+  async share(file) {
+    // iOS would add the extension that it prefers for the type, which makes `.m4a.mp4`.
+    await shareAsync((await namedCopy(file)).uri, Platform.OS === 'ios' ? {} : { mimeType: file.mimeType });
+  },
   async save(file) {
     const folder = await Directory.pickDirectoryAsync().catch(nullIfCancelled);
     if (!folder) return false;

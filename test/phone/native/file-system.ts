@@ -24,6 +24,9 @@ export function installFileSystem(app: AppProcess) {
     #path: string;
     constructor(uri: string) {
       super();
+      // JavaFile.kt hands it to `URI.create`, which allows less than a URL does.
+      if (phone.os === 'android' && /[[\]^|]/.test(uri))
+        throw codedError('ERR_UNEXPECTED', 'Illegal character in path');
       this.#path = fileURLToPath(uri).replace(/\/$/, '');
     }
     static pathOf = (entry: Entry) => entry.#path;

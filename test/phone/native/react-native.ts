@@ -109,8 +109,11 @@ export function installReactNative(app: AppProcess) {
     ),
     RNSModule: {},
   });
-  if (!isIos)
-    for (const name of ['CDate', 'CTime', 'CMaterialDate', 'CMaterialTime']) turboModules[`RN${name}Picker`] = {};
+  if (!isIos) {
+    // The user confirms the day that the dialog opens on.
+    const dialog = app.promised({ open: ({ value }) => ({ action: 'dateSetAction', timestamp: value }) });
+    for (const name of ['CDate', 'CTime', 'CMaterialDate', 'CMaterialTime']) turboModules[`RN${name}Picker`] = dialog;
+  }
 
   for (const event of ['front', 'back']) {
     phone.follow(app, event, () => app.emit('appStateDidChange', { app_state: appState() }));

@@ -70,7 +70,9 @@ export function installServices(app: AppProcess) {
     shareAsync(url, { mimeType }) {
       const path = fileURLToPath(url);
       if (!path.startsWith(phone.folder)) throw codedError('ERR_SHARING_INVALID_ARGS', 'Not allowed to read the file');
-      phone.shared.push({ name: basename(path), mimeType, bytes: readFileSync(path) });
+      // SharingModule.swift adds the extension that iOS prefers for a declared type.
+      const added = phone.os === 'ios' && mimeType === 'audio/mp4' ? '.mp4' : '';
+      phone.shared.push({ name: basename(path) + added, mimeType, bytes: readFileSync(path) });
     },
   });
 
