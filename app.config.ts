@@ -5,12 +5,15 @@ import {
   AndroidConfig,
   withAndroidManifest,
   withDangerousMod,
+  withGradleProperties,
+  withInfoPlist,
   withStringsXml,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
 /** The one place for the iOS bundle id, the Android package and the iCloud container. */
 const APP_ID = process.env.APP_ID ?? 'org.example.dictation';
+const NAME = 'Voice Dictation Recorder';
 const SCHEME = 'dictation';
 
 const permissionTexts = {
@@ -30,13 +33,32 @@ const NEW_DICTATION = { en: 'New dictation', de: 'Neues Diktat' };
 
 const permissions = (...names: string[]) => names.map((name) => `android.permission.${name}`);
 
+/** Libraries ask for these, for parts that the app does not call: push, badges, the gallery, choosing a network. */
+const UNUSED_PERMISSIONS = [
+  ...permissions('READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'READ_MEDIA_IMAGES', 'SYSTEM_ALERT_WINDOW'),
+  ...permissions('ACCESS_WIFI_STATE', 'CHANGE_NETWORK_STATE', 'READ_APP_BADGE'),
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  ...Object.entries({
+    'com.anddoes.launcher': ['UPDATE_COUNT'],
+    'com.htc.launcher': ['READ_SETTINGS', 'UPDATE_SHORTCUT'],
+    'com.huawei.android.launcher': ['CHANGE_BADGE', 'READ_SETTINGS', 'WRITE_SETTINGS'],
+    'com.majeur.launcher': ['UPDATE_BADGE'],
+    'com.oppo.launcher': ['READ_SETTINGS', 'WRITE_SETTINGS'],
+    'com.sec.android.provider.badge': ['READ', 'WRITE'],
+    'com.sonyericsson.home': ['BROADCAST_BADGE'],
+    'com.sonymobile.home': ['PROVIDER_INSERT_BADGE'],
+    'me.everything.badger': ['BADGE_COUNT_READ', 'BADGE_COUNT_WRITE'],
+  }).flatMap(([launcher, names]) => names.map((name) => `${launcher}.permission.${name}`)),
+];
+
 const accessed = (category: string, reason: string) => ({
   NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
   NSPrivacyAccessedAPITypeReasons: [reason],
 });
 
 const config: ExpoConfig = {
-  name: 'Voice Dictation Recorder',
+  name: NAME,
   slug: 'voice-dictation-recorder',
   scheme: SCHEME,
   icon: './assets/icon.png',
@@ -74,12 +96,7 @@ const config: ExpoConfig = {
     },
     // The service for uploads holds a wake lock.
     permissions: permissions('FOREGROUND_SERVICE_DATA_SYNC', 'WAKE_LOCK'),
-    blockedPermissions: permissions(
-      'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
-      'READ_MEDIA_IMAGES',
-      'SYSTEM_ALERT_WINDOW',
-    ).concat('com.google.android.c2dm.permission.RECEIVE'),
+    blockedPermissions: UNUSED_PERMISSIONS,
   },
   web: { output: 'single' },
   plugins: [
@@ -98,6 +115,7 @@ const config: ExpoConfig = {
       },
     ],
     'react-native-cloud-storage',
+    'react-native-quick-crypto',
     ['expo-notifications', { icon: './assets/notification-icon.png', enableRemoteNotifications: false }],
   ],
 };
@@ -109,6 +127,23 @@ const withUploadService: ConfigPlugin = (config) =>
     const name = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
     const others = application.service?.filter(({ $ }) => $['android:name'] !== name) ?? [];
     application.service = [...others, { $: { 'android:name': name, 'android:foregroundServiceType': 'dataSync' } }];
+    return config;
+  });
+
+/** react-native-audio-api's build overwrites its own list of what to leave out, so it can bring this a second time. */
+const withOneWorkletsLibrary: ConfigPlugin = (config) =>
+  withGradleProperties(config, (config) => {
+    const key = 'android.packagingOptions.pickFirsts';
+    const others = config.modResults.filter((item) => item.type !== 'property' || item.key !== key);
+    config.modResults = [...others, { type: 'property', key, value: '**/libworklets.so' }];
+    return config;
+  });
+
+/** react-native-cloud-storage would show the slug as the folder's name in iCloud Drive. */
+const withICloudFolderName: ConfigPlugin = (config) =>
+  withInfoPlist(config, (config) => {
+    const containers = Object.values(config.modResults.NSUbiquitousContainers as Record<string, object>);
+    for (const container of containers) Object.assign(container, { NSUbiquitousContainerName: NAME });
     return config;
   });
 
@@ -142,4 +177,4 @@ const withShortcut: ConfigPlugin = (config) => {
   ]);
 };
 
-export default withShortcut(withUploadService(config));
+export default withShortcut(withUploadService(withOneWorkletsLibrary(withICloudFolderName(config))));

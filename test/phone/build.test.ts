@@ -49,6 +49,24 @@ describe('the generated native projects', () => {
     expect(manifest).toContain('android:scheme="dictation"');
   });
 
+  test('the libraries add no permission to Android’s but those that they cannot do without', () => {
+    const namesIn = (manifest) => manifest.match(/(?<=<uses-permission android:name=")[\w.]+/g) ?? [];
+    const decided = namesIn(generated('android/app/src/main/AndroidManifest.xml'));
+    const manifests = globSync('{,@*/}*/android/src/main/AndroidManifest.xml', { cwd: join(root, 'node_modules') });
+    const asked = manifests.flatMap((path) => namesIn(readFileSync(join(root, 'node_modules', path), 'utf8')));
+    expect([...new Set(asked)].filter((name) => !decided.includes(name)).sort()).toEqual([
+      'android.permission.ACCESS_NETWORK_STATE',
+      // expo-screen-capture registers for screenshots as it loads.
+      'android.permission.DETECT_SCREEN_CAPTURE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ]);
+  });
+
+  test('the libraries that need settings of the app’s build get them', () => {
+    expect(generated('android/gradle.properties')).toContain('pickFirsts=**/libworklets.so');
+    expect(generated('ios/Podfile')).toContain("['IPHONEOS_DEPLOYMENT_TARGET'] = '16.4'");
+  });
+
   test('Android has a service for uploads, an icon for notifications and a shortcut in both languages', () => {
     const manifest = generated('android/app/src/main/AndroidManifest.xml');
     const resource = (path) => generated(`android/app/src/main/res/${path}`);
@@ -76,6 +94,7 @@ describe('the generated native projects', () => {
   test('iOS has its iCloud container and its privacy manifest, and no entitlement for push', () => {
     expect(generated('ios/*/*.entitlements')).not.toContain('aps-environment');
     expect(generated('ios/*/Info.plist')).toMatch(/NSUbiquitousContainerIsDocumentScopePublic<\/key>\s*<true/);
+    expect(generated('ios/*/Info.plist')).toMatch(/NSUbiquitousContainerName<\/key>\s*<string>Voice Dictation/);
     expect(generated('ios/*/*.entitlements')).toMatch(
       /ubiquity-container-identifiers<\/key>\s*<array>\s*<string>iCloud\./,
     );
