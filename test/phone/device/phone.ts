@@ -43,7 +43,7 @@ export class Phone extends EventEmitter {
   readonly notifications: { title: string; body: string }[] = [];
   readonly shared: { name: string; mimeType: string; bytes: Buffer }[] = [];
   hasMailAccount = true;
-  readonly mails: { recipients: string[]; subject: string; attachments: string[] }[] = [];
+  readonly mails: { recipients: string[]; subject: string; attachments: string[]; bytes: Buffer[] }[] = [];
   /** The path that the user chooses in a file or folder picker. Null cancels it. */
   picks: string | null = null;
   launchUrl: string | null = null;

@@ -1,5 +1,5 @@
 import type { EventEmitter } from 'node:events';
-import { cpSync, existsSync, rmSync, statSync } from 'node:fs';
+import { cpSync, existsSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { createTcpSockets } from '../../sockets/phone/tcp-sockets';
@@ -47,7 +47,9 @@ export function installDelivery(app: AppProcess) {
     app.promised({
       isAvailableAsync: () => phone.hasMailAccount,
       composeAsync(mail) {
-        phone.mails.push({ ...mail, attachments: mail.attachments.map((uri) => basename(fileURLToPath(uri))) });
+        const paths = mail.attachments.map((uri) => fileURLToPath(uri));
+        const bytes = paths.map((path) => readFileSync(path));
+        phone.mails.push({ ...mail, attachments: paths.map((path) => basename(path)), bytes });
         return { status: 'sent' };
       },
     }),

@@ -8,6 +8,9 @@ export async function send({ phone }: AppProcess, url: string, request: RequestI
   const { hostname, pathname, search } = new URL(url);
   const origin = hostname === '127.0.0.1' ? new URL(url).origin : phone.provider;
   if (!phone.online || !origin) throw codedError('ERR_NETWORK', 'No route to the host');
+  // OkHttp allows less in a header than Node does.
+  if (phone.os === 'android' && [...new Headers(request.headers).values()].some((value) => /[^\t -~]/.test(value)))
+    throw codedError('ERR_UNEXPECTED', 'Unexpected char in a header’s value');
   const response = await fetch(origin + pathname + search, request);
   return { response, body: await response.arrayBuffer() };
 }
@@ -20,6 +23,7 @@ export const uploadTaskOf = (app: AppProcess) =>
       return app.later(async () => {
         const bytes = readFileSync(fileURLToPath(file.uri));
         const { response, body } = await send(app, url, { method, headers, body: bytes, signal: this.#abort.signal });
+        this.emit('progress', { bytesSent: bytes.length, totalBytes: bytes.length });
         return {
           status: response.status,
           headers: Object.fromEntries(response.headers),
