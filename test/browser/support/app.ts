@@ -54,7 +54,7 @@ export class App {
     this.context.on('console', (message) => {
       if (/Content Security Policy/.test(message.text())) this.errors.push(message.text());
     });
-    this.page = this.context.pages()[0];
+    this.page = this.context.pages()[0]!;
     return this.page;
   }
 
