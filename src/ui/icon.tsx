@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useColors } from './theme';
 import type { ColorName } from './tokens';
@@ -13,11 +14,11 @@ interface IconProps {
   solid?: boolean;
 }
 
-export function Icon({ glyph: Shape, color = 'ink', size = 22, solid }: IconProps) {
+export const Icon = memo(function Icon({ glyph: Shape, color = 'ink', size = 22, solid }: IconProps) {
   const ink = useColors()[color];
   return (
     <View aria-hidden>
       <Shape color={ink} fill={solid ? ink : 'none'} size={size} strokeWidth={2.25} />
     </View>
   );
-}
+});

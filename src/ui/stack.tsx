@@ -1,4 +1,5 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { styleForEach } from './theme';
 import { space } from './tokens';
 
 interface StackProps extends ViewProps {
@@ -7,18 +8,14 @@ interface StackProps extends ViewProps {
 
 /** Children one below the other. */
 export function Column({ gap = 'md', style, ...props }: StackProps) {
-  return <View style={[{ gap: space[gap] }, style]} {...props} />;
+  return <View style={[gaps[gap], style]} {...props} />;
 }
 
 /** Children side by side. With `wrap` they move to the next line when the space runs out. */
 export function Line({ gap = 'sm', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
-  return (
-    <View
-      style={[
-        { flexDirection: 'row', alignItems: 'center', flexWrap: wrap ? 'wrap' : 'nowrap', gap: space[gap] },
-        style,
-      ]}
-      {...props}
-    />
-  );
+  return <View style={[styles.line, wrap && styles.wrap, gaps[gap], style]} {...props} />;
 }
+
+const gaps = styleForEach(space, (gap) => ({ gap }));
+
+const styles = StyleSheet.create({ line: { flexDirection: 'row', alignItems: 'center' }, wrap: { flexWrap: 'wrap' } });

@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
-import { useColors } from './theme';
+import { makeStyles, styleForEach } from './theme';
 import type { ColorName } from './tokens';
 import { type TextVariant, typography } from './typography';
 
@@ -15,16 +15,18 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'ink', tabular, level, maxScale, style, ...props }: TextProps) {
-  const colors = useColors();
+  const inks = useInks();
   const type = typography(variant, maxScale);
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={type.maxFontSizeMultiplier}
-      style={[styles.text, type.style, { color: colors[color] }, tabular && styles.tabular, style]}
+      style={[styles.text, type.style, inks[color], tabular && styles.tabular, style]}
       {...props}
     />
   );
 }
+
+const useInks = makeStyles((colors) => styleForEach(colors, (color) => ({ color })));
 
 const styles = StyleSheet.create({ text: { flexShrink: 1, minWidth: 0 }, tabular: { fontVariant: ['tabular-nums'] } });

@@ -19,3 +19,12 @@ export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle |
     return sheets[useScheme()];
   };
 }
+
+/** A style for each entry of a table. A browser applies a sheet's styles far faster than those made in a render. */
+export function styleForEach<Name extends string, Value, Style extends TextStyle>(
+  table: Record<Name, Value>,
+  toStyle: (value: Value) => Style,
+): Record<Name, Style> {
+  const entries = Object.entries<Value>(table).map(([name, value]) => [name, toStyle(value)] as const);
+  return StyleSheet.create(Object.fromEntries(entries)) as Record<Name, Style>;
+}

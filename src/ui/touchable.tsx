@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { useColors } from './theme';
+import { makeStyles, styleForEach } from './theme';
 import { type ColorName, RADIUS, TARGET } from './tokens';
 
 /** Each look: the fill, the fill under the thumb, and the colour of what stands on it. */
@@ -25,7 +25,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 
 /** The base of all that can be tapped: large enough for a thumb, and it shows the press. */
 export function Touchable({ tone = 'plain', role = 'button', disabled, onPress, style, ...props }: TouchableProps) {
-  const colors = useColors();
+  const fills = useFills();
   const { fill, pressed: pressedFill } = tones[tone];
   // A browser presses only real buttons with the space bar, though switches and choices should follow it too.
   const pressWithSpace: PressableProps['onKeyDown'] = (event) => {
@@ -42,15 +42,17 @@ export function Touchable({ tone = 'plain', role = 'button', disabled, onPress, 
       onKeyDown={Platform.OS === 'web' && role !== 'button' && !disabled ? pressWithSpace : undefined}
       style={({ pressed }) => [
         styles.target,
-        fill && { backgroundColor: colors[fill] },
+        fill && fills[fill],
         style,
-        pressed && { backgroundColor: colors[pressedFill] },
+        pressed && fills[pressedFill],
         disabled && styles.disabled,
       ]}
       {...props}
     />
   );
 }
+
+const useFills = makeStyles((colors) => styleForEach(colors, (backgroundColor) => ({ backgroundColor })));
 
 const styles = StyleSheet.create({
   target: { minWidth: TARGET, minHeight: TARGET, borderRadius: RADIUS, userSelect: 'none' },

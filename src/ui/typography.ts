@@ -1,4 +1,5 @@
 import { Platform, type TextStyle, useWindowDimensions } from 'react-native';
+import { styleForEach } from './theme';
 
 /** Phones enlarge text themselves. A browser states the reader's wish as the page's font size. */
 const browserScale = Platform.OS === 'web' ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16 : 1;
@@ -23,13 +24,20 @@ const variants = {
 
 export type TextVariant = keyof typeof variants;
 
+const scaled = ({ fontFamily, size, line }: (typeof variants)[TextVariant], scale: number): TextStyle => ({
+  fontFamily,
+  fontSize: size * scale,
+  lineHeight: line * scale,
+});
+
+const unscaled = styleForEach(variants, (variant) => scaled(variant, 1));
+
 export function typography(
   variant: TextVariant,
   maxScale = variants[variant].maxScale,
 ): { style: TextStyle; maxFontSizeMultiplier: number } {
-  const { fontFamily, size, line } = variants[variant];
   const scale = Math.min(browserScale, maxScale);
-  return { style: { fontFamily, fontSize: size * scale, lineHeight: line * scale }, maxFontSizeMultiplier: maxScale };
+  return { style: scale === 1 ? unscaled[variant] : scaled(variants[variant], scale), maxFontSizeMultiplier: maxScale };
 }
 
 /** True when text is so large that things which stand side by side should be stacked. */
