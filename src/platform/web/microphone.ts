@@ -38,8 +38,7 @@ function capture(context: AudioContext, stream: MediaStream, listener: Microphon
 
 export function createMicrophone(): Microphone {
   // Nobody listens to this context, so it can trade a little delay for safety from dropouts.
-  const device = new AudioDevice({ latencyHint: 'playback' });
-
+  const device: AudioDevice = new AudioDevice({ latencyHint: 'playback' }, () => loadWorklet());
   const loadWorklet = onceItSucceeds(() => device.context.audioWorklet.addModule('/workers/capture.js'));
 
   return {
@@ -56,6 +55,7 @@ export function createMicrophone(): Microphone {
       try {
         // The context starts while the browser opens the microphone. A failure is met again below.
         const asked = navigator.mediaDevices.getUserMedia({ audio: UNPROCESSED });
+        device.wake();
         const loading = loadWorklet();
         loading.catch(() => {});
         const stream = await asked;
