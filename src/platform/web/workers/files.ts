@@ -70,6 +70,14 @@ function unlessMissing(error: unknown): undefined {
   if (!(error instanceof DOMException && error.name === 'NotFoundError')) throw error;
 }
 
+async function list(path: string): Promise<FileEntry[]> {
+  const files: Promise<File | undefined>[] = [];
+  for await (const entry of (await folderAt(path)).values()) {
+    if (entry.kind === 'file') files.push(entry.getFile().catch(unlessMissing));
+  }
+  return (await Promise.all(files)).flatMap((file) => (file ? [{ name: file.name, size: file.size }] : []));
+}
+
 const worker = {
   open: (path: string) =>
     inTurn(async () => {
@@ -94,14 +102,7 @@ const worker = {
   write,
   close,
 
-  async list(path: string): Promise<FileEntry[]> {
-    const folder = await folderAt(path).catch(unlessMissing);
-    const files: Promise<File | undefined>[] = [];
-    for await (const entry of folder?.values() ?? []) {
-      if (entry.kind === 'file') files.push(entry.getFile().catch(unlessMissing));
-    }
-    return (await Promise.all(files)).flatMap((file) => (file ? [{ name: file.name, size: file.size }] : []));
-  },
+  list: async (path: string) => (await list(path).catch(unlessMissing)) ?? [],
 
   remove: (path: string) =>
     inTurn(async () => {

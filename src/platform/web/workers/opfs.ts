@@ -13,9 +13,15 @@ interface PrivateFileHandle extends FileSystemFileHandle {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
 }
 
+/** Each step down a path is a trip to another process. A handle only names its folder, so it never goes stale. */
+const knownFolders = new Map<string, FileSystemDirectoryHandle>();
+
 export async function folderAt(path: string, create = false): Promise<FileSystemDirectoryHandle> {
+  const known = knownFolders.get(path);
+  if (known && !create) return known;
   let folder = await navigator.storage.getDirectory();
   for (const name of path.split('/').filter(Boolean)) folder = await folder.getDirectoryHandle(name, { create });
+  knownFolders.set(path, folder);
   return folder;
 }
 
@@ -25,8 +31,11 @@ export async function placeOf(path: string, create = false): Promise<[FileSystem
 }
 
 export async function fileAt(path: string, create = false): Promise<PrivateFileHandle> {
-  const [folder, name] = await placeOf(path, create);
-  return (await folder.getFileHandle(name, { create })) as PrivateFileHandle;
+  const find = async (withFolders: boolean) => {
+    const [folder, name] = await placeOf(path, withFolders);
+    return (await folder.getFileHandle(name, { create })) as PrivateFileHandle;
+  };
+  return create ? find(false).catch(() => find(true)) : find(false);
 }
 
 export function writeWhole(handle: SyncHandle, bytes: Uint8Array, at: number): void {
