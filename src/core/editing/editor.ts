@@ -77,8 +77,12 @@ export class Editor {
 
   /** Cheap enough to call for every drawn frame. */
   waveform(): Waveform {
-    this.peaks ??= peaksOf(this.history.soundOf());
-    return waveformOf(this.peaks, this.transport.liveTake());
+    return waveformOf(this.savedPeaks(), this.transport.liveTake());
+  }
+
+  /** The same object for as long as the saved sound looks the same. */
+  savedPeaks(): Peaks {
+    return (this.peaks ??= peaksOf(this.history.soundOf()));
   }
 
   /** An open take keeps the mode that it began in, so a change of mode closes it. */

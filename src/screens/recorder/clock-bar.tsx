@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { FRAMES_PER_SECOND } from '@/core/audio/grid';
@@ -12,7 +13,7 @@ import { messages } from './messages';
 import { usePlayhead } from './use-playhead';
 
 /** Elapsed and total time. Its colour tells from across the room whether sound is being kept. */
-export function ClockBar({ editor, small }: { editor: Editor; small: boolean }) {
+export const ClockBar = memo(function ClockBar({ editor, small }: { editor: Editor; small: boolean }) {
   const t = useMessages(messages);
   const colors = useColors();
   const look = useActivityLook(useActivity(editor.dictationId));
@@ -40,7 +41,7 @@ export function ClockBar({ editor, small }: { editor: Editor; small: boolean }) 
       </View>
     </Line>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: GUTTER, paddingVertical: space.xs },

@@ -1,4 +1,5 @@
 import Send from 'lucide-react-native/icons/send';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { Editor } from '@/core/editing/editor';
 import { common, useMessages } from '@/i18n';
@@ -18,7 +19,7 @@ interface DeckProps {
 }
 
 /** What the thumb works all the time: the mode, the transport and Send. */
-export function Deck({ editor, small, broad }: DeckProps) {
+export const Deck = memo(function Deck({ editor, small, broad }: DeckProps) {
   const styles = useStyles();
   const transport = <Transport editor={editor} small={small} />;
   return broad ? (
@@ -40,7 +41,7 @@ export function Deck({ editor, small, broad }: DeckProps) {
       {transport}
     </View>
   );
-}
+});
 
 function SendKey({ editor }: { editor: Editor }) {
   const styles = useStyles();

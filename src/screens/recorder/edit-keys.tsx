@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
@@ -16,7 +17,7 @@ interface EditKeysProps {
 }
 
 /** The quiet keys between the waveform and the transport. */
-export function EditKeys({ editor, small, broad, ...zoom }: EditKeysProps) {
+export const EditKeys = memo(function EditKeys({ editor, small, broad, ...zoom }: EditKeysProps) {
   const styles = useStyles();
   const selecting = useStore(editor.state, ({ selection }) => selection !== null);
   return (
@@ -30,7 +31,7 @@ export function EditKeys({ editor, small, broad, ...zoom }: EditKeysProps) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   keys: { paddingHorizontal: GUTTER - space.sm, paddingVertical: 2, gap: 2 },

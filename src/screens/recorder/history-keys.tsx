@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
@@ -16,7 +17,7 @@ import { CaptionKey } from './caption-key';
 import { messages } from './messages';
 import { ToolKey } from './tool-key';
 
-export function HistoryKeys({ editor }: { editor: Editor }) {
+export const HistoryKeys = memo(function HistoryKeys({ editor }: { editor: Editor }) {
   const t = useMessages(messages);
   const shared = useMessages(sharedMessages);
   const words = useEditWords();
@@ -50,4 +51,4 @@ export function HistoryKeys({ editor }: { editor: Editor }) {
       />
     </>
   );
-}
+});

@@ -1,4 +1,5 @@
 import Mic from 'lucide-react-native/icons/mic';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
@@ -7,7 +8,7 @@ import { GUTTER, Icon, Line, space } from '@/ui';
 import { useEngine, useSetting } from '../shared/engine';
 import { LevelMeter } from '../shared/level-meter';
 
-export function InputLevel({ editor }: { editor: Editor }) {
+export const InputLevel = memo(function InputLevel({ editor }: { editor: Editor }) {
   const ownReading = ({ take, reading }: RecorderState) => (take?.dictationId === editor.dictationId ? reading : null);
   const reading = useStore(useEngine().recorder.state, ownReading);
 
@@ -23,7 +24,7 @@ export function InputLevel({ editor }: { editor: Editor }) {
       </View>
     </Line>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: GUTTER, paddingBottom: space.xs, paddingTop: 2 },

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
@@ -11,7 +11,7 @@ import { formatFrames } from '../shared/time';
 import { messages } from './messages';
 
 /** What stands in the way of recording or sending this dictation. */
-export function RecorderBanners({ editor }: { editor: Editor }) {
+export const RecorderBanners = memo(function RecorderBanners({ editor }: { editor: Editor }) {
   const { storage, platform } = useEngine();
   const t = useMessages(messages);
   const errors = useMessages(errorMessages);
@@ -49,6 +49,6 @@ export function RecorderBanners({ editor }: { editor: Editor }) {
       </Column>
     )
   );
-}
+});
 
 const styles = StyleSheet.create({ banners: { paddingTop: space.sm, paddingHorizontal: GUTTER } });

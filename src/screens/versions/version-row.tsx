@@ -1,5 +1,6 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { Version } from '@/core/editing/version';
 import { useFormats, useMessages } from '@/i18n';
@@ -15,10 +16,10 @@ interface VersionRowProps {
   current: boolean;
   chosen: boolean;
   playing: boolean;
-  onPress(): void;
+  onPress(number: number): void;
 }
 
-export function VersionRow({ version, current, chosen, playing, onPress }: VersionRowProps) {
+export const VersionRow = memo(function VersionRow({ version, current, chosen, playing, onPress }: VersionRowProps) {
   const styles = useStyles();
   const t = useMessages(messages);
   const format = useFormats();
@@ -29,7 +30,7 @@ export function VersionRow({ version, current, chosen, playing, onPress }: Versi
       testID="version-row"
       {...{ 'aria-pressed': chosen }}
       style={[styles.row, chosen && styles.chosen]}
-      onPress={onPress}
+      onPress={() => onPress(version.number)}
     >
       <View style={[styles.sign, chosen && styles.chosenSign]}>
         <Icon solid glyph={playing ? Pause : Play} color={chosen ? 'onSignal' : 'ink'} size={18} />
@@ -55,7 +56,7 @@ export function VersionRow({ version, current, chosen, playing, onPress }: Versi
       <View style={styles.rule} />
     </Touchable>
   );
-}
+});
 
 /** The version as a line, with the stretch that it changed. A deletion is the cut that it left. */
 function ChangeMap({ version, playing }: Pick<VersionRowProps, 'version' | 'playing'>) {

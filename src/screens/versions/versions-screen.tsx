@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
@@ -42,10 +42,15 @@ function Versions({ editor }: { editor: Editor }) {
     [player],
   );
 
-  function preview(number: number) {
-    setChosen(number);
-    attempt(number === previewed ? editor.transport.pause() : editor.transport.preview(number));
-  }
+  const preview = useCallback(
+    (number: number) => {
+      const heard = player.state.getState().playing;
+      const isHeard = heard?.kind === 'preview' && heard.version === number;
+      setChosen(number);
+      attempt(isHeard ? editor.transport.pause() : editor.transport.preview(number));
+    },
+    [editor, player],
+  );
 
   async function restore(number: number) {
     setChosen(null);
@@ -97,7 +102,7 @@ function Versions({ editor }: { editor: Editor }) {
             current={item.number === current}
             chosen={item.number === chosen}
             playing={item.number === previewed}
-            onPress={() => preview(item.number)}
+            onPress={preview}
           />
         )}
       />

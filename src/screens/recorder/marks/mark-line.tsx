@@ -1,8 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import List from 'lucide-react-native/icons/list';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { FRAMES_PER_SECOND } from '@/core/audio/grid';
 import type { Editor } from '@/core/editing/editor';
 import type { PlacedMark } from '@/core/editing/marks';
@@ -20,13 +21,14 @@ const indexAt = (marks: readonly PlacedMark[], frame: number) =>
   Math.max(0, marks.filter(({ at }) => at <= frame + 1).length - 1);
 
 /** Appears with the first mark: its note, the way to the others, and their list. */
-export function MarkLine({ editor }: { editor: Editor }) {
+export const MarkLine = memo(function MarkLine({ editor }: { editor: Editor }) {
   const styles = useStyles();
   const t = useMessages(messages);
   const maxScale = useKeyScale();
   const { transport } = editor;
   const { marks } = useWaveform(editor, FRAMES_PER_SECOND);
   const { take, playing } = useActivity(editor.dictationId);
+  useStore(editor.state, ({ playhead }) => indexAt(marks, playhead));
   const index = useMovingValue(() => indexAt(marks, transport.position()), marks.length > 1 && playing !== null);
   const [sheet, setSheet] = useState<{ editing: string | null } | null>(null);
   const mark = marks[index];
@@ -83,7 +85,7 @@ export function MarkLine({ editor }: { editor: Editor }) {
       )}
     </>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   line: { flexDirection: 'row', gap: 2, paddingHorizontal: GUTTER - space.sm },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import type { Editor } from '@/core/editing/editor';
@@ -19,7 +20,7 @@ interface OverviewProps {
 }
 
 /** The whole dictation at once, for long jumps. The waveform above offers the same to keyboards and screen readers. */
-export function Overview({ editor, width, enabled }: OverviewProps) {
+export const Overview = memo(function Overview({ editor, width, enabled }: OverviewProps) {
   const styles = useStyles();
   const { state, waveform, marks, take } = useWaveform(editor, REDRAW_FRAMES);
   const { frames, peak } = waveform;
@@ -64,7 +65,7 @@ export function Overview({ editor, width, enabled }: OverviewProps) {
       </View>
     </GestureDetector>
   );
-}
+});
 
 function Marker({ editor, scale }: { editor: Editor; scale: Scale }) {
   const styles = useStyles();

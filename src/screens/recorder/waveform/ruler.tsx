@@ -9,8 +9,9 @@ export const RULER_HEIGHT = 18;
 
 export function Ruler({ scale }: { scale: Scale }) {
   const styles = useStyles();
-  return tickSeconds(scale).map((seconds) => (
-    <View key={seconds} style={[styles.tick, { transform: [{ translateX: xOf(seconds * FRAMES_PER_SECOND, scale) }] }]}>
+  // Keyed by place, so that a long jump changes the labels and mounts nothing.
+  return tickSeconds(scale).map((seconds, place) => (
+    <View key={place} style={[styles.tick, { transform: [{ translateX: xOf(seconds * FRAMES_PER_SECOND, scale) }] }]}>
       <TickLabel seconds={seconds} />
     </View>
   ));

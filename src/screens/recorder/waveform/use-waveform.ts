@@ -1,11 +1,23 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { Editor } from '@/core/editing/editor';
 import { useEngine } from '../../shared/engine';
 
 /** The editor's state with a picture of its sound, which is renewed when an open take has grown by `unit` frames. */
 export function useWaveform(editor: Editor, unit: number) {
-  const state = useStore(editor.state);
+  // Without the playhead, whose moves must not redraw the bars.
+  const state = useStore(
+    editor.state,
+    useShallow(({ frames, mode, selection, gaps, marks }) => ({
+      frames,
+      mode,
+      selection,
+      gaps,
+      marks,
+      peaks: editor.savedPeaks(),
+    })),
+  );
   const takeUnits = useStore(useEngine().recorder.state, ({ take, frames }) =>
     take?.dictationId === editor.dictationId ? Math.floor(frames / unit) : null,
   );

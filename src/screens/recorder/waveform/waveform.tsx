@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -24,7 +24,7 @@ interface WaveformProps {
   onZoom(framesPerBar: number): void;
 }
 
-export function Waveform({ editor, framesPerBar, withOverview, onZoom }: WaveformProps) {
+export const Waveform = memo(function Waveform({ editor, framesPerBar, withOverview, onZoom }: WaveformProps) {
   const t = useMessages(messages);
   const { transport } = editor;
   const [size, setSize] = useState({ width: 0, height: 0 });
@@ -74,7 +74,7 @@ export function Waveform({ editor, framesPerBar, withOverview, onZoom }: Wavefor
       <TakeNote editor={editor} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sound: { flexGrow: 1, gap: space.xs },
