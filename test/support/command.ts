@@ -1,10 +1,10 @@
-import { spawn, type SpawnOptions } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { bareEnv } from './bare-env';
 
 /** Starts the command that users run, as `program` with `args`, on a free port unless `env` names one. */
-export async function startCommand(program: string, args: string[], { env, cwd }: SpawnOptions = {}) {
+export async function startCommand(program: string, args: string[], { env, cwd }: { env?: object; cwd?: string } = {}) {
   const child = spawn(program, args, {
     cwd,
     env: bareEnv({ PORT: '0', ...env }),

@@ -31,7 +31,7 @@ export async function startBucketBackend({ env = {}, maxBytes = 100e6, bucket = 
     /** The objects in a folder, as the office lists and downloads them. */
     async files(inFolder = ''): Promise<Record<string, Buffer>> {
       const prefix = inFolder && `${inFolder}/`;
-      const { items } = await (await read('')).json();
+      const { items }: { items: { name: string }[] } = await (await read('')).json();
       const files: Record<string, Buffer> = {};
       for (const { name } of items.filter(({ name }) => name.startsWith(prefix))) {
         files[name.slice(prefix.length)] = Buffer.from(
