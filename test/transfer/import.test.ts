@@ -61,6 +61,11 @@ describe('WAVE', () => {
   }
   test.each([
     ['a size that was never filled in', withSize(0)],
+    [
+      'the sizes of a moment before its recorder was cut off',
+      (b) => (b.writeUInt32LE(1036, 4), b.writeUInt32LE(1000, 40), b),
+    ],
+    ['a long tag appended', (b) => Buffer.concat([b, Buffer.from('ID3'), Buffer.alloc(9000, 70)])],
     ['the size of a stream', withSize(0xffffffff)],
     ['a size past its end', withSize(10_000_000)],
     [
@@ -122,6 +127,14 @@ test.each([
 ])('%s comes in too', async (name, options) => {
   const file = made(name, 1, options);
   expectSound(await imported(file), file, { paddingFrames: 2 });
+});
+
+test('what was trimmed off the end of an MPEG-4 file stays out', async () => {
+  const file = changed(made('a.m4a', 3, '-aac_coder fast'), (bytes) => {
+    bytes.writeUInt32BE(bytes.readUInt32BE(bytes.indexOf('mvhd') + 16), bytes.indexOf('elst') + 12);
+    return bytes;
+  });
+  expect((await importFile(await Device.open(), file)).frames).toBe(Math.ceil(44100 / 1024));
 });
 
 test('an import is a dictation like any other, named after its file and longer than a recording may be', async () => {

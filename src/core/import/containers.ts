@@ -6,6 +6,7 @@ import type { FileReader } from '../ports/files';
 import { MAX_DICTATION_FRAMES } from '../takes/take';
 import { endsEarly } from './early-end';
 import { inputOf, isBare, loadLibrary, type Library } from './mediabunny';
+import { readMp4Track } from './mp4-track';
 import { mp4Windows } from './mp4-windows';
 import { ImportRefusal, refuseAs, type ImportSource } from './source';
 import { windowedSource, type PacketStream } from './windows';
@@ -45,10 +46,11 @@ async function streamOf(library: Library, file: FileReader, input: Mediabunny.In
   const codecName = CODEC_NAMES[codecId] ?? codecId.toUpperCase();
   const format = codecName === name ? name : `${name} (${codecName})`;
 
+  const mp4 = container instanceof library.IsobmffInputFormat ? await readMp4Track(file, track.id) : null;
   const fileOf: Stream['fileOf'] = isBare(library, container)
     ? (packets) => concatBytes(packets.map(({ data }) => data))
-    : container instanceof library.IsobmffInputFormat && !codec?.startsWith('pcm')
-      ? await mp4Windows(file, track.id, await track.getTimeResolution())
+    : mp4 && !codec?.startsWith('pcm')
+      ? mp4Windows(mp4.description, await track.getTimeResolution())
       : await remuxer(library, track, format);
 
   const sink = new library.EncodedPacketSink(track);
@@ -63,6 +65,8 @@ async function streamOf(library: Library, file: FileReader, input: Mediabunny.In
     primingSeconds: codec === 'opus' ? 0 : Math.max(0, -(upcoming?.timestamp ?? 0)),
     async next() {
       const packet = upcoming;
+      // What was trimmed off is still in the file, and must not be sent on.
+      if (mp4 && packet && packet.timestamp >= mp4.endSeconds) return null;
       upcoming = packet && (await sink.getNextPacket(packet));
       if (packet && !upcoming && (await endsEarly(library, file, track, packet)))
         throw new ImportRefusal('damaged', format);

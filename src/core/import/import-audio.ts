@@ -49,7 +49,7 @@ export async function importAudio(parts: Parts, picked: PickedFile, work: LongWo
   return library.get(dictation.id);
 }
 
-const nameOf = ({ name }: PickedFile): string => fittedName(name.replace(/(\S)\.[a-z\d]{1,5}$/i, '$1')) || '?';
+const nameOf = ({ name }: PickedFile): string => fittedName(name.replace(/(\S)\.(?!\d+$)[a-z\d]{1,5}$/i, '$1')) || '?';
 
 function refuseIfPastLimits({ format, sampleRate, seconds }: ImportSource): void {
   if (sampleRate < MIN_RATE || sampleRate > MAX_RATE)

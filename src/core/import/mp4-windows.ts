@@ -1,23 +1,13 @@
-import { concatBytes, latin1At, viewOf } from '../audio/bytes';
+import { concatBytes } from '../audio/bytes';
 import { box, fourCc, fullBox, u16, u32 } from '../audio/mp4/box';
 import { handler, IDENTITY_MATRIX, oneChunk } from '../audio/mp4/header';
-import type { FileReader } from '../ports/files';
 import type { Packet } from './windows';
-
-interface Extent {
-  start: number;
-  end: number;
-}
-
-const MAX_BOXES = 1000;
-const MAX_DESCRIPTION_BYTES = 2 ** 16;
 
 /**
  * Makes small MPEG-4 files from one track's packets, under a copy of that track's own codec description. Unlike a
  * general muxer, this needs to know no codec, so Apple Lossless and AMR work as AAC does.
  */
-export async function mp4Windows(file: FileReader, trackId: number, timescale: number) {
-  const description = await descriptionOf(file, trackId);
+export function mp4Windows(description: Uint8Array, timescale: number) {
   return (packets: readonly Packet[]): Uint8Array => {
     const ticks = packets.map(({ duration }) => Math.max(1, Math.round(duration * timescale)));
     const times = u32(
@@ -65,43 +55,4 @@ export async function mp4Windows(file: FileReader, trackId: number, timescale: n
       ),
     ]);
   };
-}
-
-async function descriptionOf(file: FileReader, trackId: number): Promise<Uint8Array> {
-  const content = ({ start, end }: Extent) => file.read(start, Math.min(end - start, MAX_DESCRIPTION_BYTES));
-  async function descend(parent: Extent, ...path: string[]): Promise<Extent> {
-    for (const name of path) {
-      const [child] = await childrenNamed(file, parent, name, 1);
-      if (!child) throw new Error(`There is no ${name} box`);
-      parent = child;
-    }
-    return parent;
-  }
-
-  for (const track of await childrenNamed(
-    file,
-    await descend({ start: 0, end: file.size }, 'moov'),
-    'trak',
-    MAX_BOXES,
-  )) {
-    const header = await content(await descend(track, 'tkhd'));
-    if (viewOf(header).getUint32(header[0] === 1 ? 20 : 12) !== trackId) continue;
-    return content(await descend(track, 'mdia', 'minf', 'stbl', 'stsd'));
-  }
-  throw new Error('The sound track has no description');
-}
-
-async function childrenNamed(file: FileReader, parent: Extent, name: string, wanted: number): Promise<Extent[]> {
-  const found: Extent[] = [];
-  for (let at = parent.start, count = 0; at + 8 <= parent.end && count < MAX_BOXES && found.length < wanted; count++) {
-    const header = await file.read(at, 16);
-    const view = viewOf(header);
-    const isLong = view.getUint32(0) === 1;
-    const size = isLong ? view.getUint32(8) * 2 ** 32 + view.getUint32(12) : view.getUint32(0) || Infinity;
-    const extent = { start: at + (isLong ? 16 : 8), end: Math.min(at + size, parent.end) };
-    if (extent.end < extent.start) break;
-    if (latin1At(header, 4, 4) === name) found.push(extent);
-    at = extent.end;
-  }
-  return found;
 }

@@ -25,12 +25,18 @@ const EXTENSIBLE = 0xfffe;
 const UNKNOWN_SIZE = 0xffffffff;
 const MAX_CHUNKS = 1000;
 const MAX_FORMAT_BYTES = 4096;
+/** What programs append to a file without counting it in its size. */
+const TRAILER = /^\0?(LIST|id3|cue |TAG|APET|JUNK|RIFF)/i;
+/** Less than this behind the stated end is padding. */
+const MAX_PADDING_BYTES = 4096;
 
 export const isWave = (head: Uint8Array): boolean => /^(RIFF|RIFX|RF64|BW64)[^]{4}WAVE/.test(latin1At(head, 0, 12));
 
 /** Finds the format and the samples, which may stand in either order among any other chunks. */
 export async function readWaveLayout(file: FileReader): Promise<WaveLayout> {
-  const littleEndian = latin1At(await file.read(0, 4), 0, 4) !== 'RIFX';
+  const head = await file.read(0, 8);
+  const littleEndian = latin1At(head, 0, 4) !== 'RIFX';
+  const statedEnd = 8 + viewOf(head).getUint32(4, littleEndian);
   let format: WaveFormat | undefined;
   let data: Omit<WaveLayout, 'format'> | undefined;
   let longSize: number | undefined;
@@ -43,8 +49,10 @@ export async function readWaveLayout(file: FileReader): Promise<WaveLayout> {
     if (name === 'ds64') longSize = view.getUint32(16, true) + view.getUint32(20, true) * 2 ** 32;
     if (name === 'fmt ') format = formatOf(await file.read(start, Math.min(size, MAX_FORMAT_BYTES)), littleEndian);
     if (name === 'data') {
-      // A recorder that was cut off never filled the size in, and past 4 GiB the size cannot be right.
-      const unfinished = size === 0 && !/^(LIST|id3 |cue )$/i.test(latin1At(bytes, 8, 4));
+      // A recorder that was cut off left no size or an outdated one, and past 4 GiB the size cannot be right.
+      const end = start + size;
+      const goesOn = size === 0 || (end >= statedEnd && file.size - end > MAX_PADDING_BYTES);
+      const unfinished = goesOn && !TRAILER.test(latin1At(await file.read(end, 5), 0, 5));
       if (unfinished || size === UNKNOWN_SIZE || file.size > UNKNOWN_SIZE) size = longSize || Infinity;
       data = { start, length: Math.min(size, file.size - start) };
     }
