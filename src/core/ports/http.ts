@@ -3,7 +3,8 @@ import type { OutgoingFile } from '../delivery/target';
 export interface Http {
   /**
    * Resolves with any status, and rejects with a `DeliveryError` only when no answer came.
-   * Cookies are left out, and credentials never follow a redirect to another origin.
+   * Only bytes and files may follow a redirect, and then take no credentials to another origin.
+   * Caches are left out, and so are cookies, except between iOS's uploads, whose library has no switch for them.
    */
   send(request: HttpRequest): Promise<HttpResponse>;
   /** Native, because the providers' checksums of parts of a file would take seconds on Hermes. */

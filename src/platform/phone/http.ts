@@ -1,14 +1,23 @@
+import type { AxiosRequestConfig } from 'axios';
 import { File, Paths } from 'expo-file-system';
 import { createHash, randomUUID } from 'react-native-quick-crypto';
 import type { Http, HttpRequest, HttpResponse } from '@/core/ports/http';
 import { carriesBytes, lowerCased, noAnswer, sendWithAxios } from '../shared/axios-http';
 
+/** Expo's fetch can decline a redirect, which React Native's XMLHttpRequest cannot. */
+const BY_FETCH: AxiosRequestConfig = {
+  adapter: 'fetch',
+  // axios would pass these two in a `Request`, where React Native's class loses them.
+  env: { fetch: (request, options) => fetch(request, { ...options, redirect: 'manual', credentials: 'omit' }) },
+  // Both systems would keep answers, with the names of files in them, and give them again.
+  headers: { 'Cache-Control': 'no-cache, no-store' },
+};
+
 /** `fileAt` finds a path of the `Files` port on the phone. */
 export function createHttp(fileAt: (path: string) => File): Http {
   return {
     send(request) {
-      // Expo's fetch can decline a redirect, which React Native's XMLHttpRequest cannot.
-      if (!carriesBytes(request)) return sendWithAxios(request, { adapter: 'fetch', data: request.body });
+      if (!carriesBytes(request)) return sendWithAxios(request, { ...BY_FETCH, data: request.body });
       const { body } = request;
       return body instanceof Uint8Array ? uploadBytes(request, body) : upload(request, fileAt(body.path));
     },

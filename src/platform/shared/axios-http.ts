@@ -9,6 +9,7 @@ export async function sendWithAxios(request: HttpRequest, transport: AxiosReques
   const { method, url, headers, signal, onProgress } = request;
   try {
     const response = await axios.request<string>({
+      ...transport,
       method,
       url,
       signal,
@@ -16,7 +17,8 @@ export async function sendWithAxios(request: HttpRequest, transport: AxiosReques
       headers: { 'Content-Type': false, ...headers, ...transport.headers },
       // An upload may take long, so the queue's watchdog times it by its progress instead.
       timeout: carriesBytes(request) ? 0 : ANSWER_TIMEOUT_MS,
-      onUploadProgress: onProgress && (({ loaded }) => onProgress(loaded)),
+      // For text, fetch would stream the body to report it, which a browser refuses over HTTP/1.1.
+      onUploadProgress: onProgress && carriesBytes(request) ? ({ loaded }) => onProgress(loaded) : undefined,
       maxRedirects: 0,
       proxy: false,
       withCredentials: false,
@@ -25,8 +27,6 @@ export async function sendWithAxios(request: HttpRequest, transport: AxiosReques
       transformRequest: [],
       transformResponse: [],
       transitional: { clarifyTimeoutError: true },
-      adapter: transport.adapter,
-      data: transport.data,
     });
     return { status: response.status, headers: lowerCased(response.headers), text: response.data };
   } catch (error) {

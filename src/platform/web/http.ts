@@ -2,11 +2,12 @@ import type { FileBody, Http } from '@/core/ports/http';
 import { carriesBytes, sendWithAxios } from '../shared/axios-http';
 
 const CHUNK_BYTES = 4 * 1024 * 1024;
+const UNCACHED = { adapter: 'fetch', fetchOptions: { cache: 'no-store' } } as const;
 
 export const http: Http = {
   async send(request) {
     // Only fetch can decline a redirect, which matters for a token in a form, and only XHR reports progress.
-    if (!carriesBytes(request)) return sendWithAxios(request, { adapter: 'fetch', data: request.body });
+    if (!carriesBytes(request)) return sendWithAxios(request, { ...UNCACHED, data: request.body });
     const { body } = request;
     const data = body instanceof Uint8Array ? blobOf(body) : await blobOfFile(body, () => request.onProgress?.(0));
     return sendWithAxios(request, { adapter: 'xhr', data });

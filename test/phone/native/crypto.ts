@@ -42,6 +42,9 @@ class KeyObjectHandle {
   getAsymmetricKeyType() {
     return this.key.asymmetricKeyType;
   }
+  exportJwk() {
+    return this.key.export({ format: 'jwk' });
+  }
   /** Without a format, a key of these curves is its 32 raw bytes. */
   exportKey(format, encoding) {
     const type = ENCODINGS[encoding] ?? (this.key.type === 'public' ? 'spki' : 'pkcs8');

@@ -22,8 +22,9 @@ export const uploadTaskOf = (app: AppProcess) =>
     start(url, file, { httpMethod: method, headers }) {
       return app.later(async () => {
         const bytes = readFileSync(fileURLToPath(file.uri));
-        const { response, body } = await send(app, url, { method, headers, body: bytes, signal: this.#abort.signal });
-        this.emit('progress', { bytesSent: bytes.length, totalBytes: bytes.length });
+        const request = { method, headers, body: new Blob([bytes]), signal: this.#abort.signal };
+        app.post(() => this.emit('progress', { bytesSent: bytes.length, totalBytes: bytes.length }));
+        const { response, body } = await send(app, url, request);
         return {
           status: response.status,
           headers: Object.fromEntries(response.headers),
@@ -39,6 +40,7 @@ export const uploadTaskOf = (app: AppProcess) =>
 /** The native half of Expo's `fetch`. */
 export function installFetch(app: AppProcess) {
   const answers = new WeakMap<object, Awaited<ReturnType<typeof send>>>();
+  const cookies = new Map<string, string>();
 
   class NativeResponse extends SharedObject {
     get _rawHeaders() {
@@ -68,12 +70,14 @@ export function installFetch(app: AppProcess) {
     constructor(private readonly response: NativeResponse) {
       super();
     }
-    start(url, { method, headers, redirect }, body) {
+    start(url, { method, headers, redirect, credentials }, body) {
       return app.later(async () => {
-        answers.set(
-          this.response,
-          await send(app, url, { method, headers, redirect, body, signal: this.#abort.signal }),
-        );
+        const jar = credentials === 'include' ? cookies : new Map();
+        const { host } = new URL(url);
+        if (jar.has(host)) headers = [...headers, ['cookie', jar.get(host)]];
+        const answer = await send(app, url, { method, headers, redirect, body, signal: this.#abort.signal });
+        for (const cookie of answer.response.headers.getSetCookie()) jar.set(host, cookie.split(';')[0]);
+        answers.set(this.response, answer);
       });
     }
     cancel() {
