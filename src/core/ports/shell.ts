@@ -18,11 +18,11 @@ export interface DropListener {
   onDrop(files: PickedFile[]): void;
 }
 
-/** The system's own sheets and pickers. */
+/** The system's own sheets and pickers. Calls reject as those of `Files` do. */
 export interface Shell {
   /** Opens the share sheet; a browser that cannot share files downloads instead. */
   share(file: NamedFile): Promise<void>;
-  /** Saves a copy where the user chooses. False if they cancel. */
+  /** Saves the file where the user chooses, and may take it from the app's folder. False if they cancel. */
   save(file: NamedFile): Promise<boolean>;
   /** Null if the user cancels. */
   pick(kind: 'audio' | 'backup' | 'key'): Promise<PickedFile | null>;

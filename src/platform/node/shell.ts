@@ -1,6 +1,7 @@
+import { existsSync } from 'node:fs';
 import { copyFile, rename } from 'node:fs/promises';
 import path from 'node:path';
-import { AppError, messageOf } from '@/core/errors';
+import { toAppError } from '@/core/errors';
 import type { NamedFile, PickedFile, Shell } from '@/core/ports/shell';
 import { openFile } from './files';
 
@@ -11,23 +12,24 @@ export class PathShell implements Shell {
   constructor(private readonly root: string) {}
 
   async share(file: NamedFile): Promise<void> {
-    await this.save(file);
+    await this.handOver(file, copyFile);
   }
 
-  async save(file: NamedFile): Promise<boolean> {
-    const { choice } = this;
-    if (!choice) return false;
-    const source = path.join(this.root, file.path);
-    // The file exists only to be handed over, so it moves unless the target is on another disk.
-    await rename(source, choice)
-      .catch(() => copyFile(source, choice))
-      .catch((error: unknown) => {
-        throw new AppError('storage-failed', messageOf(error), { cause: error });
-      });
-    return true;
+  /** Moves the file, unless the target is on another disk. */
+  save(file: NamedFile): Promise<boolean> {
+    return this.handOver(file, (from, to) => rename(from, to).catch(() => copyFile(from, to)));
   }
 
   async pick(): Promise<PickedFile | null> {
     return this.choice === null ? null : { ...(await openFile(this.choice)), name: path.basename(this.choice) };
+  }
+
+  private async handOver(file: NamedFile, put: (from: string, to: string) => Promise<void>): Promise<boolean> {
+    if (!this.choice) return false;
+    const source = path.join(this.root, file.path);
+    await put(source, this.choice).catch((error: unknown) => {
+      throw toAppError(error, existsSync(source) ? 'storage-failed' : 'not-found');
+    });
+    return true;
   }
 }

@@ -5,18 +5,20 @@ import type { FileReader, Files, FileWriter } from '@/core/ports/files';
 /** The system's messages are in the user's language, so a full disk is told by the space that is left. */
 const FULL_BELOW_BYTES = 2_000_000;
 
-async function guarded<Result>(work: () => Result | Promise<Result>): Promise<Result> {
+/** `neededBytes` is for a copy, which may give its room back as it fails. */
+export async function guarded<Result>(work: () => Result | Promise<Result>, neededBytes = 0): Promise<Result> {
   try {
     return await work();
   } catch (error) {
-    throw toAppError(error, Paths.availableDiskSpace < FULL_BELOW_BYTES ? 'storage-full' : 'storage-failed');
+    const isFull = Paths.availableDiskSpace < FULL_BELOW_BYTES + neededBytes;
+    throw toAppError(error, isFull ? 'storage-full' : 'storage-failed');
   }
 }
 
 export const fileAt = (path: string): File => new File(Paths.document, path);
 const folderAt = (path: string): Directory => new Directory(Paths.document, path);
 
-function existing(file: File): File {
+export function existing(file: File): File {
   if (!file.exists) throw new AppError('not-found', `There is no file ${file.name}`);
   return file;
 }

@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 import { numberedName } from '@/core/delivery/target';
 import type { NamedFile, Shell } from '@/core/ports/shell';
-import { fileAt, openFile } from './files';
+import { existing, fileAt, guarded, openFile } from './files';
 
 const outbox = () => new Directory(Paths.cache, 'shared');
 
@@ -20,11 +20,14 @@ export function clearSharedCopies(): void {
 const fileIn = (folder: Directory, name: string) => new File(folder.uri + encodeURIComponent(name));
 
 export async function namedCopy({ path, name }: NamedFile): Promise<File> {
-  const folder = new Directory(outbox(), String(Date.now()));
-  folder.create({ intermediates: true, idempotent: true });
-  const copy = fileIn(folder, name);
-  await fileAt(path).copy(copy, { overwrite: true });
-  return copy;
+  const source = existing(fileAt(path));
+  return guarded(async () => {
+    const folder = new Directory(outbox(), String(Date.now()));
+    folder.create({ intermediates: true, idempotent: true });
+    const copy = fileIn(folder, name);
+    await source.copy(copy, { overwrite: true });
+    return copy;
+  }, source.size);
 }
 
 const codeOf = (error: unknown): string => (error as { code?: string }).code ?? '';
@@ -57,7 +60,7 @@ export const shell: Shell = {
     const folder = await Directory.pickDirectoryAsync().catch(nullIfCancelled);
     if (!folder) return false;
     const copy = await namedCopy(file);
-    await copyInto(folder, copy).finally(() => copy.delete());
+    await guarded(() => copyInto(folder, copy), copy.size).finally(() => copy.delete());
     return true;
   },
   async pick(kind) {
