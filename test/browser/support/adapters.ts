@@ -1,15 +1,33 @@
 import type { Page } from '@playwright/test';
-import { buildSync } from 'esbuild';
+import { build, type Plugin } from 'esbuild';
 
 let script: string | undefined;
 
-/** Opens a page of the server's origin that has the browser's adapters as `ports`, and no app. */
+/** Some of Expo's modules hold only types, yet import them as values. */
+const withoutDeclarations: Plugin = {
+  name: 'without-declarations',
+  setup: (bundler) => bundler.onLoad({ filter: /ts-declarations/ }, () => ({ contents: '' })),
+};
+
+/** Resolves Expo's sign-in packages as Metro does. */
+async function bundleAdapters() {
+  const { outputFiles } = await build({
+    entryPoints: ['test/browser/support/adapters-page.ts'],
+    bundle: true,
+    write: false,
+    alias: { 'react-native': 'react-native-web' },
+    resolveExtensions: ['.web.ts', '.web.js', '.ts', '.js'],
+    define: { __DEV__: 'false', global: 'globalThis', process: '{ "env": {} }' },
+    plugins: [withoutDeclarations],
+  });
+  return outputFiles[0].text;
+}
+
+/** Opens a plain page of the server, with the browser's adapters as `ports` and no app. */
 export async function openAdapters(page: Page) {
-  const entryPoints = ['test/browser/support/adapters-page.ts'];
-  script ??= buildSync({ entryPoints, bundle: true, write: false }).outputFiles[0].text;
-  await page.route('/adapters', (route) => route.fulfill({ contentType: 'text/html', body: '<button>Tap</button>' }));
-  await page.goto('/adapters');
-  await page.addScriptTag({ content: script });
-  await page.getByRole('button').click();
+  script ??= await bundleAdapters();
+  await page.goto('/oauth.html');
+  await page.evaluate(script);
+  await page.locator('body').click();
   return page;
 }
