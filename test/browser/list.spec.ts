@@ -182,6 +182,7 @@ test('several dictations are tagged and deleted at once, also thousands', async 
   await expectAccessible(page);
   await press(page, 'Send');
   await expect(page.getByRole('heading', { name: 'Send 2 dictations' })).toBeVisible();
+  await expectAccessible(page);
   await press(page, 'Back');
   await press(page, 'Tags');
   const court = sheet(page).getByRole('checkbox', { name: 'Court' });
@@ -207,6 +208,25 @@ test('several dictations are tagged and deleted at once, also thousands', async 
   await press(page, 'Recently deleted');
   await press(page, 'Put all back');
   await expect(page.getByText('2,001 dictations are back in the list.')).toBeVisible();
+});
+
+test('a turned tablet keeps the search, the selection and a half-typed name', async ({ app, page }) => {
+  async function turn(width) {
+    await page.setViewportSize({ width, height: 800 });
+    await expect(page.locator('[role=navigation]')).toHaveCount(width > 900 ? 1 : 0);
+  }
+  await openOffice(app);
+  await field(page, 'Search').fill('weber');
+  await fromMenu(page, WEBER, 'Rename');
+  await field(page, 'Name').fill('Weber, second visit');
+  await turn(1280);
+  await press(page, 'Save');
+  await expectRows(page, ['Weber, second visit']);
+  await press(page, 'Select dictations');
+  await rows(page).click();
+  await turn(800);
+  await expect(field(page, 'Search')).toHaveValue('weber');
+  await expect(rows(page).getByRole('checkbox')).toBeChecked();
 });
 
 test('the list is worked by keyboard alone, beside the other screens of a wide window', async ({ app, page }) => {

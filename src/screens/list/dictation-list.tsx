@@ -6,7 +6,6 @@ import type { Dictation } from '@/core/library/dictation';
 import { common, useMessages } from '@/i18n';
 import { Button, IconButton, LongList, type LongListHandle, Screen, Text } from '@/ui';
 import { ImportButton } from '../import/imports';
-import { DictationSheet, type DictationStep } from '../shared/dictation-sheet/dictation-sheet';
 import { recorderPath, useOpenOverList } from '../shared/routes';
 import { DictationRow } from './dictation-row';
 import { FilterBar } from './filter-bar';
@@ -28,14 +27,12 @@ export function DictationList({ aside }: { aside?: boolean }) {
   const { filter, filtering, found, total, change, clear, ...choices } = useFilter();
   const selection = useSelection(found);
   const list = useRef<LongListHandle>(null);
-  const [sheet, setSheet] = useState<{ dictationId: string; firstStep: DictationStep } | null>(null);
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const onSwipe = useCallback(
     (id: string, swiped: boolean) => setSwipedId((before) => (swiped ? id : before === id ? null : before)),
     [],
   );
   const isOpen = (id: string) => !!aside && pathname.startsWith(recorderPath(id));
-  const leaveDeleted = (ids: readonly string[]) => ids.some(isOpen) && open('/');
   const toTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
 
   function showNew(id: string) {
@@ -59,13 +56,7 @@ export function DictationList({ aside }: { aside?: boolean }) {
       scroll={total === 0}
       fullWidth
       actions={selection.active ? <SelectionActions selection={selection} /> : actions}
-      footer={
-        selection.active ? (
-          <SelectionKeys selection={selection} onDelete={leaveDeleted} />
-        ) : (
-          <NewDictationKey onCreated={showNew} />
-        )
-      }
+      footer={selection.active ? <SelectionKeys selection={selection} /> : <NewDictationKey onCreated={showNew} />}
     >
       {total === 0 ? (
         <>
@@ -100,16 +91,12 @@ export function DictationList({ aside }: { aside?: boolean }) {
                 onTick={selection.toggle}
                 onSwipe={onSwipe}
                 onOpen={open}
-                onSheet={setSheet}
               />
             )}
             ListEmptyComponent={<NoMatches onClear={clear} />}
             ListFooterComponent={selection.active ? undefined : <DeletedLink inset />}
           />
         </>
-      )}
-      {sheet && (
-        <DictationSheet {...sheet} onClose={() => setSheet(null)} onDelete={() => leaveDeleted([sheet.dictationId])} />
       )}
     </Screen>
   );

@@ -16,6 +16,7 @@ import type { DictationStep } from '../shared/dictation-sheet/dictation-sheet';
 import { useEngine } from '../shared/engine';
 import { messages as sharedMessages } from '../shared/messages';
 import { recorderPath } from '../shared/routes';
+import { showSheet } from './list-state';
 import { messages } from './messages';
 import { RowSummary } from './row-summary';
 
@@ -29,11 +30,10 @@ interface DictationRowProps {
   onTick(id: string): void;
   onSwipe(id: string, swiped: boolean): void;
   onOpen(path: string): void;
-  onSheet(sheet: { dictationId: string; firstStep: DictationStep }): void;
 }
 
 export const DictationRow = memo(function DictationRow(props: DictationRowProps) {
-  const { dictation, current, swiped, ticked, onTick, onSwipe, onOpen, onSheet } = props;
+  const { dictation, current, swiped, ticked, onTick, onSwipe, onOpen } = props;
   const { id, name } = dictation;
   const styles = useStyles();
   const engine = useEngine();
@@ -41,7 +41,7 @@ export const DictationRow = memo(function DictationRow(props: DictationRowProps)
   const shared = useMessages(sharedMessages);
   const words = useMessages(common);
   const selecting = ticked !== undefined;
-  const openSheet = (firstStep: DictationStep) => onSheet({ dictationId: id, firstStep });
+  const openSheet = (firstStep: DictationStep) => showSheet({ dictationId: id, firstStep });
 
   const actions: SwipeAction[] = [
     { label: words.send, icon: Send, tone: 'primary', onPress: () => attempt(sendWithDefault(engine, id)) },

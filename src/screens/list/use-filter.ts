@@ -1,13 +1,14 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { type Filter, filterDictations, isUrgent } from '@/core/library/search';
 import { countTags } from '@/core/library/tags';
 import { useEngine } from '../shared/engine';
+import { useListState } from './list-state';
 
 /** The list's filter and the dictations that pass it. Typing never waits for the rows. */
 export function useFilter() {
   const { dictations, tags } = useStore(useEngine().library.state);
-  const [chosen, setChosen] = useState<Filter>({});
+  const chosen = useListState((state) => state.filter);
   // A tag that was removed in Settings has no chip left that could switch it off.
   const filter = useMemo(
     () => ({ ...chosen, tagIds: chosen.tagIds?.filter((id) => tags.some((tag) => tag.id === id)) }),
@@ -25,7 +26,7 @@ export function useFilter() {
     found,
     filtering: found !== dictations,
     total: dictations.length,
-    change: (changes: Filter) => setChosen((before) => ({ ...before, ...changes })),
-    clear: () => setChosen({}),
+    change: (changes: Filter) => useListState.setState((before) => ({ filter: { ...before.filter, ...changes } })),
+    clear: () => useListState.setState({ filter: {} }),
   };
 }

@@ -1,12 +1,21 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import type { Dictation } from '@/core/library/dictation';
+import { endSelection, useListState } from './list-state';
 
 export type Selection = ReturnType<typeof useSelection>;
 
+const tick = (ids: Iterable<string>) => useListState.setState({ ticked: new Set(ids) });
+
+function toggle(id: string) {
+  const ticked = new Set(useListState.getState().ticked);
+  if (!ticked.delete(id)) ticked.add(id);
+  useListState.setState({ ticked });
+}
+
 /** Which of the listed dictations are ticked. What a filter hides is never acted on. */
 export function useSelection(listed: readonly Dictation[]) {
-  const [ticked, setTicked] = useState<ReadonlySet<string> | null>(null);
+  const ticked = useListState((state) => state.ticked);
   const active = ticked !== null;
   const chosen = useMemo(() => (ticked ? listed.filter(({ id }) => ticked.has(id)) : []), [listed, ticked]);
   const all = chosen.length > 0 && chosen.length === listed.length;
@@ -14,21 +23,11 @@ export function useSelection(listed: readonly Dictation[]) {
   useEffect(() => {
     if (!active || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setTicked(null);
+      endSelection();
       return true;
     });
     return () => subscription.remove();
   }, [active]);
-
-  const toggle = useCallback(
-    (id: string) =>
-      setTicked((before) => {
-        const after = new Set(before);
-        if (!after.delete(id)) after.add(id);
-        return after;
-      }),
-    [],
-  );
 
   return {
     active,
@@ -38,8 +37,8 @@ export function useSelection(listed: readonly Dictation[]) {
     has: (id: string) => ticked?.has(id),
     /** Also starts a selection. */
     toggle,
-    toggleAll: () => setTicked(new Set(all ? [] : listed.map(({ id }) => id))),
-    start: () => setTicked(new Set()),
-    end: () => setTicked(null),
+    toggleAll: () => tick(all ? [] : listed.map(({ id }) => id)),
+    start: () => tick([]),
+    end: endSelection,
   };
 }

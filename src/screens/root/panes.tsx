@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { LIST_PANE_WIDTH, makeStyles, useWideWindow } from '@/ui';
 import { DictationList } from '../list/dictation-list';
+import { ListSheets } from '../list/list-sheets';
 import { useRecordingFeedback } from './recording-feedback';
 import { StatusArea } from './status-area';
 
@@ -24,6 +25,7 @@ export function Panes() {
         <StatusArea />
         <Stack screenOptions={{ headerShown: false, animation, contentStyle: styles.main }} />
       </View>
+      <ListSheets />
     </View>
   );
 }
