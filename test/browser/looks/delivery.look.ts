@@ -1,6 +1,16 @@
 import { startOpenSsh } from '../../support/servers/openssh';
 import { contactSheet } from '../support/contact-sheet';
-import { addPreset, choose, expectTestToSay, fill, jobs, loginFor, rowOf } from '../support/delivery';
+import {
+  addPreset,
+  choose,
+  expectTestToSay,
+  fill,
+  jobs,
+  loginFor,
+  rowOf,
+  savePreset,
+  startPreset,
+} from '../support/delivery';
 import { expect, test } from '../support/fixtures';
 import { openOffice } from '../support/office';
 import { button, press } from '../support/screens';
@@ -33,6 +43,11 @@ test('delivery', async ({ app, page }) => {
     await openSendSheet('Weber');
     await contactSheet(page, 'send', page.url());
     await contactSheet(page, 'delivery-status', '/');
+    await contactSheet(page, 'send-several', '/', async () => {
+      await press(page, 'Select dictations');
+      await press(page, 'Select all');
+      await press(page, 'Send');
+    });
     await contactSheet(page, 'queue', '/queue');
     await contactSheet(page, 'presets', '/presets');
     await contactSheet(page, 'preset-new', '/presets/new', async () => {
@@ -51,4 +66,22 @@ test('delivery', async ({ app, page }) => {
   } finally {
     await ssh.stop();
   }
+});
+
+test('a changed key', async ({ page }) => {
+  const before = await startOpenSsh();
+  try {
+    await page.goto('/');
+    await startPreset(page, 'SFTP', loginFor(before));
+    await expectTestToSay(page, 'The connection works');
+    await savePreset(page);
+  } finally {
+    await before.stop();
+  }
+  const after = await startOpenSsh({ config: [`ListenAddress 127.0.0.1:${before.port}`] });
+  await contactSheet(page, 'host-key', '/presets', async () => {
+    await press(page, 'Office');
+    await press(page, 'Test connection');
+    await press(page, 'Compare keys');
+  }).finally(() => after.stop());
 });

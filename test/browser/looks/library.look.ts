@@ -2,7 +2,7 @@ import { contactSheet } from '../support/contact-sheet';
 import { test } from '../support/fixtures';
 import { OFFICE, openOffice } from '../support/office';
 import { addAuthenticator } from '../support/owner';
-import { press, rows } from '../support/screens';
+import { press, rows, swipeRow } from '../support/screens';
 
 const LONG = {
   name: 'Wohnungseigentümergemeinschaft Kurfürstendamm 214 gegen Hausverwaltungsgesellschaft Müller-Lüdenscheidt mbH',
@@ -23,6 +23,19 @@ const LIST_STATES = {
     await press(page, 'Actions for Müller ./. Öz');
     await press(page, 'Job details');
   },
+  rename: async (page) => {
+    await press(page, `Actions for ${LONG.name}`);
+    await press(page, 'Rename');
+    await page.getByRole('textbox', { name: 'Name' }).fill('');
+    await press(page, 'Save');
+  },
+  export: async (page) => {
+    await press(page, `Actions for ${LONG.name}`);
+    await press(page, 'Export file');
+  },
+  swiped: (page) => swipeRow(page, 'Müller ./. Öz'),
+  'two-panes': (page) => rows(page).nth(1).getByRole('button').first().click(),
+  statuses: (page) => press(page, 'Delivery'),
   dates: (page) => press(page, 'Date'),
   'unsaved-tag': async (page) => {
     await press(page, `Actions for ${LONG.name}`);
