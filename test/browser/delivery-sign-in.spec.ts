@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { CLIENT_ID, type CloudProvider } from '../support/servers/cloud-provider';
+import { answer, CLIENT_ID, type CloudProvider } from '../support/servers/cloud-provider';
 import { startDropbox } from '../support/servers/dropbox';
 import { startGraph } from '../support/servers/graph';
 import { expectAccessible } from './support/accessibility';
@@ -14,11 +14,11 @@ const PROVIDERS = [
   { name: 'OneDrive', start: startGraph, hosts: ['login.microsoftonline.com', 'graph.microsoft.com'] },
 ];
 
-async function answerPopUp(page: Page, answer: 'Allow' | 'Deny') {
+async function answerPopUp(page: Page, choice: 'Allow' | 'Deny') {
   const [popUp] = await Promise.all([page.waitForEvent('popup'), press(page, 'Sign in')]);
   await Promise.all([
     popUp.waitForEvent('close'),
-    popUp.getByText(answer).evaluate((link: HTMLElement) => link.click()),
+    popUp.getByText(choice).evaluate((link: HTMLElement) => link.click()),
   ]);
 }
 
@@ -46,7 +46,11 @@ for (const { name, start, hosts } of PROVIDERS) {
     await expect(shown(page, `${app.url}oauth.html`)).toBeVisible();
     await answerPopUp(page, 'Deny');
     await expectTestToSay(page, 'Sign-in needed');
+    provider.before(/token/, () => answer(400, { error: 'invalid_client' }));
     await answerPopUp(page, 'Allow');
+    await expect(shown(page, 'The sign-in did not work')).toBeVisible();
+    await answerPopUp(page, 'Allow');
+    await expect(shown(page, 'The sign-in did not work')).toBeHidden();
     await expect(button(page, 'Sign out')).toBeVisible();
     await expectTestToSay(page, 'The connection works');
     if (name === 'Dropbox') await expectAccessible(page);

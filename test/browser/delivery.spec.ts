@@ -222,3 +222,65 @@ test('a server that is down is tried again later, and its new key stops the uplo
     await after.stop();
   }
 });
+
+test('the editor’s test shows a changed key, and works once it is accepted', async ({ page }) => {
+  const before = await startOpenSsh();
+  try {
+    await page.goto('/');
+    await startPreset(page, 'SFTP', loginFor(before));
+    await expectTestToSay(page, 'The connection works');
+  } finally {
+    await before.stop();
+  }
+  const after = await startOpenSsh({ config: [`ListenAddress 127.0.0.1:${before.port}`] });
+  try {
+    await expectTestToSay(page, 'The server’s key has changed');
+    await press(page, 'Compare keys');
+    await press(page, 'Cancel');
+    await expect(shown(page, before.hostKey)).toBeVisible();
+    await press(page, 'Compare keys');
+    await press(page, 'Accept the new key');
+    await expect(shown(page, 'The connection works')).toBeVisible();
+    await expect(shown(page, after.hostKey)).toBeVisible();
+  } finally {
+    await after.stop();
+  }
+});
+
+test('all that failed is retried at once, and an only copy is not cancelled unasked', async ({ app, page, ssh }) => {
+  const names = ['Letter', 'Memo', 'Draft'];
+  await openOffice(
+    app,
+    names.map((name) => ({ ...LETTER, name })),
+  );
+  await addPreset(page, 'SFTP', { ...loginFor(ssh), Password: 'wrong' });
+  await app.context.setOffline(true);
+  await press(page, 'Select dictations');
+  await press(page, 'Select all');
+  await press(page, 'Send');
+  await press(page, 'Send to Office');
+  await press(page, 'Actions for Draft');
+  await press(page, 'Delete');
+  await press(page, 'Delete for good');
+  await expect(rowOf(page, 'Draft')).toBeHidden();
+
+  await openQueueFrom(page, 'Letter');
+  const draft = jobs(page).filter({ hasText: 'Draft' });
+  await draft.getByRole('button', { name: 'Cancel' }).click();
+  await expect(page.getByRole('dialog')).toContainText('Discard the only copy?');
+  await expectAccessible(page);
+  await press(page, 'Close');
+  await expect(draft).toContainText('Waiting for a network');
+  await draft.getByRole('button', { name: 'Cancel' }).click();
+  await press(page, 'Discard for good');
+  await expect(draft.filter({ hasText: 'Waiting' })).toBeHidden();
+
+  await app.context.setOffline(false);
+  await expect(jobs(page).filter({ hasText: 'Failed' })).toHaveCount(2);
+  await button(page, 'Edit preset').first().click();
+  await fill(page, { Password: ssh.password });
+  await press(page, 'Save');
+  await press(page, 'Retry all failed');
+  await expect(jobs(page).filter({ hasText: /Sent/ })).toHaveCount(2);
+  expect(Object.keys(await ssh.files()).sort()).toEqual(['Letter.m4a', 'Memo.m4a']);
+});
