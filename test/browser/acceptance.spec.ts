@@ -1,19 +1,25 @@
 import { execFileSync } from 'node:child_process';
 import { expect, test } from './support/fixtures';
-import { addTag, button, newDictation, press, record, rows, setPlayhead, swipeRow, totalTime } from './support/screens';
+import {
+  addTag,
+  button,
+  exportRow,
+  newDictation,
+  press,
+  record,
+  rows,
+  setPlayhead,
+  swipeRow,
+  totalTime,
+} from './support/screens';
 import { toneFile } from './support/sounds';
 
 const PITCHES = [440, 880, 1320];
 
 /** Exports the open dictation, and gives the strongest of the microphone's pitches at each of these moments. */
 async function pitchesInExport(app, seconds) {
-  await press(app.page, 'Send');
-  const { path } = await app.download(() =>
-    app.page
-      .getByRole('button', { name: /MPEG-4 audio/ })
-      .last()
-      .click(),
-  );
+  const format = await exportRow(app.page);
+  const { path } = await app.download(() => format.click());
   await expect(button(app.page, 'Record')).toBeVisible();
   const bytes = execFileSync('ffmpeg', ['-v', 'error', '-i', path, '-ar', '8000', '-f', 'f32le', '-'], {
     maxBuffer: Infinity,

@@ -18,6 +18,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { OFFICE, openOffice } from './support/office';
 import { button, press } from './support/screens';
+import { fakeShareSheet } from './support/share-sheet';
 
 const TWO = ['Letter', 'Memo'].map((name) => ({ name, daysAgo: 0 })) as typeof OFFICE;
 
@@ -118,6 +119,16 @@ test('without a preset a swipe explains itself, and a mail is never called sent'
   await expect(rowOf(page, 'Letter')).toContainText('Handed to the mail app');
   await openQueueFrom(page, 'Letter');
   await expect(jobs(page)).toContainText(/Handed to the mail app.*attach it to the mail/);
+});
+
+test('Share… hands a dictation to the share sheet in the chosen format', async ({ app, page }) => {
+  await fakeShareSheet(page);
+  await openOffice(app, TWO.slice(0, 1));
+  await swipeSend(page, 'Letter');
+  await press(page, 'Share…');
+  await expectAccessible(page);
+  expect((await app.download(() => press(page, 'WAVE'))).name).toBe('shared audio wav Letter.wav');
+  await expect(rowOf(page, 'Letter')).toBeVisible();
 });
 
 test.describe(() => {

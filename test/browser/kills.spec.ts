@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { expect, test } from './support/fixtures';
-import { button, newDictation, press, record, setPlayhead } from './support/screens';
+import { button, exportRow, newDictation, press, record, setPlayhead } from './support/screens';
 import { soundFile } from './support/sounds';
 
 const moments = fc.sample(fc.noBias(fc.integer({ min: 0, max: 2500 })), {
@@ -26,8 +26,7 @@ function noteFirstSample() {
 
 /** The current version, as another decoder hears its export. */
 async function exported(app) {
-  await press(app.page, 'Send');
-  const format = app.page.getByRole('button', { name: /MPEG-4 audio/ }).last();
+  const format = await exportRow(app.page);
   const { path } = await app.download(() => format.click());
   await expect(button(app.page, 'Record')).toBeVisible();
   const samples = execFileSync('ffmpeg', ['-v', 'error', '-i', path, '-f', 's16le', '-'], { maxBuffer: Infinity });

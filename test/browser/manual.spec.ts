@@ -3,6 +3,7 @@ import { chapters } from '@/i18n/manual';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { button, press } from './support/screens';
+import { fakeShareSheet } from './support/share-sheet';
 
 const letters = (text) => text.replace(/\*\*|\s/g, '');
 
@@ -13,15 +14,7 @@ function expectWholeManual(pdf, language) {
 }
 
 test('check 12: Share as PDF hands the whole manual to the share sheet', async ({ app, page }) => {
-  // Chromium on Linux has no share sheet. This one saves what it is given.
-  await page.addInitScript(() => {
-    navigator.canShare = () => true;
-    navigator.share = async ({ files: [file] }) =>
-      Object.assign(document.createElement('a'), {
-        href: URL.createObjectURL(file),
-        download: `shared ${file.type.replace('/', ' ')} ${file.name}`,
-      }).click();
-  });
+  await fakeShareSheet(page);
   await page.goto('/');
   await press(page, 'Settings');
   await press(page, 'Manual');

@@ -113,7 +113,8 @@ test('the whole job is done by keyboard alone', async ({ app, page }) => {
   await expect(button(page, 'Undo')).toContainText('Restore');
   await expect(totalTime(page)).toHaveText(total);
   await keyboard.press('Control+Enter');
-  const { name } = await app.download(() => tabTo(page.getByRole('button', { name: /MPEG-4 audio/ }).last()));
+  await tabTo(button(page, 'Export file'));
+  const { name } = await app.download(() => tabTo(button(page, 'MPEG-4 audio')));
   expect(name).toBe('r. mol, j-s+.m4a');
 });
 

@@ -1,6 +1,7 @@
 import { defineMessages, plural } from '@/i18n';
 
 export const messages = defineMessages({
+  asFile: { en: 'As a file', de: 'Als Datei' },
   share: { en: 'Share…', de: 'Teilen …' },
   several: {
     en: (count: number) => plural(count, 'Send # dictation', 'Send # dictations'),

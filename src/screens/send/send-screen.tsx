@@ -4,21 +4,17 @@ import { useStore } from 'zustand';
 import type { Preset } from '@/core/delivery/presets/preset';
 import { isFinished } from '@/core/delivery/queue/job';
 import { common, useMessages } from '@/i18n';
-import { Button, goBack, haptic, Screen, Section, Text } from '@/ui';
+import { Button, goBack, haptic, Screen, Text } from '@/ui';
 import { useDefaultPreset } from '../presets/use-presets';
 import { JobRow } from '../queue/job-row';
 import { attempt } from '../shared/attempt';
-import { ExportChoices } from '../shared/dictation-sheet/export-choices';
 import { useDictation, useEngine } from '../shared/engine';
-import { messages as sharedMessages } from '../shared/messages';
 import { formatFrames } from '../shared/time';
-import { messages } from './messages';
+import { FileChoices } from './file-choices';
 import { DefaultPresetKey, PresetChoices } from './preset-choices';
 
 export function SendScreen({ dictationId }: { dictationId: string }) {
   const { deliveries, platform } = useEngine();
-  const t = useMessages(messages);
-  const shared = useMessages(sharedMessages);
   const words = useMessages(common);
   const dictation = useDictation(dictationId);
   const preset = useDefaultPreset();
@@ -62,12 +58,7 @@ export function SendScreen({ dictationId }: { dictationId: string }) {
         </View>
       )}
       <PresetChoices onChoose={choose} />
-      <Section title={t.share}>
-        <ExportChoices dictationId={dictationId} via="share" onDone={goBack} />
-      </Section>
-      <Section title={shared.exportFile}>
-        <ExportChoices dictationId={dictationId} onDone={goBack} />
-      </Section>
+      <FileChoices dictationId={dictationId} />
     </Screen>
   );
 }

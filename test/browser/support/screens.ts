@@ -72,6 +72,13 @@ export async function swipeRow(page: Page, name: string) {
   await expect(button(page, 'Duplicate')).toBeVisible();
 }
 
+/** From the Recorder to the row that exports as MPEG-4. */
+export async function exportRow(page: Page) {
+  await press(page, 'Send');
+  await press(page, 'Export file');
+  return button(page, 'MPEG-4 audio');
+}
+
 /** Opens a page of Settings, such as `voice`, and turns on one of its switches. */
 export async function turnOn(page: Page, settingsPage: string, name: string) {
   await page.goto(`/settings/${settingsPage}`);

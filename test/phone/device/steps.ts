@@ -63,8 +63,8 @@ export async function swipeRow(phone: Phone, name: string) {
 /** The open dictation, as MPEG-4. */
 export async function handOver({ screen }: Phone, way: 'Share…' | 'Export file') {
   await screen.press('Send');
-  await screen.find('button', /^MPEG-4 audio/);
-  await screen.tap(screen.byRole('button', /^MPEG-4 audio/).at(way === 'Share…' ? 0 : -1)!);
+  await screen.press(way);
+  await screen.press(/^MPEG-4 audio/);
 }
 
 /** The open dictation as it leaves through the share sheet, decoded by ffmpeg. */
