@@ -97,6 +97,14 @@ describe.each([
   });
 });
 
+test('a WAVE file of many takes and decoded windows holds the same sound as the MPEG-4 file', async () => {
+  const device = await Device.open({ settings: { quality: 'low', noiseReduction: false } });
+  const editor = await device.dictate('Letter', ...range(0, 60).map((take) => tone(300 + 10 * take, 110)));
+  const [wave, mp4] = [ffmpeg(await device.export(editor, 'wav')), ffmpeg(await device.export(editor, 'm4a'))];
+  expect(wave.length).toBe(60 * 110 * 1024);
+  expect(largestDifference(mp4, wave)).toBeLessThan(1e-4);
+});
+
 test.each(['m4a', 'wav'])('ffprobe reads marks and job details back from %s', async (format) => {
   const device = await Device.open({ settings: { noiseReduction: false } });
   const editor = await device.dictate('Müller ./. Öz', tone(440, 200));

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { AacEncoder } from '../audio/aac/encoder';
 import { concatBytes } from '../audio/bytes';
 import { FRAME_SAMPLES } from '../audio/grid';
@@ -23,9 +24,11 @@ const AUDIBLE_PEAK = 2;
 
 const packetOffsets = new WeakMap<Take, Uint32Array>();
 
-/** Reads stretches of takes, one call at a time, and checks them against what was recorded. */
+/** Reads stretches of takes, and checks them against what was recorded. */
 export class TakeReader {
   private readonly open = new Map<string, FileReader | null>();
+  /** Opening one file may close the others. */
+  private readonly inTurn = pLimit(1);
 
   private constructor(
     private readonly files: Files,
@@ -87,12 +90,14 @@ export class TakeReader {
 
   /** False if the file is missing or cut short. */
   async hasAllBytes(take: Take): Promise<boolean> {
-    return ((await this.fileOf(take))?.size ?? 0) >= take.sizeBytes;
+    return ((await this.inTurn(() => this.fileOf(take)))?.size ?? 0) >= take.sizeBytes;
   }
 
-  private async read(take: Take, position: number, length: number, scratch?: Uint8Array): Promise<Uint8Array> {
-    const file = await this.fileOf(take);
-    return file && position < file.size ? file.read(position, length, scratch) : new Uint8Array(0);
+  private read(take: Take, position: number, length: number, scratch?: Uint8Array): Promise<Uint8Array> {
+    return this.inTurn(async () => {
+      const file = await this.fileOf(take);
+      return file && position < file.size ? file.read(position, length, scratch) : new Uint8Array(0);
+    });
   }
 
   private async fileOf({ path }: Take): Promise<FileReader | null> {

@@ -1,4 +1,5 @@
 import { packetSizeAt } from '@/core/audio/aac/adts';
+import { concatBytes } from '@/core/audio/bytes';
 import type { Decoder } from '@/core/ports/audio';
 import { decodedByFfmpeg } from './ffmpeg';
 
@@ -10,6 +11,6 @@ export const nodeDecoder: Decoder = {
       : ['-read_ahead_limit', '-1', '-i', 'cache:pipe:0'];
     const pieces: Uint8Array[] = [];
     for await (const samples of decodedByFfmpeg(input, sampleRate, file)) pieces.push(new Uint8Array(samples.buffer));
-    return new Float32Array(new Uint8Array(Buffer.concat(pieces)).buffer);
+    return new Float32Array(concatBytes(pieces).buffer);
   },
 };

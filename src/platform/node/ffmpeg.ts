@@ -4,7 +4,8 @@ import { AppError } from '@/core/errors';
 
 /** Streams a sound through ffmpeg as mono samples. `input` is the arguments that name it. */
 export async function* decodedByFfmpeg(input: string[], sampleRate: number, stdin?: Uint8Array) {
-  const output = ['-vn', '-ac', '1', '-rematrix_maxval', '1', '-ar', String(sampleRate), '-f', 'f32le', 'pipe:1'];
+  const mono = ['-vn', '-ac', '1', '-rematrix_maxval', '1', '-ar', String(sampleRate)];
+  const output = [...mono, '-flush_packets', '0', '-f', 'f32le', 'pipe:1'];
   const ffmpeg = spawn('ffmpeg', ['-v', 'error', '-protocol_whitelist', 'file,pipe,cache', ...input, ...output]);
   const exit = new Promise((resolve) => ffmpeg.on('close', resolve).on('error', resolve));
   const complaint = text(ffmpeg.stderr);
