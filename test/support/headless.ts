@@ -6,7 +6,7 @@ import { createInterface } from 'node:readline';
 /** The headless command as one process, so that a signal reaches the engine itself. */
 export function startHeadless(folder) {
   const cwd = path.resolve(__dirname, '../..');
-  const child = spawn(process.execPath, ['--import', 'tsx', 'tools/headless/main.ts', folder], { cwd });
+  const child = spawn(process.execPath, ['tools/headless/run.mjs', folder], { cwd });
   const exited = once(child, 'close');
   const lines = createInterface({ input: child.stdout })[Symbol.asyncIterator]();
   const next = async () => JSON.parse((await lines.next()).value);
