@@ -91,6 +91,40 @@ test('a selection goes to the bucket’s server, and a bucket without an address
   }
 });
 
+test('two presets take a tap each at once, and deleting a dictation can stop its delivery', async ({ app, page }) => {
+  const backend = await startBucketBackend();
+  try {
+    await openOffice(app, TWO);
+    await addPreset(page, 'Cloud Bucket', {
+      Address: backend.url,
+      Bucket: 'office',
+      'Access token': backend.writeToken,
+    });
+    await addPreset(page, 'Cloud Bucket', { Name: 'Archive', Bucket: 'archive' });
+    await app.context.setOffline(true);
+    await swipeSend(page, 'Letter');
+    await press(page, 'Actions for Letter');
+    await press(page, 'Delete');
+    await page.getByRole('switch', { name: 'Send all the same' }).click();
+    await press(page, 'Delete for good');
+
+    await press(page, 'Actions for Memo');
+    await press(page, 'Send…');
+    await expect(button(page, 'Archive')).toBeVisible();
+    await button(page, 'Office')
+      .or(button(page, 'Archive'))
+      .evaluateAll((keys) => [...keys, ...keys].forEach((key: HTMLElement) => key.click()));
+    await expect(button(page, 'Archive')).toContainText('Saved on this device');
+    await expect(button(page, 'Office')).toContainText('Waiting for a network');
+    await expect(jobs(page)).toHaveCount(2);
+    await app.context.setOffline(false);
+    await expect(button(page, 'Office')).toContainText('Sent');
+    expect(Object.keys(await backend.files())).toEqual(['Memo.m4a']);
+  } finally {
+    await backend.stop();
+  }
+});
+
 test('without a preset a swipe explains itself, and a mail is never called sent', async ({ app, page }) => {
   // The link would start the machine's own mail program.
   await page.addInitScript(() => {

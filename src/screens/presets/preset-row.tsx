@@ -10,7 +10,15 @@ import { TARGET_ICONS, targetNames } from './targets';
 
 const breakAtSlashes = (path: string) => path.split('/').join('/\u200B');
 
-export function PresetRow({ preset, ...row }: { preset: Preset; chevron?: boolean; onPress(): void }) {
+interface PresetRowProps {
+  preset: Preset;
+  /** Stands in place of the address. */
+  news?: string;
+  chevron?: boolean;
+  onPress(): void;
+}
+
+export function PresetRow({ preset, news, ...row }: PresetRowProps) {
   const { presets } = useEngine();
   const t = useMessages(messages);
   const names = useMessages(targetNames);
@@ -20,7 +28,9 @@ export function PresetRow({ preset, ...row }: { preset: Preset; chevron?: boolea
     <Row
       icon={TARGET_ICONS[targetType]}
       title={name}
-      detail={[names[targetType], trouble || breakAtSlashes(presets.describe(preset))].filter(Boolean).join(' · ')}
+      detail={[names[targetType], trouble || news || breakAtSlashes(presets.describe(preset))]
+        .filter(Boolean)
+        .join(' · ')}
       color={trouble ? 'danger' : undefined}
       value={isDefault ? t.default : undefined}
       {...row}

@@ -9,6 +9,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Upload from 'lucide-react-native/icons/upload';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { Job } from '@/core/delivery/queue/job';
+import type { QueueState } from '@/core/delivery/queue/job-list';
 import type { Dictation } from '@/core/library/dictation';
 import { changedSinceSent } from '@/core/library/search';
 import type { ColorName, Glyph } from '@/ui';
@@ -35,6 +36,18 @@ export function stateOfJob({ status, outcome, needsNetwork, targetType }: Job, o
   if (status === 'pending' && needsNetwork && !online) return 'offline';
   if (status !== 'done') return status;
   return outcome === 'handed-over' && targetType !== 'email' ? 'shared' : (outcome ?? 'sent');
+}
+
+/** How the dictation last fared with one preset, as far as the queue still tells. */
+export function stateAtPreset(
+  { id, version }: Dictation,
+  presetId: string,
+  { jobs, online }: QueueState,
+): State | undefined {
+  const last = jobs
+    .filter((job) => job.dictationId === id && job.presetId === presetId && job.status !== 'cancelled')
+    .pop();
+  return last && (last.status === 'done' && last.version !== version ? 'changed' : stateOfJob(last, online));
 }
 
 export function stateOfDictation(dictation: Dictation, jobs: readonly Job[]): State | null {

@@ -1,11 +1,16 @@
 import { router } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import type { Preset } from '@/core/delivery/presets/preset';
+import type { Dictation } from '@/core/library/dictation';
 import { useMessages } from '@/i18n';
 import { Button, Column, Text } from '@/ui';
 import { AddPresetButton, PresetRow } from '../presets/preset-row';
 import { useDefaultPreset, usePresets } from '../presets/use-presets';
+import { messages as queueMessages } from '../queue/messages';
+import { stateAtPreset } from '../queue/states';
+import { useEngine } from '../shared/engine';
 import { PRESETS_PATH } from '../shared/routes';
 import { messages } from './messages';
 
@@ -14,8 +19,10 @@ interface ChoiceProps {
 }
 
 /** The presets, or what they are good for while there are none. */
-export function PresetChoices({ onChoose }: ChoiceProps) {
+export function PresetChoices({ onChoose, dictation }: ChoiceProps & { dictation?: Dictation }) {
   const t = useMessages(messages);
+  const states = useMessages(queueMessages);
+  const queue = useStore(useEngine().deliveries.state);
   const presets = usePresets();
   const hasDefault = !!useDefaultPreset();
   if (presets.length === 0) {
@@ -32,9 +39,12 @@ export function PresetChoices({ onChoose }: ChoiceProps) {
   return (
     <Column gap="sm">
       <View>
-        {presets.map((preset) => (
-          <PresetRow key={preset.id} preset={preset} onPress={() => onChoose(preset)} />
-        ))}
+        {presets.map((preset) => {
+          const state = dictation && stateAtPreset(dictation, preset.id, queue);
+          return (
+            <PresetRow key={preset.id} preset={preset} news={state && states[state]} onPress={() => onChoose(preset)} />
+          );
+        })}
       </View>
       {!hasDefault && (
         <Text variant="small" color="quiet">

@@ -1,5 +1,5 @@
-import { type ComponentRef, useRef, useState } from 'react';
-import { type ScrollView, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Preset } from '@/core/delivery/presets/preset';
 import { isFinished } from '@/core/delivery/queue/job';
@@ -18,8 +18,6 @@ export function SendScreen({ dictationId }: { dictationId: string }) {
   const words = useMessages(common);
   const dictation = useDictation(dictationId);
   const preset = useDefaultPreset();
-  const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
-  const queuing = useRef(false);
   const [openedAt] = useState(() => platform.clock.now());
   const [hasSent, setSent] = useState(false);
   const jobs = useStore(deliveries.state, (queue) => queue.jobs).filter(
@@ -27,13 +25,9 @@ export function SendScreen({ dictationId }: { dictationId: string }) {
   );
 
   async function send({ id }: Preset) {
-    // A double tap sends once.
-    if (queuing.current) return;
-    queuing.current = true;
-    await deliveries.send([dictationId], id).finally(() => (queuing.current = false));
+    await deliveries.send([dictationId], id);
     haptic('tick');
     setSent(true);
-    scroll.current?.scrollTo({ y: 0, animated: false });
   }
   const choose = (chosen: Preset) => attempt(send(chosen));
 
@@ -44,12 +38,14 @@ export function SendScreen({ dictationId }: { dictationId: string }) {
   );
 
   return (
-    <Screen title={words.send} scrollRef={scroll} footer={footer}>
+    <Screen title={words.send} footer={footer}>
       {dictation && (
         <Text color="quiet" numberOfLines={2}>
           {formatFrames(dictation.frames)} · {dictation.name}
         </Text>
       )}
+      <PresetChoices dictation={dictation} onChoose={choose} />
+      {/* Below the presets, which must not move under a thumb that is on its way to a second one. */}
       {jobs.length > 0 && (
         <View>
           {jobs.map((job) => (
@@ -57,7 +53,6 @@ export function SendScreen({ dictationId }: { dictationId: string }) {
           ))}
         </View>
       )}
-      <PresetChoices onChoose={choose} />
       <FileChoices dictationId={dictationId} />
     </Screen>
   );
