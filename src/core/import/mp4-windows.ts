@@ -1,6 +1,6 @@
 import { concatBytes } from '../audio/bytes';
-import { box, fourCc, fullBox, u16, u32 } from '../audio/mp4/box';
-import { handler, IDENTITY_MATRIX, oneChunk } from '../audio/mp4/header';
+import { box, fullBox, u32 } from '../audio/mp4/box';
+import { fileType, media, movieHeader, oneChunk, trackHeader } from '../audio/mp4/movie';
 import type { Packet } from './windows';
 
 /**
@@ -10,12 +10,7 @@ import type { Packet } from './windows';
 export function mp4Windows(description: Uint8Array, timescale: number) {
   return (packets: readonly Packet[]): Uint8Array => {
     const ticks = packets.map(({ duration }) => Math.max(1, Math.round(duration * timescale)));
-    const times = u32(
-      0,
-      0,
-      timescale,
-      ticks.reduce((sum, count) => sum + count),
-    );
+    const timing = { createdAt: 0, timescale, duration: ticks.reduce((sum, count) => sum + count) };
     const durations = concatBytes(ticks.map((count) => u32(1, count)));
     const sizes = u32(...packets.map(({ data }) => data.length));
     const front = (dataAt: number) => {
@@ -25,27 +20,8 @@ export function mp4Windows(description: Uint8Array, timescale: number) {
         fullBox('stts', u32(ticks.length), durations),
         oneChunk(sizes, dataAt),
       );
-      const place = box('dinf', fullBox('dref', u32(1), box('url ', u32(1))));
-      const media = box(
-        'mdia',
-        fullBox('mdhd', times, u32(0)),
-        handler('soun'),
-        box('minf', fullBox('smhd', u32(0)), place, samples),
-      );
-      const track = box(
-        'tkhd',
-        u32(3, 0, 0, 1, 0),
-        times.subarray(12),
-        u32(0, 0),
-        u16(0, 0, 0x100, 0),
-        IDENTITY_MATRIX,
-        u32(0, 0),
-      );
-      const movie = fullBox('mvhd', times, u32(0x10000, 0x1000000, 0, 0), IDENTITY_MATRIX, u32(0, 0, 0, 0, 0, 0, 2));
-      return concatBytes([
-        ...box('ftyp', fourCc('M4A '), u32(0), fourCc('M4A isom')),
-        ...box('moov', movie, box('trak', track, media)),
-      ]);
+      const track = box('trak', trackHeader(timing, 1, 'soun'), media(timing, 'soun', samples));
+      return concatBytes([...fileType(), ...box('moov', movieHeader(timing, 1), track)]);
     };
     return concatBytes([
       front(front(0).length + 8),

@@ -3,6 +3,7 @@ import { concatBytes } from '../bytes';
 import type { FileInfo } from '../file-info';
 import { FRAME_SAMPLES, FRAMES_PER_SECOND, SAMPLE_RATE } from '../grid';
 import { box, descriptor, fourCc, fullBox, u16, u32, u8 } from './box';
+import { fileType, handler, media, movieHeader, oneChunk, trackHeader } from './movie';
 
 export interface Mp4Content {
   /** Each packet's size as a big-endian 32-bit number. The first packet only primes the decoder. */
@@ -12,8 +13,6 @@ export interface Mp4Content {
 }
 
 const SECONDS_FROM_1904_TO_1970 = 2_082_844_800;
-export const IDENTITY_MATRIX = u32(0x10000, 0, 0, 0, 0x10000, 0, 0, 0, 0x40000000);
-const UNDETERMINED_LANGUAGE = 0x55c4;
 const AUDIO_TRACK = 1;
 const CHAPTER_TRACK = 2;
 
@@ -22,7 +21,7 @@ export function mp4Header(content: Mp4Content): Uint8Array {
   const texts = chapterTexts(content.info);
   const textBytes = texts.reduce((sum, { bytes }) => sum + bytes.length, 0);
   const front = (dataAt: number) => [
-    ...box('ftyp', fourCc('M4A '), u32(0), fourCc('M4A mp42isom')),
+    ...fileType(),
     ...movie(content, texts, dataAt, dataAt + textBytes),
     u32(8 + textBytes + content.audioBytes),
     fourCc('mdat'),
@@ -48,45 +47,25 @@ function chapterTexts({ chapters, title }: FileInfo): ChapterText[] {
 function movie(content: Mp4Content, texts: ChapterText[], textsAt: number, audioAt: number): Uint8Array[] {
   const packets = content.sizeTable.length / 4;
   const duration = (packets - 1) * FRAME_SAMPLES;
-  const time = Math.floor(content.info.createdAt / 1000) + SECONDS_FROM_1904_TO_1970;
-  const trackHeader = (id: number, flags: number, volume: number) =>
-    box('tkhd', u32(flags, time, time, id, 0, duration, 0, 0), u16(0, 0, volume, 0), IDENTITY_MATRIX, u32(0, 0));
-  const media = (length: number, kind: string, header: Uint8Array[], samples: Uint8Array[]) =>
-    box(
-      'mdia',
-      fullBox('mdhd', u32(time, time, SAMPLE_RATE, length), u16(UNDETERMINED_LANGUAGE, 0)),
-      handler(kind),
-      box('minf', header, box('dinf', fullBox('dref', u32(1), box('url ', u32(1)))), samples),
-    );
-
+  const createdAt = Math.floor(content.info.createdAt / 1000) + SECONDS_FROM_1904_TO_1970;
+  const timing = { createdAt, timescale: SAMPLE_RATE, duration };
   const audioTrack = box(
     'trak',
-    trackHeader(AUDIO_TRACK, 3, 0x100),
+    trackHeader(timing, AUDIO_TRACK, 'soun'),
     // One entry only, to skip the priming: ffmpeg and Chromium misread several.
     box('edts', fullBox('elst', u32(1, duration, FRAME_SAMPLES, 0x10000))),
     texts.length ? box('tref', box('chap', u32(CHAPTER_TRACK))) : [],
-    media(packets * FRAME_SAMPLES, 'soun', fullBox('smhd', u32(0)), audioSamples(content, packets, audioAt)),
-  );
-  const textHeader = box(
-    'gmhd',
-    fullBox('gmin', u16(0x40, 0x8000, 0x8000, 0x8000, 0, 0)),
-    box('text', IDENTITY_MATRIX),
+    media({ ...timing, duration: packets * FRAME_SAMPLES }, 'soun', audioSamples(content, packets, audioAt)),
   );
   const chapterTrack = () =>
     box(
       'trak',
-      trackHeader(CHAPTER_TRACK, 2, 0),
-      media(duration, 'text', textHeader, textSamples(texts, packets - 1, textsAt)),
+      trackHeader(timing, CHAPTER_TRACK, 'text'),
+      media(timing, 'text', textSamples(texts, packets - 1, textsAt)),
     );
-
   return box(
     'moov',
-    fullBox(
-      'mvhd',
-      u32(time, time, SAMPLE_RATE, duration, 0x10000, 0x1000000, 0, 0),
-      IDENTITY_MATRIX,
-      u32(0, 0, 0, 0, 0, 0, CHAPTER_TRACK + 1),
-    ),
+    movieHeader(timing, CHAPTER_TRACK),
     audioTrack,
     texts.length ? chapterTrack() : [],
     tags(content.info),
@@ -119,19 +98,6 @@ function textSamples(texts: ChapterText[], frames: number, at: number): Uint8Arr
     fullBox('stts', u32(texts.length), durations),
     oneChunk(concatBytes(texts.map(({ bytes }) => u32(bytes.length))), at),
   );
-}
-
-export function oneChunk(sizeTable: Uint8Array, at: number): Uint8Array[] {
-  const count = sizeTable.length / 4;
-  return [
-    ...fullBox('stsc', u32(1, 1, count, 1)),
-    ...fullBox('stsz', u32(0, count), sizeTable),
-    ...fullBox('stco', u32(1, at)),
-  ];
-}
-
-export function handler(kind: string, maker = '\0\0\0\0'): Uint8Array[] {
-  return fullBox('hdlr', u32(0), fourCc(kind), fourCc(maker), u32(0, 0), u8(0));
 }
 
 function tags({ title, author, genre, collection, comment, keywords }: FileInfo): Uint8Array[] {
