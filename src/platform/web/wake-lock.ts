@@ -1,9 +1,10 @@
+import pLimit from 'p-limit';
 import type { Engine } from '@/core/engine';
 
 /** Keeps the screen on exactly while the engine asks for it. */
 export function followAwake({ awake }: Engine): void {
   let lock: WakeLockSentinel | undefined;
-  let changing = Promise.resolve();
+  const inTurn = pLimit(1);
 
   async function match(): Promise<void> {
     if (!awake.state.getState().awake) await lock?.release();
@@ -11,7 +12,7 @@ export function followAwake({ awake }: Engine): void {
   }
 
   // A hidden page or a battery saver is refused, and recording goes on without the lock.
-  const update = () => void (changing = changing.then(match).catch(() => {}));
+  const update = () => void inTurn(match).catch(() => {});
   awake.state.subscribe(update);
   // The browser takes the lock back whenever the page is hidden.
   document.addEventListener('visibilitychange', update);

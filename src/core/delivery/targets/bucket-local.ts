@@ -1,4 +1,6 @@
-import { AppError } from '../../errors';
+import pLimit from 'p-limit';
+import { AppError, hasCode } from '../../errors';
+import { writeWhole } from '../../file-access';
 import type { Files } from '../../ports/files';
 import { DeliveryError } from '../delivery-error';
 import type { OutgoingFile } from '../target';
@@ -6,6 +8,9 @@ import { type BucketStore, hexToBase64, type Transfer } from './bucket';
 import { damagedInTransit } from './http-attempt';
 
 const CHUNK_BYTES = 1024 * 1024;
+
+/** A move replaces, so two presets for one bucket must not look and move at the same time. */
+const inTurn = pLimit(1);
 
 /** Buckets as folders of the app's own, under `buckets/`. */
 export function localBucketStore(files: Files): BucketStore {
@@ -19,17 +24,14 @@ export function localBucketStore(files: Files): BucketStore {
     return entry && { path: path.slice(0, cut + 1) + entry.name, size: entry.size };
   }
 
-  async function copy(file: OutgoingFile, to: string, { signal, onProgress }: Transfer): Promise<void> {
-    const writer = await files.create(to);
-    try {
+  function copy(file: OutgoingFile, to: string, { signal, onProgress }: Transfer): Promise<void> {
+    return writeWhole(files, to, async (writer) => {
       for (let at = 0; at < file.size; at += CHUNK_BYTES) {
         if (signal.aborted) throw new AppError('cancelled');
         await writer.append(await file.read(at, CHUNK_BYTES));
         onProgress(Math.min(at + CHUNK_BYTES, file.size));
       }
-    } finally {
-      await writer.close();
-    }
+    });
   }
 
   return {
@@ -47,8 +49,7 @@ export function localBucketStore(files: Files): BucketStore {
         });
         return moved ? { name, size: String(file.size), md5Hash: hexToBase64(md5) } : null;
       } catch (error) {
-        const full = error instanceof AppError && error.code === 'storage-full';
-        throw full ? new DeliveryError('target-full', 'This device is full') : error;
+        throw hasCode(error, 'storage-full') ? new DeliveryError('target-full', 'This device is full') : error;
       } finally {
         await files.remove(draft);
       }
@@ -60,13 +61,4 @@ export function localBucketStore(files: Files): BucketStore {
     },
     remove: (bucket, name) => files.remove(pathOf(bucket, name)),
   };
-}
-
-let lastTurn: Promise<unknown> = Promise.resolve();
-
-/** A move replaces, so two presets for one bucket must not look and move at the same time. */
-function inTurn<T>(step: () => Promise<T>): Promise<T> {
-  const result = lastTurn.then(step);
-  lastTurn = result.catch(() => {});
-  return result;
 }

@@ -1,6 +1,7 @@
 // Only a worker gets sync handles, and only they write in place: a writable stream keeps nothing until it is closed.
 import { expose, transfer } from 'comlink';
 import { createMD5, createSHA256 } from 'hash-wasm';
+import pLimit from 'p-limit';
 import type { FileEntry } from '@/core/ports/files';
 import { fileAt, folderAt, placeOf, writeWhole, type SyncHandle } from './opfs';
 
@@ -17,14 +18,9 @@ interface OpenFile {
 
 const filesByUser = new Map<number, OpenFile>();
 let nextUser = 0;
-let lastTurn: Promise<unknown> = Promise.resolve();
 
 /** Opening, moving and removing take turns, so that none meets a lock that is only half taken. */
-function inTurn<T>(work: () => Promise<T>): Promise<T> {
-  const result = lastTurn.then(work);
-  lastTurn = result.catch(() => {});
-  return result;
-}
+const inTurn = pLimit(1);
 
 function fileOf(user: number): OpenFile {
   const file = filesByUser.get(user);
