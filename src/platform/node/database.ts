@@ -1,23 +1,18 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { DatabaseSync } from '@photostructure/sqlite';
-import { AppError, messageOf, type ErrorCode } from '@/core/errors';
+import { toAppError } from '@/core/errors';
 import type { DatabaseFile } from '@/core/ports/database';
+import { sqliteErrorCode } from '../shared/sqlite-errors';
 
-/** SQLite's primary result codes BUSY, CORRUPT, FULL and NOTADB. */
-const ERROR_CODES: Record<number, ErrorCode> = {
-  5: 'open-elsewhere',
-  11: 'database-damaged',
-  13: 'storage-full',
-  26: 'database-damaged',
-};
+const SQLITE_BUSY = 5;
 
 async function guarded<Result>(work: () => Result): Promise<Result> {
   try {
     return work();
   } catch (error) {
     const { errcode = 0 } = error as { errcode?: number };
-    throw new AppError(ERROR_CODES[errcode & 0xff] ?? 'storage-failed', messageOf(error), { cause: error });
+    throw toAppError(error, (errcode & 0xff) === SQLITE_BUSY ? 'open-elsewhere' : sqliteErrorCode(errcode));
   }
 }
 

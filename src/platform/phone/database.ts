@@ -1,18 +1,16 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { AppError, messageOf, type ErrorCode } from '@/core/errors';
+import { AppError, messageOf } from '@/core/errors';
 import type { DatabaseFile, SqlValue } from '@/core/ports/database';
+import { sqliteErrorCode } from '../shared/sqlite-errors';
 import { fileAt, files } from './files';
 
 /** Where expo-sqlite keeps its files, inside the app's folder. */
 const FOLDER = 'SQLite';
 
-/** SQLite's primary result codes CORRUPT, FULL and NOTADB. */
-const ERROR_CODES: Record<number, ErrorCode> = { 11: 'database-damaged', 13: 'storage-full', 26: 'database-damaged' };
-
 function rethrow(error: unknown): never {
   const message = messageOf(error);
-  const code = Number(/Error code (\d+)/.exec(message)?.[1]) & 0xff;
-  throw new AppError(ERROR_CODES[code] ?? 'storage-failed', message, { cause: error });
+  const code = Number(/Error code (\d+)/.exec(message)?.[1]);
+  throw new AppError(sqliteErrorCode(code), message, { cause: error });
 }
 
 async function query<Row>(database: SQLiteDatabase, sql: string, params: SqlValue[]): Promise<Row[]> {

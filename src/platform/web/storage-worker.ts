@@ -1,10 +1,12 @@
 import { wrap, type Remote } from 'comlink';
 import { AppError, messageOf, type ErrorCode } from '@/core/errors';
 
+/** By an error's name: the browser's own, or the code that the database's worker gave it. */
 const CODES: Record<string, ErrorCode> = {
   QuotaExceededError: 'storage-full',
   NotFoundError: 'not-found',
-  DamagedError: 'database-damaged',
+  'storage-full': 'storage-full',
+  'database-damaged': 'database-damaged',
 };
 
 export function throwStorageError(error: unknown): never {

@@ -1,10 +1,8 @@
 import initSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 import type { SqlValue } from '@/core/ports/database';
+import { sqliteErrorCode } from '../../shared/sqlite-errors';
 import { fileAt, writeWhole } from './opfs';
-
-/** The names under which the page's side tells SQLite's failures apart. */
-const ERROR_NAMES: Record<number, string> = { 11: 'DamagedError', 13: 'QuotaExceededError', 26: 'DamagedError' };
 
 const connections = new Map<string, Database>();
 let overQuota = false;
@@ -29,19 +27,14 @@ async function openPool(): Promise<SAHPoolUtil> {
   return pool;
 }
 
-function nameFailure(error: unknown): unknown {
-  const name = overQuota
-    ? 'QuotaExceededError'
-    : ERROR_NAMES[((error as { resultCode?: number }).resultCode ?? 0) & 0xff];
-  return name ? new DOMException((error as Error).message, name) : error;
-}
-
 function naming<T>(work: () => T): T {
   overQuota = false;
   try {
     return work();
   } catch (error) {
-    throw nameFailure(error);
+    // Only an error's name and message reach the page.
+    const code = overQuota ? 'storage-full' : sqliteErrorCode((error as { resultCode?: number }).resultCode);
+    throw new DOMException((error as Error).message, code);
   }
 }
 
