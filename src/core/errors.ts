@@ -45,3 +45,9 @@ export function messageOf(error: unknown): string {
 export function toAppError(error: unknown, fallback: ErrorCode = 'unexpected'): AppError {
   return error instanceof AppError ? error : new AppError(fallback, messageOf(error), { cause: error });
 }
+
+/** For a `catch`: turns `not-found` into null, and throws anything else. */
+export function nullIfNotFound(error: unknown): null {
+  if (hasCode(error, 'not-found')) return null;
+  throw error;
+}

@@ -1,7 +1,7 @@
 import { cpSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { FORMAT_VERSION, MIGRATIONS } from '@/core/store/schema';
+import { MIGRATIONS } from '@/core/store/schema';
 import { Store } from '@/core/store/store';
 import { nodeDatabase } from '@/platform/node/database';
 import { observe } from '../faults/observe';
@@ -14,7 +14,7 @@ function sample(format) {
   return folder;
 }
 
-test.each(range(1, FORMAT_VERSION))('a library stored in format %i opens whole', async (format) => {
+test.each(range(1, MIGRATIONS.length))('a library stored in format %i opens whole', async (format) => {
   const folder = sample(format);
   const device = await Device.open({ folder, settings: null });
   expect(await observe(device.engine)).toMatchObject(
@@ -24,7 +24,7 @@ test.each(range(1, FORMAT_VERSION))('a library stored in format %i opens whole',
 });
 
 test('a migration that fails changes nothing, and a newer format is refused untouched', async () => {
-  const folder = sample(FORMAT_VERSION);
+  const folder = sample(MIGRATIONS.length);
   const step = ['CREATE TABLE future (id)'];
   await expect(Store.open(nodeDatabase(folder), [...MIGRATIONS, [...step, 'nonsense']])).rejects.toThrow(/nonsense/);
   await (await Store.open(nodeDatabase(folder), [...MIGRATIONS, step])).close();

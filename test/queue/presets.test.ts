@@ -115,7 +115,9 @@ test('the first preset is the default, and there is never more than one', async 
   expect(defaults()).toEqual([true, false]);
   await savePreset(device, { ...LOCAL_BUCKET, isDefault: true });
   expect(defaults()).toEqual([false, false, true]);
-  await device.engine.presets.setDefault(first.id);
+  const form = device.engine.presets.edit(first.id);
+  form.set({ isDefault: true });
+  await form.save();
   await device.restart();
   expect(defaults()).toEqual([true, false, false]);
 });

@@ -2,7 +2,7 @@ import { strToU8 } from 'fflate';
 import type { Presets } from '../delivery/presets/presets';
 import { markTable } from '../editing/marks';
 import { versionTable } from '../editing/version';
-import { AppError, hasCode } from '../errors';
+import { AppError, nullIfNotFound } from '../errors';
 import { EXPORTS_FOLDER } from '../export/exporter';
 import { safeFileName } from '../export/file-name';
 import { writeWhole } from '../file-access';
@@ -43,9 +43,7 @@ export async function backUp(parts: Parts, presets: Presets, word: string, work:
   let [dictations, incompleteTakes] = [0, 0];
 
   async function addAudio(zip: ZipWriter, take: TakeRow): Promise<void> {
-    const file = await files.open(take.path).catch((error: unknown) => {
-      if (!hasCode(error, 'not-found')) throw error;
-    });
+    const file = await files.open(take.path).catch(nullIfNotFound);
     const size = Math.min(file?.size ?? 0, take.sizeBytes);
     try {
       await zip.add(take.path, size, (at, length, scratch) =>

@@ -7,7 +7,7 @@ import type { Access, UploadKind } from './kinds/kind';
 import type { PresetConfig, PresetSecrets } from './presets/preset';
 import type { OutgoingFile, Target } from './target';
 
-export const STALL_MS = 60_000;
+const STALL_MS = 60_000;
 
 /** Why a delivery or a connection test went wrong. */
 export interface Failure {

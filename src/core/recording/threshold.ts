@@ -1,5 +1,4 @@
-export const MIN_THRESHOLD_DB = -60;
-export const MAX_THRESHOLD_DB = -10;
+import { SETTING_RANGES } from '../library/settings';
 
 /** For a measurement that heard nothing at all. */
 const FALLBACK_DB = -40;
@@ -12,5 +11,6 @@ export function proposeThreshold(roomLevelsDb: readonly number[]): number {
   const levels = roomLevelsDb.filter((level) => !Number.isNaN(level)).sort((a, b) => a - b);
   const roomDb = levels[Math.floor(ROOM_QUANTILE * (levels.length - 1))];
   if (roomDb === undefined) return FALLBACK_DB;
-  return Math.max(MIN_THRESHOLD_DB, Math.min(MAX_THRESHOLD_DB, Math.round(roomDb + HEADROOM_DB)));
+  const { min, max } = SETTING_RANGES.thresholdDb;
+  return Math.max(min, Math.min(max, Math.round(roomDb + HEADROOM_DB)));
 }

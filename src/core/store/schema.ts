@@ -47,5 +47,3 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     `CREATE TABLE looseSecrets (ref TEXT PRIMARY KEY) WITHOUT ROWID`,
   ],
 ];
-
-export const FORMAT_VERSION = MIGRATIONS.length;

@@ -1,5 +1,5 @@
 import { isWholePacket, packetSizeAt } from '../audio/aac/adts';
-import { hasCode } from '../errors';
+import { nullIfNotFound } from '../errors';
 import { withReader } from '../file-access';
 import type { FileReader, Files } from '../ports/files';
 import { PCM_FRAME_BYTES, type Take, type TakeFile } from './take';
@@ -10,14 +10,9 @@ type Extent = Pick<Take, 'frames' | 'sizeBytes' | 'packetSizes'>;
 
 /** Reads an unfinished take up to its last whole frame. Null if it has none. */
 export async function salvageTake(files: Files, file: TakeFile): Promise<Take | null> {
-  try {
-    const extent = await withReader(files, file.path, file.format === 'aac' ? measureAac : measurePcm);
-    const { id, path, format, createdAt } = file;
-    return extent.frames > 0 ? { id, path, format, createdAt, ...extent, peaks: null } : null;
-  } catch (error) {
-    if (hasCode(error, 'not-found')) return null;
-    throw error;
-  }
+  const { id, path, format, createdAt } = file;
+  const extent = await withReader(files, path, format === 'aac' ? measureAac : measurePcm).catch(nullIfNotFound);
+  return extent && extent.frames > 0 ? { id, path, format, createdAt, ...extent, peaks: null } : null;
 }
 
 async function measureAac(reader: FileReader): Promise<Extent> {

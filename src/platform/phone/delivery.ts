@@ -2,8 +2,7 @@ import { Platform } from 'react-native';
 import type { DeliveryPorts } from '@/core/ports/delivery';
 import { cloudApps } from '../shared/cloud-apps';
 import { socketFileServers } from '../sockets/file-servers';
-import { fileAt } from './files';
-import { createHttp } from './http';
+import { http } from './http';
 import { iCloud } from './icloud';
 import { mail } from './mail';
 import { network } from './network';
@@ -12,7 +11,7 @@ import { signIn } from './sign-in';
 
 export function createDeliveryPorts(): DeliveryPorts {
   return {
-    http: createHttp(fileAt),
+    http,
     signIn,
     cloudApps,
     fileServers: socketFileServers,

@@ -3,6 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { createHash, randomUUID } from 'react-native-quick-crypto';
 import type { Http, HttpRequest, HttpResponse } from '@/core/ports/http';
 import { carriesBytes, lowerCased, noAnswer, sendWithAxios } from '../shared/axios-http';
+import { fileAt } from './files';
 
 /** Expo's fetch can decline a redirect, which React Native's XMLHttpRequest cannot. */
 const BY_FETCH: AxiosRequestConfig = {
@@ -13,17 +14,14 @@ const BY_FETCH: AxiosRequestConfig = {
   headers: { 'Cache-Control': 'no-cache, no-store' },
 };
 
-/** `fileAt` finds a path of the `Files` port on the phone. */
-export function createHttp(fileAt: (path: string) => File): Http {
-  return {
-    send(request) {
-      if (!carriesBytes(request)) return sendWithAxios(request, { ...BY_FETCH, data: request.body });
-      const { body } = request;
-      return body instanceof Uint8Array ? uploadBytes(request, body) : upload(request, fileAt(body.path));
-    },
-    sha256: async (bytes) => createHash('sha256').update(bytes).digest(),
-  };
-}
+export const http: Http = {
+  send(request) {
+    if (!carriesBytes(request)) return sendWithAxios(request, { ...BY_FETCH, data: request.body });
+    const { body } = request;
+    return body instanceof Uint8Array ? uploadBytes(request, body) : upload(request, fileAt(body.path));
+  },
+  sha256: async (bytes) => createHash('sha256').update(bytes).digest(),
+};
 
 /** Through a file, because fetch reports no progress and XMLHttpRequest turns bytes into base64 in JavaScript. */
 async function uploadBytes(request: HttpRequest, bytes: Uint8Array): Promise<HttpResponse> {

@@ -10,9 +10,9 @@ const STAND_INS = {
   'react-native-quick-crypto': here('quick-crypto.js'),
 };
 
-/** Metro with the app's own configuration. */
+/** Expo's own Metro, with the app's own configuration. */
 export async function startBundler() {
-  const Metro = require('metro');
+  const Metro = createRequire(require.resolve('expo/metro-config'))('@expo/metro/metro');
   const config = await Metro.loadConfig({ config: resolve('metro.config.js') });
   const appResolver = config.resolver.resolveRequest;
   const resolveRequest = (context, name: string, platform: string) => {

@@ -90,10 +90,6 @@ export class Presets {
     });
   }
 
-  setDefault(id: string): Promise<void> {
-    return this.change(async (all) => withDefault(all, this.get(id).id));
-  }
-
   /** Does nothing if the preset has been given another address since `preset` was read. */
   pinHostKey(preset: PortablePreset, hostKey: string): Promise<void> {
     const isSame = (other: Preset) => other.id === preset.id && serverOf(other) === serverOf(preset);

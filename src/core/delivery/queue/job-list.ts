@@ -7,7 +7,7 @@ import { isJob } from '../../store/intact';
 import { documentTable } from '../documents';
 import { isFinished, needsTidying, type Job, type JobStatus } from './job';
 
-export const KEPT_FINISHED_JOBS = 200;
+const KEPT_FINISHED_JOBS = 200;
 
 const table = documentTable<Job>('jobs');
 

@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 import { loadMarks, placeMarks } from '../../editing/marks';
-import { AppError, hasCode } from '../../errors';
+import { AppError, nullIfNotFound } from '../../errors';
 import type { Exporter } from '../../export/exporter';
 import { FORMATS } from '../../export/formats';
 import { withReader, writeWhole } from '../../file-access';
@@ -12,7 +12,7 @@ import { isFinished, type Job } from './job';
 import type { JobList } from './job-list';
 import { jobSheetText } from './job-sheet';
 
-export const OUTBOX_FOLDER = 'outbox';
+const OUTBOX_FOLDER = 'outbox';
 
 export const audioOf = ({ id, format, fileName }: Job): NamedFile => ({
   path: `${OUTBOX_FOLDER}/${id}.${format}`,
@@ -125,9 +125,6 @@ export class Outbox {
   }
 
   private sizeOf(path: string): Promise<number | null> {
-    return withReader(this.parts.platform.files, path, async ({ size }) => size).catch((error: unknown) => {
-      if (hasCode(error, 'not-found')) return null;
-      throw error;
-    });
+    return withReader(this.parts.platform.files, path, async ({ size }) => size).catch(nullIfNotFound);
   }
 }
