@@ -33,10 +33,16 @@ export function throughBoth(sound: Float32Array, kbps: number) {
   return { ours: throughOurs(sound, kbps), peer: decoded(theirs, sound) };
 }
 
-/** The two recorded voices at -26 dBFS, each followed by a pause of 3 s, in a room of pink noise. */
-export async function dictation(roomDb: number): Promise<Float32Array> {
+const ROOMS = {
+  quiet: () => atLevel(noise('pink', 20), -70),
+  loud: () => atLevel(noise('pink', 20), -42),
+  rumbling: () => atLevel(filtered(noise('brown', 20), 'highpass=150,lowpass=400:poles=1'), -42),
+};
+
+/** The two recorded voices at -26 dBFS, each followed by a pause of 3 s. */
+export async function dictation(room: keyof typeof ROOMS): Promise<Float32Array> {
   const spoken = Object.values(await voices()).slice(0, 2);
-  return mix(concat(...spoken.flatMap((voice) => [voice, silence(3)])), atLevel(noise('pink', 20), roomDb));
+  return mix(concat(...spoken.flatMap((voice) => [voice, silence(3)])), ROOMS[room]());
 }
 
 /** For each window of 25.6 ms, the amplitudes of the 15 third-octave bands from 150 Hz. */
@@ -77,12 +83,13 @@ export function stoi(heard: Float32Array, said: Float32Array): number {
 /** They fall on all parts of a frame. */
 const ONSETS = Array.from({ length: 12 }, (_, index) => seconds(0.5) + index * 14_421);
 
-/** Sounds that start at full strength out of silence. */
-export function onsets(kind: 'knock' | 'vowel'): Float32Array {
-  const hiss = atLevel(filtered(noise('white', 0.2), 'lowpass=5000,lowpass=5000,lowpass=5000'), -16);
+/** Sounds that start at full strength out of silence. A snap reaches beyond the encoder's bandwidth. */
+export function onsets(kind: 'knock' | 'snap' | 'vowel'): Float32Array {
+  const white = noise('white', 0.2);
+  const hiss = atLevel(kind === 'snap' ? white : filtered(white, 'lowpass=5000,lowpass=5000,lowpass=5000'), -16);
   const harmonics = Array.from({ length: 50 }, (_, index) => index + 1);
   const event = hiss.map((sample, i) =>
-    kind === 'knock'
+    kind !== 'vowel'
       ? sample * Math.exp(-i / 400)
       : sum(harmonics.map((n) => (0.15 / n) * Math.sin((2 * Math.PI * 130 * n * i) / SAMPLE_RATE))) *
         Math.exp(-i / 1500),

@@ -17,6 +17,13 @@ export const bandsUpTo = (hertz: number): number => BAND_START.findIndex((line) 
 
 export const dbToPower = (db: number): number => 10 ** (db / 10);
 
+/** Fades the highest lines out, down the rising `curve`. A sheer edge would ring before an onset. */
+export function rollOff(spectrum: Float32Array, curve: Float32Array): void {
+  for (let step = 0, line = spectrum.length - 1, { length } = curve; step < length; step++, line--) {
+    spectrum[line]! *= curve[step]!;
+  }
+}
+
 /** Writes the mean power of a line in each band. */
 export function measureBands(spectrum: Float32Array, power: Float64Array): void {
   for (let band = 0, line = 0, bands = power.length; band < bands; band++) {

@@ -1,5 +1,6 @@
+import { fadeCurve } from '../dsp/splice';
 import { FRAME_SAMPLES } from '../grid';
-import { BAND_START, bandsUpTo, measureBands } from './bands';
+import { BAND_START, bandsUpTo, measureBands, rollOff } from './bands';
 import { BitBudget } from './bit-budget';
 import { Mdct } from './mdct';
 import { NoiseAllowance } from './noise-allowance';
@@ -8,10 +9,13 @@ import { PacketWriter } from './packet-writer';
 import { DB_PER_SCALE, Quantizer } from './quantizer';
 
 const PROFILES = [
-  { fromKbps: 128, bandwidthHz: 15800, snrDb: 44, tiltDb: 3, rangeDb: 75, onsetDb: 20 },
+  { fromKbps: 128, bandwidthHz: 15800, snrDb: 44, tiltDb: 3, rangeDb: 75, onsetDb: 24 },
   { fromKbps: 64, bandwidthHz: 11700, snrDb: 31, tiltDb: 3, rangeDb: 73, onsetDb: 19 },
-  { fromKbps: 16, bandwidthHz: 7500, snrDb: 23, tiltDb: 4, rangeDb: 70, onsetDb: 10 },
+  { fromKbps: 16, bandwidthHz: 7500, snrDb: 23, tiltDb: 5, rangeDb: 70, onsetDb: 10 },
 ];
+
+/** This share at the top of the bandwidth fades out. */
+const EDGE_SHARE = 0.055;
 
 /** Each decibel of noise saves about a sixth of a bit on each line that is coded. */
 const BYTES_PER_LINE_AND_SCALE = DB_PER_SCALE / 6 / 8;
@@ -27,6 +31,7 @@ export class AacEncoder {
   private readonly shaper = new NoiseShaper();
   private readonly lastFrame = new Float32Array(FRAME_SAMPLES);
   private readonly spectrum: Float32Array;
+  private readonly edge: Float32Array;
   private readonly power: Float64Array;
   private readonly allowance: NoiseAllowance;
   private readonly quantizer: Quantizer;
@@ -40,6 +45,7 @@ export class AacEncoder {
     if (!profile) throw new RangeError(`${bitrateKbps} kbps is too low a bit rate.`);
     const bands = bandsUpTo(profile.bandwidthHz);
     this.spectrum = new Float32Array(BAND_START[bands]!);
+    this.edge = fadeCurve(Math.round(this.spectrum.length * EDGE_SHARE));
     this.power = new Float64Array(bands);
     this.allowance = new NoiseAllowance(bands, profile);
     this.quantizer = new Quantizer(bands);
@@ -52,6 +58,7 @@ export class AacEncoder {
     const { spectrum, power, allowance, quantizer, budget } = this;
     this.lastFrame.set(frame);
     this.mdct.transform(frame, spectrum);
+    rollOff(spectrum, this.edge);
     measureBands(spectrum, power);
     allowance.update(power, budget.coarsenessDb);
     // The mirror's kink looks like an onset, and noise that is gathered there would click at the join.

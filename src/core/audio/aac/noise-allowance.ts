@@ -17,10 +17,10 @@ export interface Fidelity {
 /** The power of a line in the rounding noise of 16-bit samples. Nothing finer is coded. */
 const FINEST_NOISE = (FULL_SCALE_ENERGY * dbToPower(-101)) / FRAME_SAMPLES;
 /** Even when bits are short, a band that is not masked stays. */
-const LARGEST_SHARE = dbToPower(-3);
+const LARGEST_SHARE = dbToPower(-1.5);
 /** How fast masking falls, for each filter of the ear. */
-const UPWARD_SLOPE_DB = 10;
-const DOWNWARD_SLOPE_DB = 15;
+const UPWARD_SLOPE_DB = 15;
+const DOWNWARD_SLOPE_DB = 30;
 /** A band with a tenth of the frame's energy gets the nominal ratio. Stronger bands get more, weaker ones less. */
 const NOMINAL_ENERGY_SHARE = 0.1;
 const STRENGTH_EXPONENT = 0.2;
@@ -45,10 +45,11 @@ const FADE_IN_PAUSE = 1.3;
 const BACKGROUND_SMOOTHING = 0.15;
 /**
  * A loud room can hide soft words, and is heard to pump when its bands come and go. So up to this frequency it is
- * coded over the whole range, and gives up only this share of what a quiet pause does.
+ * coded over a wider range than speech, and gives up only this share of what a quiet pause does.
  */
 const WORDS_UP_TO_HZ = 4400;
-const LOUD_PAUSE_SHARE = 0.7;
+const LOUD_PAUSE_SHARE = 0.6;
+const LOUD_ROOM_BONUS_DB = 15;
 
 const WORD_BANDS = bandsUpTo(WORDS_UP_TO_HZ);
 
@@ -104,10 +105,13 @@ export class NoiseAllowance {
     const { roomLoudness } = this.tracker;
     const roughnessDb = pause * (this.fidelity.snrDb - PAUSE_SNR_DB);
     const wordRoughnessDb = roughnessDb * (1 - roomLoudness * (1 - LOUD_PAUSE_SHARE));
+    const wordPenaltyDb = BACKGROUND_PENALTY_DB * (1 - roomLoudness) - LOUD_ROOM_BONUS_DB * roomLoudness;
+    // The strong bands of a loud pause are rumble, which must not take the bits from those where words may lie.
+    const wordExponent = STRENGTH_EXPONENT * (1 - pause * roomLoudness);
     const bands = power.length;
-    this.allowUnderMask(0, WORD_BANDS, dbToPower(Math.max(coarsenessDb, wordRoughnessDb)));
-    this.allowUnderMask(WORD_BANDS, bands, dbToPower(Math.max(coarsenessDb, roughnessDb)));
-    this.fadeFaintBands(0, WORD_BANDS, pause * (1 - roomLoudness), BACKGROUND_PENALTY_DB * (1 - roomLoudness));
+    this.allowUnderMask(0, WORD_BANDS, dbToPower(Math.max(coarsenessDb, wordRoughnessDb)), wordExponent);
+    this.allowUnderMask(WORD_BANDS, bands, dbToPower(Math.max(coarsenessDb, roughnessDb)), STRENGTH_EXPONENT);
+    this.fadeFaintBands(0, WORD_BANDS, pause * (1 - roomLoudness), wordPenaltyDb);
     this.fadeFaintBands(WORD_BANDS, bands, pause, BACKGROUND_PENALTY_DB);
     this.onset = this.compareWithBefore(power) >= ONSET_BANDS;
   }
@@ -124,14 +128,14 @@ export class NoiseAllowance {
     }
   }
 
-  private allowUnderMask(from: number, to: number, coarseness: number): void {
+  private allowUnderMask(from: number, to: number, coarseness: number, strengthExponent: number): void {
     const { noise, mask, maskBefore, share, heardLines } = this;
     const { min, max, pow } = Math;
     const nominalEnergy = this.tracker.energy * NOMINAL_ENERGY_SHARE;
     const onsetShare = dbToPower(-this.fidelity.onsetDb);
     for (let band = from; band < to; band++) {
       const masker = mask[band]!;
-      const weakness = pow(nominalEnergy / (masker * heardLines[band]!), STRENGTH_EXPONENT);
+      const weakness = pow(nominalEnergy / (masker * heardLines[band]!), strengthExponent);
       const allowed = masker * min(share[band]! * coarseness * weakness, LARGEST_SHARE);
       const before = maskBefore[band]!;
       noise[band] = allowed <= before ? allowed : max(allowed * onsetShare, before);

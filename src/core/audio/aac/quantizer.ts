@@ -8,7 +8,11 @@ export const DB_PER_SCALE = 1.13;
 const UNIT_SCALE = 100;
 const UNUSED = -1;
 /** Below a half, since a value that is rounded down is cheaper to code. */
-const ROUNDING = 0.37;
+const ROUNDING = 0.44;
+/** A zero is cheaper still, so all below this becomes zero. */
+const DEAD_ZONE = 0.7;
+/** A band gets a scale factor of its own once sharing would miss the wishes by this much: squared, times the lines. */
+const LARGEST_MISFIT = 800;
 
 /** Turns a spectrum into whole numbers, with a step size (scale factor) for each band. */
 export class Quantizer {
@@ -68,7 +72,8 @@ export class Quantizer {
       else {
         const gain = +exp(0.1875 * LN2 * (UNIT_SCALE - scales[band]!));
         for (let line = start; line < end; line++) {
-          let magnitude = (compressed[line]! * gain + ROUNDING) | 0;
+          const exact = compressed[line]! * gain;
+          let magnitude = exact < DEAD_ZONE ? 0 : (exact + ROUNDING) | 0;
           if (magnitude > peak) peak = magnitude = magnitude > LARGEST_LINE ? LARGEST_LINE : magnitude;
           magnitudes[line] = magnitude;
         }
@@ -89,7 +94,7 @@ export class Quantizer {
         const width = BAND_START[end + 1]! - BAND_START[end]!;
         const share = width / (lines + width);
         const gap = wish - mean;
-        if (gap * gap * lines * share > 400) break;
+        if (gap * gap * lines * share > LARGEST_MISFIT) break;
         mean += gap * share;
         lines += width;
       }
