@@ -23,6 +23,10 @@
       #root {
         display: flex;
       }
+      /* Gesture Handler forgets a detector's touchAction whenever the gesture's options change. */
+      [role='slider'] {
+        touch-action: pan-y !important;
+      }
     </style>
   </head>
   <body>

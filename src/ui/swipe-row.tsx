@@ -1,8 +1,8 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Action } from './banner';
 import { type Glyph, Icon } from './icon';
+import { SwipeCover } from './swipe-cover';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { space } from './tokens';
@@ -27,14 +27,9 @@ const ACTION_WIDTH = 84;
 
 export function SwipeRow({ actions, open, onOpenChange, enabled = true, children }: SwipeRowProps) {
   const styles = useStyles();
-  const swipeable = useRef<SwipeableMethods>(null);
-  useEffect(() => {
-    const methods = swipeable.current;
-    return open ? () => methods?.reset() : undefined;
-  }, [open]);
-
-  const renderActions = () => (
-    <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
+  const width = actions.length * ACTION_WIDTH;
+  const beneath = (
+    <View style={[styles.actions, { width }]}>
       {open &&
         actions.map(({ label, icon, tone, onPress }) => (
           <Touchable
@@ -56,18 +51,9 @@ export function SwipeRow({ actions, open, onOpenChange, enabled = true, children
   );
 
   return (
-    <Swipeable
-      ref={swipeable}
-      enabled={enabled}
-      overshootRight={false}
-      rightThreshold={ACTION_WIDTH / 2}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => onOpenChange(true)}
-      onSwipeableClose={() => onOpenChange(false)}
-      childrenContainerStyle={styles.cover}
-    >
+    <SwipeCover {...{ beneath, width, open, onOpenChange, enabled }} threshold={ACTION_WIDTH / 2} style={styles.cover}>
       {children}
-    </Swipeable>
+    </SwipeCover>
   );
 }
 
