@@ -13,6 +13,7 @@ export { type Glyph, Icon } from './icon';
 export { LongList } from './long-list';
 export type { LongListHandle } from './long-list-props';
 export { Progress } from './progress';
+export { useReducedMotion } from './reduced-motion';
 export { Row } from './row';
 export { goBack, Screen } from './screen';
 export { Section } from './section';

@@ -1,7 +1,6 @@
 import { Stack } from 'expo-router';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { LIST_PANE_WIDTH, makeStyles, useWideWindow } from '@/ui';
+import { LIST_PANE_WIDTH, makeStyles, useReducedMotion, useWideWindow } from '@/ui';
 import { DictationList } from '../list/dictation-list';
 import { ListSheets } from '../list/list-sheets';
 import { useRecordingFeedback } from './recording-feedback';
