@@ -5,6 +5,26 @@ import { ensure, ensureEqual, type Contract } from '@/core/ports/contracts/contr
 const hex = (digits: string) => Buffer.from(digits, 'hex');
 const joined = (...parts: Uint8Array[]) => Buffer.concat(parts).toString('hex');
 
+interface Party {
+  generateKeys(): Buffer;
+  computeSecret(theirs: Buffer): Buffer;
+}
+
+function agree(one: Party, other: Party): void {
+  const [ones, others] = [one.generateKeys(), other.generateKeys()];
+  ensureEqual(joined(one.computeSecret(others)), joined(other.computeSecret(ones)));
+}
+
+function signAndVerify(hash: string | null, keys: Record<'privateKey' | 'publicKey', crypto.KeyLike>): void {
+  const signature = crypto.sign(hash, hex('01'), keys.privateKey);
+  ensure(crypto.verify(hash, hex('01'), keys.publicKey, signature), 'A true signature was refused');
+  ensure(!crypto.verify(hash, hex('02'), keys.publicKey, signature), 'A false signature was accepted');
+}
+
+/** The forms in which ssh2 hands over its keys. */
+const asPem = <const Type>(type: Type) =>
+  ({ publicKeyEncoding: { type: 'spki', format: 'pem' }, privateKeyEncoding: { type, format: 'pem' } }) as const;
+
 /** What SFTP needs of the platform's cryptography. The answers are those of NIST SP 800-38A, the GCM paper and RFC 4231. */
 export const cipherContract: Contract = {
   async 'lists what SSH asks for'() {
@@ -40,10 +60,20 @@ export const cipherContract: Contract = {
     );
   },
 
+  async 'agrees on a secret over P-256 and by Diffie-Hellman'() {
+    agree(crypto.createECDH('prime256v1'), crypto.createECDH('prime256v1'));
+    agree(crypto.createDiffieHellmanGroup('modp14'), crypto.createDiffieHellmanGroup('modp14'));
+  },
+
   async 'accepts a true Ed25519 signature and no other'() {
-    const { privateKey, publicKey } = crypto.generateKeyPairSync('ed25519');
-    const signature = crypto.sign(null, hex('01'), privateKey);
-    ensure(crypto.verify(null, hex('01'), publicKey, signature), 'A true signature was refused');
-    ensure(!crypto.verify(null, hex('02'), publicKey, signature), 'A false signature was accepted');
+    signAndVerify(null, crypto.generateKeyPairSync('ed25519'));
+  },
+
+  async 'accepts a true ECDSA signature and no other'() {
+    signAndVerify('sha256', crypto.generateKeyPairSync('ec', { namedCurve: 'prime256v1', ...asPem('sec1') }));
+  },
+
+  async 'accepts a true RSA signature and no other'() {
+    signAndVerify('sha512', crypto.generateKeyPairSync('rsa', { modulusLength: 2048, ...asPem('pkcs1') }));
   },
 };

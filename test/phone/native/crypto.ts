@@ -1,5 +1,6 @@
 import crypto from 'node:crypto';
 import type { AppProcess } from '../device/app-process';
+import { inert } from './react-native';
 
 const FORMATS = ['der', 'pem'];
 const ENCODINGS = ['pkcs1', 'pkcs8', 'spki', 'sec1'];
@@ -36,7 +37,9 @@ function createCipher({ isCipher, cipherType, cipherKey, iv }) {
 class KeyObjectHandle {
   key: crypto.KeyObject;
   init(kind, data, format, encoding) {
-    const input = { key: bytesOf(data), format: FORMATS[format], type: ENCODINGS[encoding] };
+    // Without a format, the library tries DER in its usual encoding.
+    const type = ENCODINGS[encoding] ?? (kind === PUBLIC ? 'spki' : 'pkcs8');
+    const input = { key: bytesOf(data), format: FORMATS[format ?? 0], type };
     return Boolean((this.key = kind === PUBLIC ? crypto.createPublicKey(input) : crypto.createPrivateKey(input)));
   }
   getAsymmetricKeyType() {
@@ -53,14 +56,32 @@ class KeyObjectHandle {
   }
 }
 
-function curveKeys() {
-  let curve, pair;
-  const x25519 = (raw) => ({ kty: 'OKP', crv: 'X25519', x: bytesOf(raw).toString('base64url') });
+function keyPair(generate: (option) => crypto.KeyPairKeyObjectResult) {
+  let option, pair;
+  const choose = (chosen) => void (option = chosen);
   return {
-    setCurve: (name) => (curve = name),
-    generateKeyPairSync: () => (pair = crypto.generateKeyPairSync(curve)),
+    ...inert('setPublicExponent', 'setHashAlgorithm'),
+    setCurve: choose,
+    setModulusLength: choose,
+    generateKeyPairSync: () => void (pair = generate(option)),
     getPublicKey: () => result(pair.publicKey.export({ format: 'der', type: 'spki' })),
     getPrivateKey: () => result(pair.privateKey.export({ format: 'der', type: 'pkcs8' })),
+  };
+}
+
+function exchange(start: (...args) => crypto.ECDH | crypto.DiffieHellman) {
+  let party;
+  return {
+    init: (...args) => void (party = start(...args)),
+    generateKeys: () => result(party.generateKeys()),
+    computeSecret: (theirs) => result(party.computeSecret(bytesOf(theirs))),
+  };
+}
+
+function curveKeys() {
+  const x25519 = (raw) => ({ kty: 'OKP', crv: 'X25519', x: bytesOf(raw).toString('base64url') });
+  return {
+    ...keyPair((curve) => crypto.generateKeyPairSync(curve)),
     diffieHellman(own, other) {
       const privateKey = crypto.createPrivateKey({ format: 'jwk', key: { ...x25519(own), d: x25519(own).x } });
       const publicKey = crypto.createPublicKey({ format: 'jwk', key: x25519(other) });
@@ -99,11 +120,15 @@ const HYBRIDS = {
   CipherFactory: () => ({ createCipher }),
   KeyObjectHandle: () => new KeyObjectHandle(),
   EdKeyPair: curveKeys,
+  EcKeyPair: () => keyPair((namedCurve) => crypto.generateKeyPairSync('ec', { namedCurve })),
+  RsaKeyPair: () => keyPair((modulusLength) => crypto.generateKeyPairSync('rsa', { modulusLength })),
+  ECDH: () => exchange((curve) => crypto.createECDH(curve)),
+  DiffieHellman: () => exchange((prime, generator) => crypto.createDiffieHellman(bytesOf(prime), bytesOf(generator))),
   SignHandle: signature,
   VerifyHandle: signature,
 };
 
-/** react-native-quick-crypto's C++ objects over Node's OpenSSL, as far as SSH with Curve25519 needs them. */
+/** react-native-quick-crypto's C++ objects over Node's OpenSSL, as far as SSH needs them. */
 export function installCrypto({ realm, turboModules }: AppProcess) {
   const nitro = {
     createHybridObject: (name) => HYBRIDS[name]?.() ?? {},
