@@ -33,10 +33,11 @@ const NEW_DICTATION = { en: 'New dictation', de: 'Neues Diktat' };
 
 const permissions = (...names: string[]) => names.map((name) => `android.permission.${name}`);
 
-/** Libraries ask for these, for parts that the app does not call: push, badges, the gallery, choosing a network. */
+/** Libraries ask for these, for parts that the app does not call: push, badges, alarms, the gallery, choosing a network. */
 const UNUSED_PERMISSIONS = [
   ...permissions('READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'READ_MEDIA_IMAGES', 'SYSTEM_ALERT_WINDOW'),
   ...permissions('ACCESS_WIFI_STATE', 'CHANGE_NETWORK_STATE', 'READ_APP_BADGE'),
+  ...permissions('GET_TASKS', 'SCHEDULE_EXACT_ALARM'),
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   ...Object.entries({
