@@ -62,7 +62,7 @@ export function Row({ title, detail, value, icon, color, chevron, indicator, tra
       {props.onPress ? (
         <Touchable
           aria-label={title}
-          accessibilityHint={detail ?? value}
+          accessibilityHint={[detail, value].filter(Boolean).join(', ') || undefined}
           style={styles.content}
           {...described}
           {...props}

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ComponentRef, type ReactNode, type Ref, useId } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useAnnouncement } from './announcements';
+import { useFirstFocus } from './first-focus';
 import { type Glyph, Icon } from './icon';
 import { Column, Line } from './stack';
 import { Text } from './text';
@@ -21,11 +22,12 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
-export function TextField({ label, hideLabel, hint, error, icon, trailing, ...props }: TextFieldProps) {
+export function TextField({ label, hideLabel, hint, error, icon, trailing, autoFocus, ref, ...props }: TextFieldProps) {
   const styles = useStyles();
   const colors = useColors();
   const noteId = useId();
   const type = typography('body');
+  const firstFocus = useFirstFocus(autoFocus, ref);
 
   return (
     <Column gap="xs">
@@ -46,8 +48,11 @@ export function TextField({ label, hideLabel, hint, error, icon, trailing, ...pr
           {...{ 'aria-invalid': !!error, 'aria-describedby': error || hint ? noteId : undefined }}
           placeholderTextColor={colors.quiet}
           maxFontSizeMultiplier={type.maxFontSizeMultiplier}
+          // iOS moves a field clear of the keyboard only if the field does not scroll by itself.
+          scrollEnabled={false}
           // A line height pushes a single line off centre on iOS.
           style={[type.style, styles.input, props.multiline ? styles.multiline : { lineHeight: undefined }]}
+          {...firstFocus}
           {...props}
         />
         {trailing}

@@ -43,6 +43,6 @@ test.each(PLATFORMS)('on %s each position of the slide switch has its own haptic
   expect(felt).toEqual(['heavy', 'light', 'heavy', 'rigid', 'soft']);
 
   // A screen reader's double tap.
-  screen.dispatch(slide, 'topAccessibilityAction', { actionName: 'activate' });
+  screen.dispatch(slide, os === 'ios' ? 'topAccessibilityTap' : 'topAccessibilityAction', { actionName: 'activate' });
   await eventually(() => phone.audio.microphone).toBeTruthy();
 });

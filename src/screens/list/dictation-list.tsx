@@ -25,7 +25,7 @@ export function DictationList({ aside }: { aside?: boolean }) {
   const open = useOpenOverList();
   const pathname = usePathname();
   const { filter, filtering, found, total, change, clear, ...choices } = useFilter();
-  const selection = useSelection(found);
+  const selection = useSelection(found, !!aside || pathname === '/');
   const list = useRef<LongListHandle>(null);
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const onSwipe = useCallback(

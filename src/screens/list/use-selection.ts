@@ -14,20 +14,21 @@ function toggle(id: string) {
 }
 
 /** Which of the listed dictations are ticked. What a filter hides is never acted on. */
-export function useSelection(listed: readonly Dictation[]) {
+export function useSelection(listed: readonly Dictation[], inView: boolean) {
   const ticked = useListState((state) => state.ticked);
   const active = ticked !== null;
   const chosen = useMemo(() => (ticked ? listed.filter(({ id }) => ticked.has(id)) : []), [listed, ticked]);
   const all = chosen.length > 0 && chosen.length === listed.length;
 
   useEffect(() => {
-    if (!active || Platform.OS !== 'android') return;
+    // This listener comes before the navigator's, also under another screen.
+    if (!active || !inView || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       endSelection();
       return true;
     });
     return () => subscription.remove();
-  }, [active]);
+  }, [active, inView]);
 
   return {
     active,

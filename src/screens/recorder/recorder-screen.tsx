@@ -56,7 +56,8 @@ function Recorder({ editor, dictation }: { editor: Editor; dictation: Dictation 
       title={<NameTitle name={dictation.name} onPress={() => setStep('rename')} />}
       actions={<IconButton label={t.more} icon={Ellipsis} onPress={() => setStep('menu')} />}
     >
-      <ScrollView contentContainerStyle={styles.body}>
+      {/* A mark's sheet lies inside, and on a phone this would take its first tap to close the keyboard. */}
+      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.body}>
         <RecorderBanners editor={editor} />
         {!crowded && filing}
         <ClockBar editor={editor} small={small} />

@@ -83,6 +83,8 @@ export function ThumbSwitch({ editor, label, capturing, size }: ThumbSwitchProps
       accessibilityHint={t.slideHint}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={() => slide.tap()}
+      // iOS does not count a double tap among the actions.
+      onAccessibilityTap={() => slide.tap()}
       onKeyDown={(event) => {
         if (!['Enter', ' '].includes(event.nativeEvent.key)) return;
         event.preventDefault();
