@@ -3,7 +3,7 @@ import type { SliderTrackProps } from './slider';
 import { useColors } from './theme';
 import { TARGET } from './tokens';
 
-export function SliderTrack({ label, valueText, value, min, max, step, disabled, onChange }: SliderTrackProps) {
+export function SliderTrack({ label, valueText, value, min, max, step, onChange }: SliderTrackProps) {
   const colors = useColors();
   return (
     <NativeSlider
@@ -13,7 +13,6 @@ export function SliderTrack({ label, valueText, value, min, max, step, disabled,
       minimumValue={min}
       maximumValue={max}
       step={step}
-      disabled={disabled}
       onValueChange={onChange}
       tapToSeek
       minimumTrackTintColor={colors.ink}

@@ -12,7 +12,6 @@ export interface SliderTrackProps {
   min: number;
   max: number;
   step?: number;
-  disabled?: boolean;
   onChange(value: number): void;
 }
 

@@ -45,7 +45,7 @@ const dark: Colors = {
 
 export const palettes = { light, dark };
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 } as const;
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, huge: 48 } as const;
 
 export const GUTTER = space.lg;
 export const RADIUS = 2;

@@ -2,17 +2,18 @@ import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 import { TARGET_TYPES } from '@/core/delivery/kinds';
 import { checkDraft, configShape } from '@/core/delivery/presets/check-draft';
-import { typedFields, type Preset } from '@/core/delivery/presets/preset';
+import { JOB_SHEETS, typedFields, type Preset } from '@/core/delivery/presets/preset';
 import type { Engine } from '@/core/engine';
+import { EXPORT_FORMATS } from '@/core/export/formats';
 import { step } from './session';
 
 const sendSchema = z.strictObject({
   preset: z.strictObject({
     name: z.string().optional(),
     targetType: z.enum(TARGET_TYPES),
-    format: z.enum(['m4a', 'wav']).default('m4a'),
+    format: z.enum(EXPORT_FORMATS).default('m4a'),
     filenamePattern: z.string().default(''),
-    jobSheet: z.enum(['none', 'en', 'de']).default('none'),
+    jobSheet: z.enum(JOB_SHEETS).default('none'),
     isDefault: z.boolean().default(false),
     config: configShape
       .extend({

@@ -2,6 +2,8 @@ import path from 'node:path';
 import { z } from 'zod';
 import { framesToMs, msToFrames } from '@/core/audio/grid';
 import { checked } from '@/core/checked';
+import { EXPORT_FORMATS } from '@/core/export/formats';
+import { MODES } from '@/core/library/settings';
 import { step, type Session } from './session';
 
 const nothing = z.strictObject({});
@@ -10,7 +12,7 @@ const position = z.number().min(0).transform(msToFrames);
 const recordFields = z.strictObject({
   mic: z.string(),
   atMs: position.optional(),
-  mode: z.enum(['insert', 'overwrite']).optional(),
+  mode: z.enum(MODES).optional(),
   realtime: z.boolean().optional(),
 });
 
@@ -55,7 +57,7 @@ export const editingSteps = {
     marks: editor.state.getState().marks.map(({ at, note }) => ({ atMs: framesToMs(at), note })),
   })),
   export: step(z.strictObject({ to: z.string() }), async ({ engine, editor, platform }, { to }) => {
-    const formats = z.enum(['m4a', 'wav'], '"to" must end in .m4a or .wav');
+    const formats = z.enum(EXPORT_FORMATS, '"to" must end in .m4a or .wav');
     const file = await engine.exporter.toFile(
       editor.dictationId,
       checked(formats, path.extname(to).slice(1).toLowerCase()),

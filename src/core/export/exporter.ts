@@ -68,6 +68,14 @@ export class Exporter {
     work.onProgress?.(1);
   }
 
+  /** Opens the share sheet with a file that is no dictation, such as the manual. */
+  async shareBytes(bytes: Uint8Array, name: string, mimeType: string): Promise<void> {
+    const { files, shell, newId } = this.parts.platform;
+    const path = `${EXPORTS_FOLDER}/${newId()}`;
+    await writeWhole(files, path, (writer) => writer.append(bytes));
+    await shell.share({ path, name, mimeType });
+  }
+
   clear(): Promise<void> {
     return this.parts.platform.files.remove(EXPORTS_FOLDER);
   }

@@ -22,3 +22,5 @@ export const FORMATS = {
 } as const;
 
 export type ExportFormat = keyof typeof FORMATS;
+
+export const EXPORT_FORMATS = Object.keys(FORMATS) as ExportFormat[];

@@ -13,10 +13,13 @@ export const SETTING_RANGES = {
   playbackSpeed: { min: 0.5, max: 2 },
 } as const;
 
+export const MODES = ['insert', 'overwrite'] as const;
+export const QUALITIES = ['low', 'standard', 'high', 'wav'] as const;
+
 const within = ({ min, max }: { min: number; max: number }) => z.number().min(min).max(max);
 
 const settingsSchema = z.strictObject({
-  quality: z.enum(['low', 'standard', 'high', 'wav']),
+  quality: z.enum(QUALITIES),
   /** Null leaves the choice to the system. */
   microphoneId: z.string().nullable(),
   noiseReduction: z.boolean(),
@@ -24,7 +27,7 @@ const settingsSchema = z.strictObject({
   thresholdDb: within(SETTING_RANGES.thresholdDb),
   autoPause: z.boolean(),
   autoPauseDelaySec: within(SETTING_RANGES.autoPauseDelaySec),
-  defaultMode: z.enum(['insert', 'overwrite']),
+  defaultMode: z.enum(MODES),
   language: z.enum(['system', 'de', 'en']),
   playbackSpeed: within(SETTING_RANGES.playbackSpeed),
   autoBackspaceSec: within(SETTING_RANGES.autoBackspaceSec),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { toAppError } from '../errors';
+import { MODES } from '../library/settings';
 import type { Parts } from '../parts';
 import { parsedCell } from '../store/intact';
 import { salvageTake } from '../takes/salvage';
@@ -8,7 +9,7 @@ import { parseTakePath, type Intent, type TakeFile } from '../takes/take';
 
 type OpenTake = TakeFile & { intent: string };
 
-const placeShape = z.object({ version: z.int().nullable(), at: z.int().min(0), mode: z.enum(['insert', 'overwrite']) });
+const placeShape = z.object({ version: z.int().nullable(), at: z.int().min(0), mode: z.enum(MODES) });
 
 /** The file's name tells the dictation too, so a take whose intent is damaged still goes to that one's end. */
 function intentOf({ path, intent }: OpenTake): Intent {

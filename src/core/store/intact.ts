@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { TARGET_TYPES } from '../delivery/kinds';
 import { configShape } from '../delivery/presets/check-draft';
+import { JOB_SHEETS } from '../delivery/presets/preset';
 import type { Slice } from '../editing/timeline';
+import { EXPORT_FORMATS } from '../export/formats';
 
 // SQLite keeps no checksums, so a cell can rot unnoticed. Loading and the rescue ask these about each cell of JSON.
 // They are plain code where they run for every row at launch.
@@ -38,8 +40,8 @@ const jobShape = z.object({
   dictationId: z.string(),
   presetId: z.string(),
   targetType: z.enum(TARGET_TYPES),
-  format: z.enum(['m4a', 'wav']),
-  jobSheet: z.enum(['none', 'en', 'de']),
+  format: z.enum(EXPORT_FORMATS),
+  jobSheet: z.enum(JOB_SHEETS),
   fileName: z.string(),
   status: z.enum(['pending', 'done', 'failed', 'cancelled']),
   facts: z.object({ name: z.string(), tags: z.custom(isTagList), details: z.custom(isDetails) }),

@@ -3,7 +3,7 @@ import { AacEncoder } from '../audio/aac/encoder';
 import { concatBytes } from '../audio/bytes';
 import { FRAME_SAMPLES } from '../audio/grid';
 import { merged, type Range } from '../editing/timeline';
-import { hasCode } from '../errors';
+import { nullIfNotFound } from '../errors';
 import type { FileReader, Files } from '../ports/files';
 import { BITRATES_KBPS } from './take-writer';
 import { PCM_FRAME_BYTES, type Take } from './take';
@@ -103,10 +103,7 @@ export class TakeReader {
   private async fileOf({ path }: Take): Promise<FileReader | null> {
     if (!this.open.has(path)) {
       if (this.open.size >= MAX_OPEN_FILES) await this.closeAll();
-      const file = await this.files.open(path).catch((error: unknown) => {
-        if (hasCode(error, 'not-found')) return null;
-        throw error;
-      });
+      const file = await this.files.open(path).catch(nullIfNotFound);
       this.open.set(path, file);
     }
     return this.open.get(path)!;

@@ -13,8 +13,6 @@ import {
   firstErrorOf,
   reportOf,
 } from '@/core/device-check/device-check';
-import { EXPORTS_FOLDER } from '@/core/export/exporter';
-import { writeWhole } from '@/core/file-access';
 import { errorMessages, useFormats, useMessages } from '@/i18n';
 import { Banner, Button, Column, Icon, Row, Screen, Text } from '@/ui';
 import { attempt } from '../shared/attempt';
@@ -27,7 +25,7 @@ export function DeviceCheckScreen() {
   const t = useMessages(messages);
   const task = useLongTask();
   const [results, setResults] = useState<AreaResult[]>([]);
-  const { checkBench: bench, files, shell, clock } = engine.platform;
+  const { checkBench: bench, clock } = engine.platform;
   if (!bench) return null;
 
   const areas = areasOf(bench);
@@ -43,9 +41,7 @@ export function DeviceCheckScreen() {
   const share = async () => {
     const { name, version } = Constants.expoConfig ?? {};
     const report = reportOf([`${name} ${version}`, bench.system, new Date(clock.now()).toISOString()], results);
-    const path = `${EXPORTS_FOLDER}/device-check.txt`;
-    await writeWhole(files, path, (writer) => writer.append(new TextEncoder().encode(report)));
-    await shell.share({ path, name: `${t.reportName}.txt`, mimeType: 'text/plain' });
+    await engine.exporter.shareBytes(new TextEncoder().encode(report), `${t.reportName}.txt`, 'text/plain');
   };
 
   const footer = (

@@ -1,4 +1,6 @@
 import { View } from 'react-native';
+import { JOB_SHEETS } from '@/core/delivery/presets/preset';
+import { EXPORT_FORMATS } from '@/core/export/formats';
 import { useMessages } from '@/i18n';
 import { Section, SwitchRow } from '@/ui';
 import { ChoiceRow } from '../settings/controls';
@@ -6,9 +8,6 @@ import { messages as sharedMessages } from '../shared/messages';
 import { messages } from './messages';
 import { PatternField } from './pattern-field';
 import type { PresetEditor } from './use-editor';
-
-const FORMATS = ['m4a', 'wav'] as const;
-const JOB_SHEETS = ['none', 'de', 'en'] as const;
 
 /** What every preset has, whatever its target. */
 export function FileSection({ editor }: { editor: PresetEditor }) {
@@ -21,7 +20,7 @@ export function FileSection({ editor }: { editor: PresetEditor }) {
       <View>
         <ChoiceRow
           title={t.format}
-          options={FORMATS.map((value) => ({ value, label: shared[value], detail: shared[`${value}Detail`] }))}
+          options={EXPORT_FORMATS.map((value) => ({ value, label: shared[value], detail: shared[`${value}Detail`] }))}
           value={draft.format}
           onChange={(format) => form.set({ format })}
         />

@@ -1,13 +1,12 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
+import { MODES } from '@/core/library/settings';
 import { useMessages } from '@/i18n';
 import { makeStyles, RADIUS, radioProps, space, Text, Touchable } from '@/ui';
 import { attempt } from '../shared/attempt';
 import { messages } from './messages';
 import { useKeyScale } from './tool-key';
-
-const MODES = ['insert', 'overwrite'] as const;
 
 /** How the next take goes in. Overwrite is red, because it replaces sound. */
 export function ModeSwitch({ editor }: { editor: Editor }) {

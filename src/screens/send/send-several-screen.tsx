@@ -1,10 +1,9 @@
 import { Redirect } from 'expo-router';
-import { useRef } from 'react';
 import type { Preset } from '@/core/delivery/presets/preset';
 import { useMessages } from '@/i18n';
 import { goBack, Screen } from '@/ui';
 import { useDefaultPreset } from '../presets/use-presets';
-import { attempt } from '../shared/attempt';
+import { useSingleAttempt } from '../shared/attempt';
 import { useEngine } from '../shared/engine';
 import { sendAndTell, useChosen } from './actions';
 import { messages } from './messages';
@@ -16,17 +15,15 @@ export function SendSeveralScreen() {
   const t = useMessages(messages);
   const { ids, onSent } = useChosen();
   const preset = useDefaultPreset();
-  const queuing = useRef(false);
+  const attempt = useSingleAttempt();
   if (ids.length === 0) return <Redirect href="/" />;
 
   async function send(chosen: Preset) {
-    if (queuing.current) return;
-    queuing.current = true;
-    await sendAndTell(engine, ids, chosen).finally(() => (queuing.current = false));
+    await sendAndTell(engine, ids, chosen);
     onSent();
     goBack();
   }
-  const choose = (chosen: Preset) => attempt(send(chosen));
+  const choose = (chosen: Preset) => attempt(() => send(chosen));
 
   return (
     <Screen title={t.several(ids.length)} footer={preset && <DefaultPresetKey preset={preset} onChoose={choose} />}>

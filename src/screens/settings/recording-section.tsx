@@ -2,6 +2,7 @@ import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import BetweenHorizontalStart from 'lucide-react-native/icons/between-horizontal-start';
 import Ear from 'lucide-react-native/icons/ear';
 import Wind from 'lucide-react-native/icons/wind';
+import { MODES, QUALITIES } from '@/core/library/settings';
 import { useMessages } from '@/i18n';
 import { Section } from '@/ui';
 import { ControlsRow } from '../recorder/controls-settings/controls-screen';
@@ -10,9 +11,6 @@ import { messages as recorderMessages } from '../recorder/messages';
 import { useSetting } from '../shared/engine';
 import { LinkRow, SettingChoice, SettingSwitch } from './controls';
 import { messages } from './messages';
-
-const QUALITIES = ['low', 'standard', 'high', 'wav'] as const;
-const MODES = ['insert', 'overwrite'] as const;
 
 export function RecordingSection() {
   const t = useMessages(messages);

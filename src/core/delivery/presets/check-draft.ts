@@ -1,18 +1,26 @@
 import { z } from 'zod';
+import { EXPORT_FORMATS } from '../../export/formats';
 import { NAME_LIMIT } from '../../library/names';
 import type { Platform } from '../../ports/platform';
 import { kindOf, TARGET_TYPES } from '../kinds';
 import { pattern, required } from '../kinds/rules';
-import type { PortablePreset, PresetConfig, PresetDraft, Problem, Problems } from './preset';
+import {
+  JOB_SHEETS,
+  type PortablePreset,
+  type PresetConfig,
+  type PresetDraft,
+  type Problem,
+  type Problems,
+} from './preset';
 
 export const DEFAULT_PATTERN = '{name}';
 
 const optionRules = z.object({
   name: required(NAME_LIMIT).transform((name) => name.replace(/\s+/g, ' ')),
   targetType: z.enum(TARGET_TYPES),
-  format: z.enum(['m4a', 'wav']),
+  format: z.enum(EXPORT_FORMATS),
   filenamePattern: pattern.transform((typed) => typed || DEFAULT_PATTERN),
-  jobSheet: z.enum(['none', 'en', 'de']),
+  jobSheet: z.enum(JOB_SHEETS),
   isDefault: z.boolean(),
 });
 

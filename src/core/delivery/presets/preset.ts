@@ -19,7 +19,8 @@ export type SecretName = 'password' | 'privateKey' | 'token' | 'refreshToken';
 export type PresetSecrets = Partial<Record<SecretName, string>>;
 
 /** The language is the office's, so it does not follow the app's. */
-export type JobSheet = 'none' | 'en' | 'de';
+export const JOB_SHEETS = ['none', 'de', 'en'] as const;
+export type JobSheet = (typeof JOB_SHEETS)[number];
 
 export interface PresetOptions {
   name: string;

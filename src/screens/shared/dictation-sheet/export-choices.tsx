@@ -1,13 +1,11 @@
 import FileAudio from 'lucide-react-native/icons/file-headphone';
 import { View } from 'react-native';
-import type { ExportFormat } from '@/core/export/formats';
+import { EXPORT_FORMATS, type ExportFormat } from '@/core/export/formats';
 import { useMessages } from '@/i18n';
 import { Row, showToast } from '@/ui';
 import { useEngine } from '../engine';
 import { LongTaskStatus, useLongTask } from '../long-task';
 import { messages } from '../messages';
-
-const FORMATS: readonly ExportFormat[] = ['m4a', 'wav'];
 
 interface ExportChoicesProps {
   dictationId: string;
@@ -34,7 +32,7 @@ export function ExportChoices({ dictationId, via = 'save', onDone }: ExportChoic
   return (
     <>
       <View>
-        {FORMATS.map((format) => (
+        {EXPORT_FORMATS.map((format) => (
           <Row
             key={format}
             icon={FileAudio}
