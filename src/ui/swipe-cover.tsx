@@ -6,7 +6,12 @@ export function SwipeCover({ beneath, threshold, open, onOpenChange, enabled, st
   const swipeable = useRef<SwipeableMethods>(null);
   useEffect(() => {
     const methods = swipeable.current;
-    return open ? () => methods?.reset() : undefined;
+    if (!open) return;
+    return () => {
+      methods?.reset();
+      // Only this switches off the handler that waits for a tap on the open row, and takes it from the row's keys.
+      methods?.close();
+    };
   }, [open]);
 
   return (

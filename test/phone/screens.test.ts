@@ -9,6 +9,18 @@ import * as user from './device/steps';
 const KEYBOARD = { endCoordinates: { screenX: 0, screenY: 508, width: 390, height: 336 } };
 
 describe.each(PLATFORMS)('on %s', (os) => {
+  test('a row still opens after one of its swipe actions', async () => {
+    const phone = await openPhone(os);
+    const { screen } = phone;
+    await user.newDictation(phone, 'Weber');
+    await screen.press('Back');
+    await user.swipeRow(phone, 'Weber');
+    await screen.press('Delete');
+    await screen.press('Cancel');
+    await screen.press(/^Weber/);
+    await screen.find('button', 'Record');
+  });
+
   test('one tap saves a mark’s note while the keyboard is up', async () => {
     const phone = await openPhone(os);
     const { screen } = phone;

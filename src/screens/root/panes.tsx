@@ -22,7 +22,10 @@ export function Panes() {
       )}
       <View role="main" style={styles.main}>
         <StatusArea />
-        <Stack screenOptions={{ headerShown: false, animation, contentStyle: styles.main }} />
+        {/* iOS 26 would go back on a drag anywhere, and so take the thumb off the slide switch. */}
+        <Stack
+          screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false, contentStyle: styles.main }}
+        />
       </View>
       <ListSheets />
     </View>

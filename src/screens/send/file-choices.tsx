@@ -1,6 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { useMessages } from '@/i18n';
 import { goBack, Row, Section, Sheet } from '@/ui';
 import { ExportChoices } from '../shared/dictation-sheet/export-choices';
@@ -15,6 +16,8 @@ export function FileChoices({ dictationId }: { dictationId: string }) {
   const close = () => setVia(null);
 
   function leave() {
+    // iOS also answers while its share sheet is still up. Closing ours then would leave it over the app, unseen.
+    if (via === 'share' && Platform.OS === 'ios') return;
     close();
     goBack();
   }

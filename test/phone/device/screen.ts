@@ -40,6 +40,8 @@ export class Screen {
   /** Set by the app's renderer. */
   views: ViewNode[] = [];
   dispatch: (node: ViewNode, type: string, event?: object) => void;
+  /** The tags of Gesture Handler's tap handlers that are switched on. */
+  readonly tapHandlers = new Set<number>();
 
   constructor(private readonly phone: Phone) {}
 
@@ -88,7 +90,10 @@ export class Screen {
     const place = { pageX: 1, pageY: 1, locationX: 1, locationY: 1 };
     const touch = { identifier: 0, target: node.tag, timestamp: this.phone.now(), ...place };
     this.dispatch(node, 'topTouchStart', { ...touch, touches: [touch], changedTouches: [touch] });
-    this.dispatch(node, 'topTouchEnd', { ...touch, touches: [], changedTouches: [touch] });
+    const isTaken = this.all()
+      .filter(({ props }) => props.handlerTags?.some((tag) => this.tapHandlers.has(tag)))
+      .some((detector) => visible(detector).some(({ tag }) => tag === node.tag));
+    this.dispatch(node, isTaken ? 'topTouchCancel' : 'topTouchEnd', { ...touch, touches: [], changedTouches: [touch] });
     await this.phone.settle();
   }
 

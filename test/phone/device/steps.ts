@@ -71,6 +71,7 @@ export async function handOver({ screen }: Phone, way: 'Share…' | 'Export file
 export async function sharedSound(phone: Phone) {
   await handOver(phone, 'Share…');
   await eventually(() => phone.shared).toHaveLength(1);
+  if (phone.os === 'ios') for (const name of ['Close', 'Back']) await phone.screen.press(name);
   await phone.screen.find('button', 'Record');
   const options = { input: phone.shared.pop()!.bytes, maxBuffer: Infinity };
   const bytes = execFileSync('ffmpeg', ['-v', 'error', '-i', '-', '-f', 'f32le', '-'], options);

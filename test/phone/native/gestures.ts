@@ -31,9 +31,16 @@ export function installGestures(app: AppProcess) {
     unregisterEventHandler: (id) => eventHandlers.delete(id),
   };
   turboModules.ReanimatedModule = { installTurboModule: () => Boolean((realm.__reanimatedModuleProxy = reanimated)) };
+  function configure(tag: number, { enabled }: { enabled?: boolean } = {}) {
+    if (kinds.get(tag) !== 'TapGestureHandler' || enabled === undefined) return;
+    phone.screen.tapHandlers[enabled ? 'add' : 'delete'](tag);
+  }
+  app.onKill(() => phone.screen.tapHandlers.clear());
   turboModules.RNGestureHandlerModule = {
-    ...inert('attachGestureHandler', 'setGestureHandlerConfig', 'updateGestureHandlerConfig', 'configureRelations'),
+    ...inert('attachGestureHandler', 'configureRelations'),
     ...inert('dropGestureHandler', 'flushOperations', 'setReanimatedAvailable'),
+    setGestureHandlerConfig: configure,
+    updateGestureHandlerConfig: configure,
     installUIRuntimeBindings: () => true,
     createGestureHandler: (kind, tag) => void kinds.set(tag, kind),
   };
