@@ -34,7 +34,7 @@ export async function writeWave(rendering: Rendering): Promise<void> {
     }
   } finally {
     // None may open a take after the reader has closed.
-    await Promise.allSettled(ahead);
+    await Promise.all(ahead.map((window) => window.catch(() => {})));
   }
   await output.append(trailer);
 }
