@@ -90,9 +90,12 @@ async function makeAccount(folder: string): Promise<string> {
 async function readFiles(folder: string): Promise<Record<string, Buffer>> {
   const entries = existsSync(folder) ? await readdir(folder, { withFileTypes: true }) : [];
   const files = entries.filter((entry) => entry.isFile());
-  return Object.fromEntries(
-    await Promise.all(files.map(async ({ name }) => [name, await readFile(join(folder, name))])),
-  );
+  const contents = files.map(async ({ name }) => [name, await readFile(join(folder, name))]);
+  return Promise.all(contents).then(Object.fromEntries, (error) => {
+    // The server has renamed or removed a file since it was listed.
+    if (error.code === 'ENOENT') return readFiles(folder);
+    throw error;
+  });
 }
 
 async function freePort(): Promise<number> {
