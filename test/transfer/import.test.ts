@@ -137,6 +137,12 @@ test('what was trimmed off the end of an MPEG-4 file stays out', async () => {
   expect((await importFile(await Device.open(), file)).frames).toBe(Math.ceil(44100 / 1024));
 });
 
+test('an MPEG-4 file whose sound starts late comes in to its end', async () => {
+  const { frames } = await importFile(await Device.open(), made('a.m4a', 3, '-output_ts_offset 2'));
+  expect((frames * 1024) / 44100).toBeCloseTo(3, 0);
+  expect(frames * 1024).toBeGreaterThanOrEqual(3 * 44100);
+});
+
 test('an import is a dictation like any other, named after its file and longer than a recording may be', async () => {
   const device = await Device.open({ settings: { ...PLAIN, defaultDetails: { author: 'AB' } } });
   const header = readFileSync(made('a.wav', 0.01, '-bitexact -c:a pcm_u8 -ac 1'))
@@ -175,6 +181,7 @@ describe('with nothing left behind', () => {
   const twoRates = () =>
     changed(made('a.mp3', 2), (b) => Buffer.concat([b, readFileSync(made('b.mp3', 3, '-ar 22050'))]));
   const twoStreams = () => changed(made('a.ogg', 1), (b) => Buffer.concat([b, readFileSync(made('b.ogg', 2))]));
+  const twoEdits = edited('a.m4a', 3, '-output_ts_offset 1', (b) => (b.writeInt32BE(0, b.indexOf('elst') + 16), b));
   const withHole = (bytes) => bytes.fill(0, 20_000, 120_000);
 
   async function expectNothing(device) {
@@ -188,6 +195,7 @@ describe('with nothing left behind', () => {
     ['unsupported', 'DSS Pro', written('letter.ds2', '\x03ds2'.padEnd(2048, '\0'))],
     ['unsupported', 'WAVE (codec 0x1234)', edited('a.wav', 1, '-bitexact', set(20, 0x1234))],
     ['unsupported', 'WAVE (500 Hz)', edited('a.wav', 1, '-bitexact', set(24, 500))],
+    ['unsupported', 'MPEG-4 (Edit List)', twoEdits],
     ['no-sound', 'WAV', written('a.wav', '')],
     ['no-sound', 'WAVE', edited('a.wav', 1, '-bitexact', (bytes) => bytes.subarray(0, 44))],
     ['no-sound', 'MPEG-4', silentVideo],

@@ -47,6 +47,8 @@ async function streamOf(library: Library, file: FileReader, input: Mediabunny.In
   const format = codecName === name ? name : `${name} (${codecName})`;
 
   const mp4 = container instanceof library.IsobmffInputFormat ? await readMp4Track(file, track.id) : null;
+  // The demuxer follows only the first edit, so passages that were cut out would come back.
+  if (mp4 && mp4.pieces > 1) throw new ImportRefusal('unsupported', `${name} (Edit List)`);
   const fileOf: Stream['fileOf'] = isBare(library, container)
     ? (packets) => concatBytes(packets.map(({ data }) => data))
     : mp4 && !codec?.startsWith('pcm')

@@ -9,7 +9,7 @@ interface Extent {
 const MAX_BOXES = 1000;
 const MAX_CONTENT_BYTES = 2 ** 16;
 
-/** What the demuxer does not tell of an MPEG-4 track: its codec description, and the second at which it was trimmed. */
+/** What the demuxer does not tell of an MPEG-4 track: its codec description, and how it was trimmed or cut. */
 export async function readMp4Track(file: FileReader, trackId: number) {
   async function contentOf(parent: Extent | undefined, ...path: string[]): Promise<Uint8Array | undefined> {
     for (const name of path) [parent] = parent ? await childrenNamed(file, parent, name, 1) : [];
@@ -23,7 +23,8 @@ export async function readMp4Track(file: FileReader, trackId: number) {
     // In a fragmented file, the edit list may know only of the first fragment.
     const edits = (await contentOf(movie, 'mvex')) ? undefined : await contentOf(track, 'edts', 'elst');
     const timescale = afterTimes(await contentOf(movie, 'mvhd'));
-    if (description) return { description, endSeconds: (edits && onlyEditsLength(edits) / timescale) || Infinity };
+    const { ticks, pieces } = readEditList(edits);
+    if (description) return { description, endSeconds: ticks / timescale || Infinity, pieces };
   }
   throw new Error('The sound track has no description');
 }
@@ -32,11 +33,18 @@ export async function readMp4Track(file: FileReader, trackId: number) {
 const afterTimes = (header?: Uint8Array): number =>
   header ? viewOf(header).getUint32(header[0] === 1 ? 20 : 12) : NaN;
 
-/** 0 if there are several edits. */
-function onlyEditsLength(edits: Uint8Array): number {
-  const view = viewOf(edits);
-  if (view.getUint32(4) !== 1) return 0;
-  return edits[0] === 1 ? view.getUint32(8) * 2 ** 32 + view.getUint32(12) : view.getUint32(8);
+/** The length of all edits, and how many of them play sound. The others are delays. */
+function readEditList(list: Uint8Array = new Uint8Array(8)): { ticks: number; pieces: number } {
+  const view = viewOf(list);
+  const fieldBytes = list[0] === 1 ? 8 : 4;
+  const entryBytes = 2 * fieldBytes + 4;
+  const end = Math.min(list.length, 8 + view.getUint32(4) * entryBytes);
+  let [ticks, pieces] = [0, 0];
+  for (let at = 8; at + entryBytes <= end; at += entryBytes) {
+    ticks += fieldBytes === 8 ? view.getUint32(at) * 2 ** 32 + view.getUint32(at + 4) : view.getUint32(at);
+    if (view.getInt32(at + fieldBytes) !== -1) pieces++;
+  }
+  return { ticks, pieces };
 }
 
 async function childrenNamed(file: FileReader, parent: Extent, name: string, wanted: number): Promise<Extent[]> {
