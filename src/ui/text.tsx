@@ -1,7 +1,9 @@
+import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { hyphenate } from '@/i18n';
 import { makeStyles, styleForEach } from './theme';
 import type { ColorName } from './tokens';
-import { type TextVariant, typography } from './typography';
+import { longWordLength, type TextVariant, typography } from './typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,16 +16,23 @@ export interface TextProps extends NativeTextProps {
   maxScale?: number;
 }
 
+const breakable = (part: ReactNode) => (typeof part === 'string' ? hyphenate(part, longWordLength()) : part);
+
 export function Text({ variant = 'body', color = 'ink', tabular, level, maxScale, style, ...props }: TextProps) {
   const inks = useInks();
   const type = typography(variant, maxScale);
+  const words = Array.isArray(props.children) ? props.children.map(breakable) : breakable(props.children);
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={type.maxFontSizeMultiplier}
       style={[styles.text, type.style, inks[color], tabular && styles.tabular, style]}
+      // Android ignores soft hyphens otherwise.
+      android_hyphenationFrequency={words === props.children ? undefined : 'normal'}
       {...props}
-    />
+    >
+      {words}
+    </NativeText>
   );
 }
 

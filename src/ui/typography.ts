@@ -1,4 +1,4 @@
-import { Platform, type TextStyle, useWindowDimensions } from 'react-native';
+import { Dimensions, Platform, type TextStyle, useWindowDimensions } from 'react-native';
 import { styleForEach } from './theme';
 
 /** Phones enlarge text themselves. A browser states the reader's wish as the page's font size. */
@@ -40,5 +40,10 @@ export function typography(
   return { style: scale === 1 ? unscaled[variant] : scaled(variants[variant], scale), maxFontSizeMultiplier: maxScale };
 }
 
+const isLarge = ({ fontScale }: { fontScale: number }) => fontScale * browserScale >= 1.4;
+
 /** True when text is so large that things which stand side by side should be stacked. */
-export const useLargeText = (): boolean => useWindowDimensions().fontScale * browserScale >= 1.4;
+export const useLargeText = (): boolean => isLarge(useWindowDimensions());
+
+/** From this many letters, a word may not fit on a line. */
+export const longWordLength = (): number => (isLarge(Dimensions.get('window')) ? 11 : 20);

@@ -6,9 +6,7 @@ import { spansOf } from './chapter';
 
 const sources = globSync('src/{screens,i18n}/**/*.{ts,tsx}', { ignore: ['**/chapters/**', '**/*.test.*'] })
   .map((file) => readFileSync(file, 'utf8'))
-  .join()
-  // Soft hyphens show only where a line breaks.
-  .replaceAll('\\u00AD', '');
+  .join();
 
 test.each(['en', 'de'])('each control that the manual names in %s has that name on a screen', (language) => {
   const controls = chapters

@@ -1,7 +1,7 @@
 import { defineMessages, plural } from '@/i18n';
 
 export const messages = defineMessages({
-  voiceActivation: { en: 'Voice activation', de: 'Sprach\u00ADaktivierung' },
+  voiceActivation: { en: 'Voice activation', de: 'Sprachaktivierung' },
   voiceActivationDetail: {
     en: 'Records while you speak and leaves long silences out.',
     de: 'Nimmt auf, solange Sie sprechen, und lässt lange Pausen aus.',
