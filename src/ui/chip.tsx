@@ -32,7 +32,7 @@ export function Chip({
       {...props}
     >
       {icon && <Icon glyph={icon} color={tones[tone].ink} size={16} />}
-      <Text variant="label" color={tones[tone].ink} numberOfLines={1} maxScale={1.6}>
+      <Text variant="label" color={tones[tone].ink} maxScale={1.6}>
         {label}
       </Text>
       {endIcon && <Icon glyph={endIcon} color={tones[tone].ink} size={16} />}
@@ -40,11 +40,18 @@ export function Chip({
   );
 }
 
+interface BadgeProps {
+  label: string;
+  tone?: 'primary' | 'record' | 'inverse';
+  /** Is never shortened to make room for its neighbours. */
+  whole?: boolean;
+}
+
 /** A small label that cannot be tapped. */
-export function Badge({ label, tone }: { label: string; tone?: 'primary' | 'record' | 'inverse' }) {
+export function Badge({ label, tone, whole }: BadgeProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.badge, tone && styles[tone]]}>
+    <View style={[styles.badge, tone && styles[tone], whole && styles.whole]}>
       <Text variant="caption" color={tone ? tones[tone].ink : 'ink'} numberOfLines={1} maxScale={1.6}>
         {label}
       </Text>
@@ -60,6 +67,7 @@ const useStyles = makeStyles((colors) => ({
     gap: 6,
     maxWidth: '100%',
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
   },
   badge: {
     flexShrink: 1,
@@ -69,6 +77,7 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.faint,
   },
+  whole: { flexShrink: 0 },
   primary: { backgroundColor: colors.signal, borderColor: colors.signal },
   record: { backgroundColor: colors.record, borderColor: colors.record },
   inverse: { backgroundColor: colors.ink, borderColor: colors.ink },

@@ -8,6 +8,11 @@ import { messages as detailMessages } from '../shared/job-details/messages';
 import { TagBadges } from '../shared/tag-badges';
 import { formatFrames } from '../shared/time';
 
+const TAG_LETTERS = 32;
+
+/** A word joiner keeps a line from breaking inside a default name's date. */
+const keepDatesWhole = (name: string) => name.replace(/\d-(?=\d)/g, '$&\u2060');
+
 /** The words of a row. Large text gives the name the whole width. */
 export function RowSummary({ dictation }: { dictation: Dictation }) {
   const { name, details, frames, createdAt, tagIds } = dictation;
@@ -25,22 +30,23 @@ export function RowSummary({ dictation }: { dictation: Dictation }) {
     <View style={styles.summary}>
       <View style={styles.firstLine}>
         <Text variant="strong" numberOfLines={large ? 3 : 2} style={styles.name}>
-          {name}
+          {large ? keepDatesWhole(name) : name}
         </Text>
         {!large && duration}
       </View>
       {job !== '' && (
-        <Text variant="small" numberOfLines={1}>
+        <Text variant="small" numberOfLines={large ? 2 : 1}>
           {job}
         </Text>
       )}
       <Line wrap gap="xs">
         <Text variant="small" color="quiet" tabular style={styles.date}>
           {format.dateTime(createdAt)}
+          {large && ' ·'}
         </Text>
         {large && duration}
         {isUrgent(dictation) && <Badge tone="primary" label={urgent} />}
-        {tagIds.length > 0 && <TagBadges dictation={dictation} limit={3} />}
+        {tagIds.length > 0 && <TagBadges dictation={dictation} letters={TAG_LETTERS} />}
       </Line>
       <DeliveryWord dictation={dictation} />
     </View>

@@ -1,6 +1,7 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Tag from 'lucide-react-native/icons/tag';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Dictation } from '@/core/library/dictation';
 import { isUrgent } from '@/core/library/search';
@@ -14,6 +15,9 @@ import { useKeyScale } from './tool-key';
 
 /** A new dictation's name has this many characters at most, and must fit on one line. */
 const DEFAULT_NAME_LENGTH = 26;
+/** In points: a wide letter of a badge, and the pictogram before the badges. */
+const LETTER_WIDTH = 7;
+const ICON_ROOM = 16;
 
 export function NameTitle({ name, onPress }: { name: string; onPress(): void }) {
   const { rename } = useMessages(sharedMessages);
@@ -22,7 +26,7 @@ export function NameTitle({ name, onPress }: { name: string; onPress(): void }) 
   const variant = width >= 600 || name.length < 18 ? 'heading' : width >= 375 && !long ? 'strong' : 'label';
   return (
     <View role="heading" {...{ 'aria-level': 1 }}>
-      <Touchable aria-label={`${name}, ${rename}`} style={styles.line} onPress={onPress}>
+      <Touchable aria-label={`${name}, ${rename}`} style={[styles.line, styles.name]} onPress={onPress}>
         <Text variant={variant} maxScale={width >= 600 || long ? 1.3 : 1} numberOfLines={long ? 2 : 1}>
           {name}
         </Text>
@@ -38,14 +42,20 @@ export function FilingLine({ dictation, onOpen }: { dictation: Dictation; onOpen
   const { tags } = useMessages(sharedMessages);
   const details = useMessages(detailMessages);
   const words = { variant: 'small', color: 'quiet', maxScale: useKeyScale(), numberOfLines: 1 } as const;
-  const room = useScreenWidth() / (useLargeText() ? 1.6 : 1);
+  const [tagsWidth, setTagsWidth] = useState(0);
+  const letters = (tagsWidth - ICON_ROOM) / (LETTER_WIDTH * (useLargeText() ? 1.5 : 1));
 
   return (
     <Line gap="lg" style={styles.filing}>
-      <Touchable aria-label={tags} style={[styles.line, styles.tags]} onPress={() => onOpen('tags')}>
+      <Touchable
+        aria-label={tags}
+        style={[styles.line, styles.tags]}
+        onLayout={({ nativeEvent }) => setTagsWidth(nativeEvent.layout.width)}
+        onPress={() => onOpen('tags')}
+      >
         <Icon glyph={Tag} color="quiet" size={16} />
         {dictation.tagIds.length > 0 ? (
-          <TagBadges dictation={dictation} limit={room < 375 ? 1 : room < 600 ? 2 : 6} />
+          <TagBadges dictation={dictation} letters={letters} />
         ) : (
           <Text {...words}>{tags}</Text>
         )}
@@ -64,6 +74,7 @@ export function FilingLine({ dictation, onOpen }: { dictation: Dictation; onOpen
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
+  name: { marginRight: space.xs },
   filing: { paddingHorizontal: GUTTER },
   tags: { flex: 1 },
   details: { maxWidth: '40%' },
