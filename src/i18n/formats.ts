@@ -3,6 +3,7 @@ import { PluralRules } from './plural-rules';
 
 const SIZE_UNITS = ['kB', 'MB', 'GB', 'TB'];
 const twoDigits = (value: number) => String(value).padStart(2, '0');
+const yearOf = (at: number) => new Date(at).getFullYear();
 
 function clock(seconds: number): string {
   const hours = Math.floor(seconds / 3600);
@@ -15,6 +16,7 @@ export const formatDuration = (ms: number): string => clock(Math.round(ms / 1000
 
 function createFormats({ language, tag }: Locale) {
   const date = new Intl.DateTimeFormat(tag, { day: 'numeric', month: 'short', year: 'numeric' });
+  const day = new Intl.DateTimeFormat(tag, { day: 'numeric', month: 'short' });
   const time = new Intl.DateTimeFormat(tag, { timeStyle: 'short' });
   const preciseTime = new Intl.DateTimeFormat(tag, { timeStyle: 'medium' });
   const number = new Intl.NumberFormat(tag, { maximumFractionDigits: 2 });
@@ -27,7 +29,8 @@ function createFormats({ language, tag }: Locale) {
     date: (at: number) => date.format(at),
     time: (at: number) => time.format(at),
     preciseTime: (at: number) => preciseTime.format(at),
-    dateTime: (at: number) => `${date.format(at)}, ${time.format(at)}`,
+    /** Names the year only if it is not this one. */
+    dateTime: (at: number) => `${(yearOf(at) === yearOf(Date.now()) ? day : date).format(at)}, ${time.format(at)}`,
     duration: formatDuration,
     number: (value: number) => number.format(value),
     percent: (fraction: number) => percent.format(fraction),

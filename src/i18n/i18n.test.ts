@@ -20,13 +20,18 @@ test.each([
 });
 
 test.each([
-  ['en-GB', '5 Mar 2027, 14:07', '1,234.5', '25%', '1.5 MB'],
-  ['en-US', 'Mar 5, 2027, 2:07 PM', '1,234.5', '25%', '1.5 MB'],
-  ['de-DE', '5. März 2027, 14:07', '1.234,5', '25 %', '1,5 MB'],
+  ['en-GB', '5 Mar 2020, 14:07', '1,234.5', '25%', '1.5 MB'],
+  ['en-US', 'Mar 5, 2020, 2:07 PM', '1,234.5', '25%', '1.5 MB'],
+  ['de-DE', '5. März 2020, 14:07', '1.234,5', '25 %', '1,5 MB'],
 ])('%s writes dates and numbers its own way', (tag, ...expected) => {
   const { dateTime, number, percent, size } = formatsOf(tag);
-  const written = [dateTime(new Date(2027, 2, 5, 14, 7).getTime()), number(1234.5), percent(0.25), size(1_500_000)];
+  const written = [dateTime(new Date(2020, 2, 5, 14, 7).getTime()), number(1234.5), percent(0.25), size(1_500_000)];
   expect(written.map(plainSpaces)).toEqual(expected);
+});
+
+test('a date of this year goes without it', () => {
+  const at = new Date(new Date().getFullYear(), 2, 5, 14, 7).getTime();
+  expect(formatsOf('de-DE').dateTime(at)).toBe('5. März, 14:07');
 });
 
 test('sizes and durations hold at their edges', () => {

@@ -18,6 +18,11 @@ interface JobRowProps {
   inSendSheet?: boolean;
 }
 
+const lettersOf = (name: string) => name.replace(/\W/g, '');
+
+/** A file that is simply named after its dictation is not worth a line. */
+const saysMore = (fileName: string, { facts, format }: Job) => lettersOf(fileName) !== lettersOf(facts.name + format);
+
 /** One delivery: how far it is, what happened, and what to do. */
 export const JobRow = memo(function JobRow({ job, inSendSheet }: JobRowProps) {
   const styles = useStyles();
@@ -41,11 +46,8 @@ export const JobRow = memo(function JobRow({ job, inSendSheet }: JobRowProps) {
     state === 'handed-over' && !platform.mail.attaches && t.attachIt,
     state === 'sent' && job.targetType === 'icloud' && t.iCloudLater,
   ].filter(Boolean);
-  const facts = [
-    !inSendSheet && job.presetName,
-    job.receipt?.remoteName ?? job.fileName,
-    format.dateTime(job.finishedAt ?? job.createdAt),
-  ].filter(Boolean);
+  const facts = [!inSendSheet && job.presetName, format.dateTime(job.finishedAt ?? job.createdAt)].filter(Boolean);
+  const fileName = job.receipt?.remoteName ?? job.fileName;
 
   return (
     <View testID="job-row" style={styles.row}>
@@ -59,18 +61,23 @@ export const JobRow = memo(function JobRow({ job, inSendSheet }: JobRowProps) {
             {isRunning(job) ? (
               <Progress label={t[state]} fraction={fraction} />
             ) : (
-              <Line wrap>
+              <Line wrap style={styles.status}>
                 <Text variant="label" color={SIGNS[state].color}>
                   {why?.title ? `${t[state]}: ${why.title}` : t[state]}
                 </Text>
                 {isUrgent(job) && !isFinished(job) && <Badge tone="primary" label={urgent} />}
+                <Text variant="small" color="quiet">
+                  {facts.join(' · ')}
+                </Text>
               </Line>
             )}
           </View>
           {notes.length > 0 && <Text variant="small">{notes.join(' ')}</Text>}
-          <Text variant="small" color="quiet">
-            {facts.join(' · ')}
-          </Text>
+          {(inSendSheet || saysMore(fileName, job)) && (
+            <Text variant="small" color="quiet">
+              {fileName}
+            </Text>
+          )}
           {failure && failure.detail !== failure.code && (
             <Text selectable variant="small" color="quiet">
               {t.technical(failure.detail)}
@@ -92,4 +99,5 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.rule,
   },
   words: { flex: 1 },
+  status: { rowGap: space.xs },
 }));
