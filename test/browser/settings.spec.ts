@@ -34,7 +34,7 @@ test('each setting applies at once and outlives a restart', async ({ page }) => 
   await page.reload();
   await expect(button(page, 'Qualität')).toContainText('WAVE');
   await expect(toggle(page, 'Rauschunterdrückung')).not.toBeChecked();
-  await choose(page, 'Sprache', 'Wie das Gerät');
+  await choose(page, 'Sprache', 'Systemsprache');
   await press(page, 'Back');
   await newDictation(page);
   await expect(page.getByRole('radio', { name: 'Overwrite' })).toBeChecked();

@@ -2,7 +2,7 @@ import { defineMessages } from '@/i18n';
 
 export const messages = defineMessages({
   title: { en: 'Microphone', de: 'Mikrofon' },
-  inUse: { en: 'In use', de: 'In Gebrauch' },
+  inUse: { en: 'In use', de: 'In Verwendung' },
   builtIn: { en: 'Built-in microphone', de: 'Eingebautes Mikrofon' },
   tryIt: {
     en: 'Say a few words to see the level. Nothing is recorded here.',

@@ -37,7 +37,7 @@ const failureAdvice = defineMessages({
   },
   'server-busy': {
     en: 'The server asks for a break. Try again in a few minutes.',
-    de: 'Der Server bittet um eine Pause. Versuchen Sie es in einigen Minuten erneut.',
+    de: 'Der Server nimmt zurzeit nichts an. Versuchen Sie es in einigen Minuten erneut.',
   },
   'server-error': {
     en: 'The server reported a fault. If it goes on, tell whoever runs the server.',
@@ -45,7 +45,7 @@ const failureAdvice = defineMessages({
   },
   'verification-failed': {
     en: 'What arrived differs from what was sent, so it does not count as delivered. Try again.',
-    de: 'Die angekommene Datei weicht von der gesendeten ab und gilt nicht als zugestellt. Versuchen Sie es erneut.',
+    de: 'Die angekommene Datei weicht von der gesendeten ab und gilt nicht als übermittelt. Versuchen Sie es erneut.',
   },
   'sign-in-needed': {
     en: 'The sign-in was refused or has expired. Check the sign-in details in the preset, or sign in again there.',

@@ -30,7 +30,7 @@ export const messages = defineMessages({
     en: (position: string, total: string) => `${position} of ${total}`,
     de: (position: string, total: string) => `${position} von ${total}`,
   },
-  firstTake: { en: 'Tap Record and speak.', de: 'Tippen Sie auf Aufnehmen und sprechen Sie.' },
+  firstTake: { en: 'Tap Record and speak.', de: 'Tippen Sie auf „Aufnehmen“ und sprechen Sie.' },
   firstTakeHeld: { en: 'Hold the red switch and speak.', de: 'Halten Sie den roten Schalter und sprechen Sie.' },
   zoomIn: { en: 'Zoom in', de: 'Vergrößern' },
   zoomOut: { en: 'Zoom out', de: 'Verkleinern' },

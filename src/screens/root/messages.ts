@@ -34,11 +34,12 @@ export const messages = defineMessages({
     en: 'Your recording is safe, but not yet part of the dictation',
     de: 'Ihre Aufnahme ist gesichert, aber noch nicht Teil des Diktats',
   },
-  recovered: { en: 'Recording recovered', de: 'Aufnahme gerettet' },
+  recovered: { en: 'Recording recovered', de: 'Aufnahme wiederhergestellt' },
   recoveredDetail: {
-    en: (name: string, length: string) => `The app was closed while recording. ${length} were saved in “${name}”.`,
+    en: (name: string, length: string) =>
+      `The app was closed while recording. What you said (${length}) is saved in “${name}”.`,
     de: (name: string, length: string) =>
-      `Die App wurde während der Aufnahme beendet. ${length} wurden in „${name}“ gespeichert.`,
+      `Die App wurde während der Aufnahme beendet. Das Gesprochene (${length}) ist in „${name}“ gespeichert.`,
   },
   rebuilt: {
     en: (count: number) =>

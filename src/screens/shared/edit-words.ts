@@ -3,12 +3,12 @@ import { defineMessages, type Language, useMessages } from '@/i18n';
 import { formatFrames } from './time';
 
 const causes = defineMessages({
-  record: { en: 'Recording', de: 'Aufnahme' },
-  insert: { en: 'Insertion', de: 'Einfügung' },
-  overwrite: { en: 'Overwrite', de: 'Überschreibung' },
-  delete: { en: 'Deletion', de: 'Löschung' },
-  restore: { en: 'Restore', de: 'Wiederherstellung' },
-  import: { en: 'Import', de: 'Import' },
+  record: { en: 'Recording', de: 'Aufgenommen' },
+  insert: { en: 'Insertion', de: 'Eingefügt' },
+  overwrite: { en: 'Overwrite', de: 'Überschrieben' },
+  delete: { en: 'Deletion', de: 'Gelöscht' },
+  restore: { en: 'Restore', de: 'Wiederhergestellt' },
+  import: { en: 'Import', de: 'Importiert' },
 }) satisfies Record<Cause, Record<Language, string>>;
 
 const messages = defineMessages({

@@ -6,8 +6,8 @@ export const firstDictation: Chapter = {
   summary: words('From an empty list to the office in a minute', 'In einer Minute von der leeren Liste ins Büro'),
   blocks: [
     paragraph(
-      'This app does the work of a handheld dictation device. You need no account, and your dictations stay on your device until you send them.',
-      'Diese App ersetzt Ihr Diktiergerät. Sie brauchen kein Konto, und Ihre Diktate bleiben auf Ihrem Gerät, bis Sie sie senden.',
+      'This app does the work of a handheld dictation device. You need no account, and nothing leaves your device unless you send it.',
+      'Diese App ersetzt Ihr Diktiergerät. Sie brauchen kein Konto, und nur was Sie senden, verlässt Ihr Gerät.',
     ),
     heading('Record and send', 'Aufnehmen und senden'),
     steps(

@@ -2,7 +2,7 @@ import { type Chapter, heading, paragraph, points, words } from '../chapter';
 
 export const help: Chapter = {
   id: 'help',
-  title: words('When something goes wrong', 'Wenn etwas nicht klappt'),
+  title: words('When something goes wrong', 'Hilfe bei Störungen'),
   summary: words('What a message means, and what to do', 'Was eine Meldung bedeutet und was zu tun ist'),
   blocks: [
     heading('The app closed while I was recording', 'Die App wurde während der Aufnahme beendet'),
@@ -22,14 +22,14 @@ export const help: Chapter = {
       ),
       words(
         'A headset may have taken over. On a phone, **Microphone** in **Settings** shows which one is in use.',
-        'Vielleicht hat ein Headset übernommen. Auf dem Telefon zeigt **Mikrofon** in den **Einstellungen**, welches in Gebrauch ist.',
+        'Vielleicht hat ein Headset übernommen. Auf dem Telefon zeigt **Mikrofon** in den **Einstellungen**, welches verwendet wird.',
       ),
     ),
     heading('A delivery has failed', 'Ein Versand ist fehlgeschlagen'),
     points(
       words(
         '**Sign-in needed**: the password was refused or the sign-in has expired. Tap **Edit preset**, enter it again, and then **Retry**.',
-        '**Anmeldung erforderlich**: Das Passwort wurde abgelehnt oder die Anmeldung ist abgelaufen. Tippen Sie auf **Profil bearbeiten**, geben Sie es neu ein und dann auf **Wiederholen**.',
+        '**Anmeldung erforderlich**: Das Passwort wurde abgelehnt oder die Anmeldung ist abgelaufen. Tippen Sie auf **Profil bearbeiten**, geben Sie es neu ein und tippen Sie dann auf **Erneut versuchen**.',
       ),
       words(
         '**The server’s key has changed**: nothing was sent. Ask whoever runs the server whether it was set up anew, and only then tap **Accept the new key**.',
@@ -48,7 +48,7 @@ export const help: Chapter = {
     heading('Something else', 'Etwas anderes'),
     paragraph(
       'In **Settings**, tap **Check this device**. It tries the microphone, the speaker and the storage, and **Share the report** gives the result to whoever helps you. The report holds nothing of your dictations.',
-      'Tippen Sie in den **Einstellungen** auf **Dieses Gerät prüfen**. Die App prüft Mikrofon, Lautsprecher und Speicher; mit **Bericht teilen** geben Sie das Ergebnis an Ihre Betreuung weiter. Der Bericht enthält nichts aus Ihren Diktaten.',
+      'Tippen Sie in den **Einstellungen** auf **Dieses Gerät prüfen**. Die App prüft Mikrofon, Lautsprecher und Speicher; mit **Bericht teilen** geben Sie das Ergebnis an Ihren IT-Support weiter. Der Bericht enthält nichts aus Ihren Diktaten.',
     ),
   ],
 };

@@ -25,7 +25,7 @@ export const keepingOrder: Chapter = {
     ),
     tip(
       'Enter your name once under **Default job details** in **Settings**, and every new dictation has it.',
-      'Tragen Sie Ihren Namen einmal in den **Einstellungen** unter **Vorgaben für Aufträge** ein. Dann steht er in jedem neuen Diktat.',
+      'Tragen Sie Ihren Namen einmal in den **Einstellungen** unter **Auftragsvorgaben** ein. Dann steht er in jedem neuen Diktat.',
     ),
     heading('Find it again', 'Wiederfinden'),
     paragraph(
@@ -35,7 +35,7 @@ export const keepingOrder: Chapter = {
     heading('Work from the list', 'In der Liste arbeiten'),
     paragraph(
       'Swipe a row to the left for **Send**, **Duplicate** and **Delete**. The three dots at its end offer the same. To send, tag or delete several at once, tap the tick symbol at the top, **Select dictations**.',
-      'Streichen Sie eine Zeile nach links für **Senden**, **Duplizieren** und **Löschen**. Die drei Punkte am Zeilenende bieten dasselbe. Um mehrere Diktate auf einmal zu senden, zu verschlagworten oder zu löschen, tippen Sie oben auf das Häkchensymbol **Diktate auswählen**.',
+      'Wischen Sie eine Zeile nach links für **Senden**, **Duplizieren** und **Löschen**. Die drei Punkte am Zeilenende bieten dasselbe. Um mehrere Diktate auf einmal zu senden, zu verschlagworten oder zu löschen, tippen Sie oben auf das Häkchensymbol **Diktate auswählen**.',
     ),
     paragraph(
       'A deleted dictation stays under **Recently deleted** in **Settings** for 30 days, where **Put back** returns it with all its versions. **Delete for good** removes it at once. If it is still waiting to go out, it does so unless you turn off **Send all the same**.',

@@ -40,7 +40,7 @@ export const listening: Chapter = {
       ),
       words(
         'If you like, tap **Add a note** and type a few words.',
-        'Wenn Sie möchten, tippen Sie auf **Notiz anfügen** und schreiben ein paar Worte.',
+        'Wenn Sie möchten, tippen Sie auf **Notiz ergänzen** und schreiben ein paar Worte.',
       ),
       words(
         'The arrows beside the note jump from mark to mark.',

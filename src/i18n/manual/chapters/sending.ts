@@ -3,11 +3,14 @@ import { type Chapter, heading, paragraph, points, tip, words } from '../chapter
 export const sending: Chapter = {
   id: 'sending',
   title: words('Sending', 'Senden'),
-  summary: words('One tap, no network, and the delivery queue', 'Ein Tipp, kein Netz und der Postausgang'),
+  summary: words(
+    'One tap, no network, and the delivery queue',
+    'Senden per Fingertipp, auch ohne Netz, und der Postausgang',
+  ),
   blocks: [
     paragraph(
       'A preset remembers where your dictations go. Once you have one, sending is a single tap. The next chapter shows how to set it up.',
-      'Ein Versandprofil merkt sich, wohin Ihre Diktate gehen. Danach genügt zum Senden ein Tipp. Wie Sie es einrichten, steht im nächsten Kapitel.',
+      'Ein Versandprofil merkt sich, wohin Ihre Diktate gehen. Danach genügt zum Senden ein Fingertipp. Wie Sie es einrichten, steht im nächsten Kapitel.',
     ),
     points(
       words(
@@ -16,7 +19,7 @@ export const sending: Chapter = {
       ),
       words(
         'In the list, swipe a row to the left and tap **Send**. It goes out with your **Default preset**.',
-        'Streichen Sie in der Liste eine Zeile nach links und tippen Sie auf **Senden**. Dafür gilt Ihr **Standardprofil**.',
+        'Wischen Sie in der Liste eine Zeile nach links und tippen Sie auf **Senden**. Dafür gilt Ihr **Standardprofil**.',
       ),
       words(
         'Without a preset, **Share…** hands the file to another app, and **Export file** saves it where you choose.',
@@ -57,7 +60,7 @@ export const sending: Chapter = {
     heading('The delivery queue', 'Der Postausgang'),
     paragraph(
       'Tap the symbol at the end of a row, or open **Delivery queue** in **Settings**. It lists all deliveries, says what went wrong, and offers **Retry** and **Cancel**.',
-      'Tippen Sie auf das Symbol am Ende einer Zeile oder öffnen Sie in den **Einstellungen** den **Postausgang**. Er listet jeden Versand, nennt die Ursache eines Fehlers und bietet **Wiederholen** und **Abbrechen** an.',
+      'Tippen Sie auf das Symbol am Ende einer Zeile oder öffnen Sie in den **Einstellungen** den **Postausgang**. Er listet jeden Versand, nennt die Ursache eines Fehlers und bietet **Erneut versuchen** und **Abbrechen** an.',
     ),
     paragraph(
       'If a server does not answer, the app tries again after 1, 5, 15 and 60 minutes before it gives up and tells you. While the app is in the background, the phone decides when it may do so. Opening the app catches up at once.',

@@ -7,7 +7,7 @@ export const messages = defineMessages({
   holdToTalk: { en: 'Hold to talk', de: 'Halten und sprechen' },
   holdToTalkDetail: {
     en: 'Record becomes a slide switch. Hold it to record and let go to pause. Slide down to rewind and let go to listen.',
-    de: '„Aufnehmen“ wird zum Schiebeschalter: halten nimmt auf, loslassen pausiert. Nach unten schieben spult zurück, loslassen spielt ab.',
+    de: '„Aufnehmen“ wird zum Schiebeschalter: Er nimmt auf, solange Sie ihn halten. Nach unten geschoben spult er zurück; beim Loslassen hören Sie ab dort.',
   },
   backspace: { en: 'Auto-backspace', de: 'Automatischer Rücksprung' },
   backspaceDetail: {

@@ -9,7 +9,7 @@ export const messages = defineMessages({
   },
   previous: { en: 'Previous mark', de: 'Vorige Marke' },
   next: { en: 'Next mark', de: 'Nächste Marke' },
-  addNote: { en: 'Add a note', de: 'Notiz anfügen' },
+  addNote: { en: 'Add a note', de: 'Notiz ergänzen' },
   note: { en: 'Note for the typist', de: 'Notiz für das Sekretariat' },
   edit: { en: (number: number) => `Edit mark ${number}`, de: (number: number) => `Marke ${number} bearbeiten` },
   remove: { en: 'Remove mark', de: 'Marke entfernen' },

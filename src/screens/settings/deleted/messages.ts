@@ -10,8 +10,8 @@ export const messages = defineMessages({
     en: (days: number) => plural(days, '# day left', '# days left'),
     de: (days: number) => plural(days, 'Noch # Tag', 'Noch # Tage'),
   },
-  putBack: { en: 'Put back', de: 'Zurückholen' },
-  putBackAll: { en: 'Put all back', de: 'Alle zurückholen' },
+  putBack: { en: 'Put back', de: 'Wiederherstellen' },
+  putBackAll: { en: 'Put all back', de: 'Alle wiederherstellen' },
   isBack: {
     en: (count: number) => plural(count, 'The dictation is back in the list.', '# dictations are back in the list.'),
     de: (count: number) =>

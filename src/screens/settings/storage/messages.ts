@@ -9,7 +9,7 @@ export const messages = defineMessages({
     de: 'Überschriebene und gelöschte Stellen, aufbewahrt für frühere Versionen',
   },
   free: { en: 'Free space', de: 'Freier Speicher' },
-  mostHistory: { en: 'Most history', de: 'Größter Verlauf' },
+  mostHistory: { en: 'Most history', de: 'Diktate mit viel Verlauf' },
   mostHistoryNote: {
     en: 'Open a dictation’s versions and clear its history to make room.',
     de: 'Öffnen Sie die Versionen eines Diktats und löschen Sie den Verlauf, um Platz zu schaffen.',
