@@ -71,7 +71,8 @@ export function RadioGroup<Value extends string | number>(props: ChoiceProps<Val
           title={option.label}
           detail={option.detail}
           icon={option.icon}
-          indicator={<CheckMark checked={option.value === props.value} />}
+          // Empty boxes would suggest that several can be ticked.
+          indicator={<CheckMark checked={option.value === props.value} boxed={false} />}
           {...radioProps(option, props)}
         />
       ))}

@@ -17,7 +17,8 @@ export function PageStyle() {
     <style>{`
       html { color-scheme: ${useScheme()}; background: ${ground}; }
       h1, h2, h3 { hyphens: auto; }
-      :focus-visible { outline: 3px solid ${info}; outline-offset: -3px; }
+      :focus-visible, [data-field]:has(> :is(input, textarea):focus-visible) { outline: 3px solid ${info}; outline-offset: -3px; }
+      [data-field] > :is(input, textarea) { outline: none; }
       :is(button, [role=radio], [role=checkbox]):focus-visible { box-shadow: inset 0 0 0 5px ${ground}; }
       [type=range] { appearance: none; width: 100%; height: ${TARGET}px; margin: 0; background: none; cursor: pointer; }
       [type=range]:disabled { opacity: 0.35; }

@@ -7,6 +7,7 @@ import { makeStyles } from './theme';
 import { type ColorName, KEY_HEIGHT, space } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 import { useLargeText } from './typography';
+import { useScreenWidth } from './window';
 
 export interface RowProps extends Omit<TouchableProps, 'children' | 'style' | 'tone'> {
   title: string;
@@ -26,7 +27,10 @@ export interface RowProps extends Omit<TouchableProps, 'children' | 'style' | 't
 /** A line of a list or menu. It is a button if it has `onPress`. */
 export function Row({ title, detail, value, icon, color, chevron, indicator, trailing, ...props }: RowProps) {
   const styles = useStyles();
-  const stacked = useLargeText();
+  const large = useLargeText();
+  // A count fits beside any title.
+  const stacked = large && value !== undefined && value.length > 3;
+  const cramped = useScreenWidth() < 360 && large;
   const id = useId();
   // A browser has no hints, and the label would keep the rest from a screen reader.
   const described = {
@@ -39,7 +43,7 @@ export function Row({ title, detail, value, icon, color, chevron, indicator, tra
   );
   const content = (
     <>
-      {icon && <Icon glyph={icon} color={color} />}
+      {icon && !cramped && <Icon glyph={icon} color={color} />}
       <View style={styles.words}>
         <Text variant="strong" color={color}>
           {title}

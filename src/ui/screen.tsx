@@ -1,6 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ComponentRef, ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { common, useMessages } from '@/i18n';
 import { IconButton } from './button';
@@ -25,7 +25,6 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** False if the content is a list or scrolls by itself. It then gets no gutter either. */
   scroll?: boolean;
-  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
   /** Uses all of a wide window, where text and forms would stop at a width that is easy to read. */
   fullWidth?: boolean;
   /** A pane beside the navigator and outside it. */
@@ -37,7 +36,7 @@ export interface ScreenProps {
 
 /** The frame of every screen. `AppFrame` around it keeps it clear of system bars and the keyboard. */
 export function Screen(props: ScreenProps) {
-  const { title, onBack = goBack, actions, footer, scroll = true, scrollRef, fullWidth, aside, children } = props;
+  const { title, onBack = goBack, actions, footer, scroll = true, fullWidth, aside, children } = props;
   const styles = useStyles();
   const t = useMessages(common);
   const { width } = useWindowDimensions();
@@ -52,7 +51,7 @@ export function Screen(props: ScreenProps) {
           {typeof title === 'string' ? (
             <Text
               variant={crowded && onBack ? 'heading' : 'title'}
-              maxScale={1.2}
+              maxScale={crowded && onBack && width >= 360 ? 1.4 : 1.2}
               level={aside ? 2 : 1}
               numberOfLines={2}
             >
@@ -68,7 +67,6 @@ export function Screen(props: ScreenProps) {
         {props.toastOnTop && <FrontToast />}
         {scroll ? (
           <ScrollView
-            ref={scrollRef}
             // Text with no control in it could not be scrolled by keyboard otherwise.
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
@@ -82,9 +80,11 @@ export function Screen(props: ScreenProps) {
         {!aside && !props.toastOnTop && <FrontToast />}
       </View>
       {footer && (
-        <Column gap="xs" style={[styles.footer, limit]}>
-          {footer}
-        </Column>
+        <View style={[styles.footer, limit]}>
+          <Column gap="xs" style={styles.keys}>
+            {footer}
+          </Column>
+        </View>
       )}
     </View>
   );
@@ -108,5 +108,7 @@ const useStyles = makeStyles((colors) => ({
   back: { marginLeft: -space.md },
   actions: { flexDirection: 'row', marginRight: -space.sm },
   content: { flexGrow: 1, padding: GUTTER, gap: space.md },
-  footer: { paddingHorizontal: GUTTER, paddingTop: space.sm, paddingBottom: space.md },
+  footer: { paddingHorizontal: GUTTER, paddingBottom: space.md },
+  // The rule shows where the content scrolls away.
+  keys: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.rule },
 }));

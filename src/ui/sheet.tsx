@@ -80,20 +80,38 @@ export function Sheet({ title, onClose, footer, flush, children }: SheetProps) {
   );
 }
 
-interface DialogProps {
+interface ExplanationProps {
+  /** The name of what a question is about. In the title, a long one would crowd out the question. */
+  subject?: string;
+  message: string;
+}
+
+export function Explanation({ subject, message }: ExplanationProps) {
+  return (
+    <Column gap="sm">
+      {!!subject && (
+        <Text variant="strong" numberOfLines={3}>
+          {subject}
+        </Text>
+      )}
+      <Text>{message}</Text>
+    </Column>
+  );
+}
+
+interface DialogProps extends ExplanationProps {
   title: string;
-  message?: string;
   /** Cancel is added after these. */
   actions: readonly (Action & { tone?: Tone; icon?: Glyph })[];
   onClose(): void;
 }
 
 /** A question with its answers. */
-export function Dialog({ title, message, actions, onClose }: DialogProps) {
+export function Dialog({ title, actions, onClose, ...explanation }: DialogProps) {
   const t = useMessages(common);
   return (
     <Sheet title={title} onClose={onClose}>
-      {!!message && <Text>{message}</Text>}
+      <Explanation {...explanation} />
       <Column gap="xs">
         {actions.map((action) => (
           <Button key={action.label} {...action} />

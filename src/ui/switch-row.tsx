@@ -34,10 +34,10 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps) {
 }
 
 /** The picture of a check box, for a control that has the role itself. */
-export function CheckMark({ checked }: { checked: boolean }) {
+export function CheckMark({ checked, boxed = true }: { checked: boolean; boxed?: boolean }) {
   const styles = useStyles();
   return (
-    <View style={[styles.box, checked && styles.boxOn]}>
+    <View style={[styles.box, !boxed && styles.unboxed, checked && styles.boxOn]}>
       {checked && <Icon glyph={Check} color="onSignal" size={18} />}
     </View>
   );
@@ -64,5 +64,6 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.faint,
   },
+  unboxed: { borderColor: 'transparent' },
   boxOn: { borderColor: colors.onSignal, backgroundColor: colors.signal },
 }));

@@ -36,7 +36,7 @@ export function TextField({ label, hideLabel, hint, error, icon, trailing, autoF
           {label}
         </Text>
       )}
-      <View style={[styles.field, !!error && styles.invalid]}>
+      <View {...{ dataSet: { field: true } }} style={[styles.field, !!error && styles.invalid]}>
         {icon && (
           <View style={styles.icon}>
             <Icon glyph={icon} color="quiet" size={20} />

@@ -32,6 +32,11 @@ export function showToast(message: string, options: Omit<Toast, 'message'> = {})
   useToast.setState({ message, ...options }, true);
 }
 
+/** Withdraws a toast whose key could be taken for one of the screen that opens. */
+export function withdrawOffer(): void {
+  if (useToast.getState()?.action) hideToast();
+}
+
 /** Takes its own room, so that it never covers a control. */
 export function ToastHost() {
   const styles = useStyles();

@@ -1,3 +1,4 @@
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { button, newDictation, press, pressAt, record, rows, transportState, waveform } from './support/screens';
 
@@ -81,6 +82,7 @@ test('a second tab leaves a running take alone, and takes over once the first is
   const second = await context.newPage();
   await second.goto('/');
   await expect(second.getByText(/already open in another tab/)).toBeVisible();
+  await expectAccessible(second);
 
   await page.bringToFront();
   await expect(transportState(page)).toHaveText('Recording');

@@ -6,6 +6,9 @@ import { GUTTER, LongList, Row, Screen, Sheet, space, Text } from '@/ui';
 import { attempt } from '../shared/attempt';
 import { messages } from './messages';
 
+/** Licence files break their lines for a wide terminal. Short lines and lists keep their breaks. */
+const reflow = (text: string) => text.replace(/(\S.{50,})\r?\n[ \t]*(?=[A-Za-z"])/g, '$1 ');
+
 export function LicencesScreen() {
   const t = useMessages(messages);
   const [all, setAll] = useState<typeof Generated | null>(null);
@@ -30,7 +33,7 @@ export function LicencesScreen() {
           {/* Focusable, so that the keyboard can scroll it. */}
           <View tabIndex={Platform.OS === 'web' ? 0 : undefined}>
             <Text variant="small" selectable>
-              {all?.texts[shown.text]}
+              {reflow(all?.texts[shown.text] ?? '')}
             </Text>
           </View>
         </Sheet>

@@ -1,8 +1,8 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useState } from 'react';
 import type { Filter } from '@/core/library/search';
 import { common, useFormats, useMessages } from '@/i18n';
 import { Button, Chip, Column, DateField, FieldError, Line, Sheet } from '@/ui';
+import { showFilter, useListState } from './list-state';
 import { messages } from './messages';
 
 type Period = Pick<Filter, 'from' | 'to'>;
@@ -24,8 +24,8 @@ export function DateFilter({ from, to, onChange }: DateFilterProps) {
   const t = useMessages(messages);
   const { done } = useMessages(common);
   const format = useFormats();
-  const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
+  const open = useListState(({ openFilter }) => openFilter === 'date');
+  const close = () => showFilter(null);
   const choose = (period: Period) => {
     onChange(period);
     close();
@@ -43,7 +43,7 @@ export function DateFilter({ from, to, onChange }: DateFilterProps) {
         label={period ?? t.date}
         aria-label={period && `${t.date}: ${period}`}
         tone={period ? 'primary' : 'neutral'}
-        onPress={() => setOpen(true)}
+        onPress={() => showFilter('date')}
       />
       {open && (
         <Sheet title={t.date} onClose={close} footer={<Button tone="primary" label={done} onPress={close} />}>

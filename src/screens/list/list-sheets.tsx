@@ -29,7 +29,7 @@ export function ListSheets() {
   }
   if (sheet.step === 'tags') return <TagSheet ids={sheet.ids} />;
   return (
-    <Sheet title={shared.deleteSeveral(sheet.ids.length)} onClose={close}>
+    <Sheet title={shared.deleteTitle(sheet.ids.length)} onClose={close}>
       <DeleteChoices
         ids={sheet.ids}
         onCancel={close}

@@ -1,15 +1,15 @@
 import Send from 'lucide-react-native/icons/send';
-import { useState } from 'react';
 import type { Filter } from '@/core/library/search';
 import { useMessages } from '@/i18n';
 import { Chip, RadioGroup, Sheet } from '@/ui';
+import { showFilter, useListState } from './list-state';
 import { messages } from './messages';
 
 type Choice = Pick<Filter, 'delivery'>;
 
 export function StatusFilter({ delivery, onChange }: Choice & { onChange(choice: Choice): void }) {
   const t = useMessages(messages);
-  const [open, setOpen] = useState(false);
+  const open = useListState(({ openFilter }) => openFilter === 'status');
   return (
     <>
       <Chip
@@ -17,10 +17,10 @@ export function StatusFilter({ delivery, onChange }: Choice & { onChange(choice:
         label={delivery ? t[delivery] : t.status}
         aria-label={delivery && `${t.status}: ${t[delivery]}`}
         tone={delivery ? 'primary' : 'neutral'}
-        onPress={() => setOpen(true)}
+        onPress={() => showFilter('status')}
       />
       {open && (
-        <Sheet flush title={t.status} onClose={() => setOpen(false)}>
+        <Sheet flush title={t.status} onClose={() => showFilter(null)}>
           <RadioGroup
             label={t.status}
             value={delivery ?? 'any'}
@@ -30,7 +30,7 @@ export function StatusFilter({ delivery, onChange }: Choice & { onChange(choice:
               ...(['queued', 'failed', 'sent'] as const).map((value) => ({ value, label: t[value] })),
             ]}
             onChange={(value) => {
-              setOpen(false);
+              showFilter(null);
               onChange({ delivery: value === 'any' ? undefined : value });
             }}
           />

@@ -48,7 +48,7 @@ export function MicrophoneScreen() {
         <Banner tone="error" message={errors[failure]} actions={[{ label: tryAgain, onPress: restart }]} />
       ) : (
         <Column>
-          <Row title={t.inUse} detail={inputs?.current ? nameOf(inputs.current) : undefined} />
+          {inputs?.current && <Row title={t.inUse} detail={nameOf(inputs.current)} />}
           <Level />
           <Text variant="small" color="quiet">
             {t.tryIt}

@@ -6,7 +6,7 @@ export const messages = defineMessages({
   empty: { en: 'No presets yet.', de: 'Noch keine Versandprofile.' },
   emptyDetail: {
     en: 'A preset knows where a dictation goes, in which format and under which name. Then one tap sends it.',
-    de: 'Ein Versandprofil weiß, wohin ein Diktat geht, in welchem Format und unter welchem Namen. Dann genügt ein Fingertipp.',
+    de: 'Ein Versandprofil legt fest, wohin ein Diktat geht, in welchem Format und unter welchem Namen. Dann genügt ein Fingertipp.',
   },
   add: { en: 'Add a preset', de: 'Versandprofil anlegen' },
   default: { en: 'Default', de: 'Standard' },
@@ -55,7 +55,7 @@ export const messages = defineMessages({
 
   test: { en: 'Test connection', de: 'Verbindung testen' },
   testing: { en: 'Sending a small test file…', de: 'Eine kleine Testdatei wird gesendet …' },
-  works: { en: 'The connection works', de: 'Die Verbindung steht' },
+  works: { en: 'The connection works', de: 'Die Verbindung funktioniert' },
   testRemoved: {
     en: 'A test file arrived and was removed again.',
     de: 'Eine Testdatei ist angekommen und wurde wieder entfernt.',
@@ -74,6 +74,7 @@ export const messages = defineMessages({
   saved: { en: (name: string) => `Saved “${name}”.`, de: (name: string) => `„${name}“ wurde gespeichert.` },
   unsavedTitle: { en: 'Save this preset?', de: 'Versandprofil speichern?' },
   remove: { en: 'Delete preset', de: 'Versandprofil löschen' },
+  removeTitle: { en: 'Delete this preset?', de: 'Versandprofil löschen?' },
   removeDetail: {
     en: 'Its password or sign-in is removed from this device. Dictations that wait for it are not sent.',
     de: 'Die Zugangsdaten werden von diesem Gerät entfernt. Diktate, die darauf warten, werden nicht gesendet.',

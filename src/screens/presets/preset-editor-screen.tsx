@@ -79,7 +79,8 @@ function Editor({ form, isNew }: { form: PresetForm; isNew: boolean }) {
       )}
       {removing && (
         <Dialog
-          title={shared.deleteTitle(presets.find(form.id)?.name ?? '')}
+          title={t.removeTitle}
+          subject={presets.find(form.id)?.name}
           message={t.removeDetail}
           actions={[{ label: words.delete, tone: 'danger', icon: Trash, onPress: () => attempt(remove()) }]}
           onClose={() => setRemoving(false)}

@@ -3,10 +3,10 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import type { Editor } from '@/core/editing/editor';
 import { common, useMessages } from '@/i18n';
-import { GUTTER, HEAVY_RULE, Icon, Line, makeStyles, space, Text, Touchable } from '@/ui';
+import { GUTTER, HEAVY_RULE, Icon, Line, makeStyles, space, Text, tones, Touchable } from '@/ui';
 import { attempt } from '../shared/attempt';
 import { openSendSheet } from '../shared/dictation-sheet/actions';
-import { useEngine } from '../shared/engine';
+import { useDictation, useEngine } from '../shared/engine';
 import { ModeSwitch } from './mode-switch';
 import { useKeyScale } from './tool-key';
 import { Transport } from './transport';
@@ -47,15 +47,17 @@ function SendKey({ editor }: { editor: Editor }) {
   const styles = useStyles();
   const engine = useEngine();
   const { send } = useMessages(common);
+  // Until there is something to send, Record has the eye to itself.
+  const tone = useDictation(editor.dictationId)?.frames ? 'primary' : 'neutral';
   return (
     <Touchable
-      tone="primary"
+      tone={tone}
       aria-label={send}
       style={styles.send}
       onPress={() => attempt(openSendSheet(engine, editor.dictationId))}
     >
-      <Icon glyph={Send} color="onSignal" size={16} />
-      <Text variant="label" color="onSignal" maxScale={useKeyScale()}>
+      <Icon glyph={Send} color={tones[tone].ink} size={16} />
+      <Text variant="label" color={tones[tone].ink} maxScale={useKeyScale()}>
         {send}
       </Text>
     </Touchable>

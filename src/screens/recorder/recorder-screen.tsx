@@ -1,10 +1,10 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { Editor } from '@/core/editing/editor';
 import type { Dictation } from '@/core/library/dictation';
 import { useMessages } from '@/i18n';
-import { goBack, IconButton, Screen, useScreenWidth, useToastShown } from '@/ui';
+import { goBack, IconButton, Screen, useScreenWidth, useToastShown, withdrawOffer } from '@/ui';
 import { DictationSheet, type DictationStep } from '../shared/dictation-sheet/dictation-sheet';
 import { WithEditor } from '../shared/with-editor';
 import { ClockBar } from './clock-bar';
@@ -41,6 +41,7 @@ function Recorder({ editor, dictation }: { editor: Editor; dictation: Dictation 
   const { height } = useWindowDimensions();
   const [step, setStep] = useState<DictationStep | null>(null);
   const [framesPerBar, setFramesPerBar] = useState<number>(ZOOM.initial);
+  useEffect(withdrawOffer, []);
   const small = height < SMALL_WINDOW;
   const broad = useScreenWidth() >= BROAD_SCREEN;
   // Where the height runs out, the tags are the first to give way.

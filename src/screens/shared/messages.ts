@@ -36,10 +36,9 @@ export const messages = defineMessages({
     de: 'Groß, für Schreibprogramme, die dieses Format verlangen',
   },
 
-  deleteTitle: { en: (name: string) => `Delete “${name}”?`, de: (name: string) => `Löschen: „${name}“?` },
-  deleteSeveral: {
-    en: (count: number) => plural(count, 'Delete # dictation?', 'Delete # dictations?'),
-    de: (count: number) => plural(count, '# Diktat löschen?', '# Diktate löschen?'),
+  deleteTitle: {
+    en: (count: number) => plural(count, 'Delete this dictation?', 'Delete # dictations?'),
+    de: (count: number) => plural(count, 'Diktat löschen?', '# Diktate löschen?'),
   },
   deleteMessage: {
     en: 'Recently deleted keeps dictations for 30 days. Deleting for good removes all versions at once and cannot be undone.',

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { common, describeError, useMessages } from '@/i18n';
+import { type ErrorCode, toAppError } from '@/core/errors';
+import { common, errorMessages, useMessages } from '@/i18n';
 import { Button, TextField } from '@/ui';
 import { useUnsaved } from './draft-sheet';
 
@@ -15,9 +16,10 @@ interface TextFormProps {
 /** The content of a sheet that changes one line of text. */
 export function TextForm({ label, initial, hintFor, save, onDone }: TextFormProps) {
   const words = useMessages(common);
+  const errors = useMessages(errorMessages);
   const [typed, setTyped] = useState(initial);
-  const [error, setError] = useState<string | null>(null);
-  const submit = () => void save(typed).then(onDone, (cause) => setError(describeError(cause)));
+  const [error, setError] = useState<ErrorCode | null>(null);
+  const submit = () => void save(typed).then(onDone, (cause) => setError(toAppError(cause).code));
   useUnsaved(typed.trim() !== '' && typed.trim() !== initial);
 
   return (
@@ -28,7 +30,7 @@ export function TextForm({ label, initial, hintFor, save, onDone }: TextFormProp
         label={label}
         value={typed}
         hint={hintFor?.(typed)}
-        error={error}
+        error={error && errors[error]}
         onChangeText={(text) => {
           setTyped(text);
           setError(null);

@@ -68,6 +68,22 @@ test('delivery', async ({ app, page }) => {
   }
 });
 
+test('a delivery that waits', async ({ app, page }) => {
+  const gone = await startOpenSsh();
+  await gone.stop();
+  await openOffice(app);
+  await addPreset(page, 'SFTP', loginFor(gone));
+  await rowOf(page, 'Müller').getByRole('button').first().click();
+  await press(page, 'Send');
+  await press(page, 'Send to Office');
+  await expect(jobs(page)).toContainText('Not reachable');
+  await contactSheet(page, 'send-waiting', page.url());
+  await contactSheet(page, 'delete-waiting', '/', async () => {
+    await press(page, 'Actions for Müller ./. Öz');
+    await press(page, 'Delete');
+  });
+});
+
 test('a changed key', async ({ page }) => {
   const before = await startOpenSsh();
   try {

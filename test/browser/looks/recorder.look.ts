@@ -21,6 +21,27 @@ test('empty, then recording', async ({ page }) => {
   await contactSheet(page, 'recorder-recording', path, () => press(page, 'Record'));
 });
 
+test.describe(() => {
+  test.use({ microphoneAccess: 'denied' });
+
+  test('without a microphone or versions', async ({ page }) => {
+    await newDictation(page);
+    const path = page.url();
+    await contactSheet(page, 'recorder-denied', path, () => press(page, 'Record'));
+    await contactSheet(page, 'empty-versions', `${path}/versions`);
+  });
+});
+
+test('the small sheets', async ({ page }) => {
+  await newDictation(page);
+  const path = page.url();
+  await record(page, 2);
+  await press(page, 'Mark');
+  await contactSheet(page, 'mark-note', path, () => press(page, 'Edit mark 1'));
+  await contactSheet(page, 'speed', path, () => press(page, 'Playback speed 1×'));
+  await contactSheet(page, 'new-key', '/settings/controls', () => press(page, 'Stop: S'));
+});
+
 test('full, with a selection, and its versions', async ({ page }) => {
   await newDictation(page);
   const path = page.url();

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { common, useMessages } from '@/i18n';
-import { Badge, Button, Row, Section, Sheet, showToast, Text } from '@/ui';
+import { Badge, Button, Row, Section, Sheet, showToast, Text, useLargeText } from '@/ui';
 import { attempt } from '../../shared/attempt';
 import { useEngine, useSetting } from '../../shared/engine';
 import { messages as sharedMessages } from '../../shared/messages';
@@ -24,6 +24,7 @@ export function ShortcutsSection() {
   const names = useActionNames();
   const caps: Record<string, string> = useMessages(keyCaps);
   const reassigned = useSetting('shortcuts');
+  const large = useLargeText();
   const [asking, setAsking] = useState<Action | null>(null);
 
   function give(action: Action, key: string) {
@@ -42,7 +43,7 @@ export function ShortcutsSection() {
             key={action}
             title={names[action]}
             aria-label={`${names[action]}: ${key}`}
-            indicator={<Badge label={key} />}
+            {...(large ? { value: key } : { indicator: <Badge label={key} /> })}
             onPress={() => setAsking(action)}
           />
         );

@@ -65,7 +65,8 @@ export function DeletedScreen() {
       />
       {doomed && (
         <Dialog
-          title={doomed.length === 1 ? shared.deleteTitle(doomed[0]!.name) : shared.deleteSeveral(doomed.length)}
+          title={shared.deleteTitle(doomed.length)}
+          subject={doomed.length === 1 ? doomed[0]!.name : undefined}
           message={t.cannotBeUndone}
           actions={[{ tone: 'danger', icon: X, label: shared.deleteForGood, onPress: () => deleteForGood(doomed) }]}
           onClose={() => setDoomed(null)}

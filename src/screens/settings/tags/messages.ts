@@ -16,7 +16,7 @@ export const messages = defineMessages({
     de: (label: string) => `„${label}“ gibt es schon. Beim Speichern werden beide zusammengeführt.`,
   },
   remove: { en: 'Remove tag', de: 'Schlagwort entfernen' },
-  removeTitle: { en: (label: string) => `Remove “${label}”?`, de: (label: string) => `„${label}“ entfernen?` },
+  removeTitle: { en: 'Remove this tag?', de: 'Schlagwort entfernen?' },
   removeMessage: {
     en: 'The tag comes off every dictation. The dictations themselves stay.',
     de: 'Das Schlagwort wird von allen Diktaten entfernt. Die Diktate selbst bleiben erhalten.',

@@ -55,7 +55,8 @@ export function TagsScreen() {
       {renamed && <RenameSheet tag={renamed} onClose={() => setRenamed(null)} />}
       {removed && (
         <Dialog
-          title={t.removeTitle(removed.label)}
+          title={t.removeTitle}
+          subject={removed.label}
           message={t.removeMessage}
           actions={[{ tone: 'danger', icon: Trash, label: t.remove, onPress: () => remove(removed) }]}
           onClose={() => setRemoved(null)}

@@ -4,20 +4,22 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { isActive } from '@/core/delivery/queue/job';
 import { common, useMessages } from '@/i18n';
-import { Button, Column, showToast, SwitchRow, Text } from '@/ui';
+import { Button, Column, Explanation, showToast, SwitchRow } from '@/ui';
 import { attempt } from '../attempt';
 import { useEngine } from '../engine';
 import { messages } from '../messages';
 
 interface DeleteChoicesProps {
   ids: readonly string[];
+  /** The name of a single dictation. */
+  subject?: string;
   /** Called as soon as the user has decided to delete. */
   onDelete(): void;
   onCancel(): void;
 }
 
 /** The content of a sheet that confirms a deletion. */
-export function DeleteChoices({ ids, onDelete, onCancel }: DeleteChoicesProps) {
+export function DeleteChoices({ ids, subject, onDelete, onCancel }: DeleteChoicesProps) {
   const { dictations, deliveries } = useEngine();
   const t = useMessages(messages);
   const { cancel } = useMessages(common);
@@ -47,7 +49,7 @@ export function DeleteChoices({ ids, onDelete, onCancel }: DeleteChoicesProps) {
 
   return (
     <>
-      <Text>{t.deleteMessage}</Text>
+      <Explanation subject={subject} message={t.deleteMessage} />
       {waiting.length > 0 && (
         <SwitchRow
           title={t.stillSend}

@@ -51,7 +51,7 @@ export function DictationSheet({ dictationId, firstStep, onClose, onDelete }: Di
     tags: t.tags,
     details: details.title,
     export: t.exportFile,
-    delete: t.deleteTitle(dictation.name),
+    delete: t.deleteTitle(1),
   };
 
   return (
@@ -92,6 +92,7 @@ export function DictationSheet({ dictationId, firstStep, onClose, onDelete }: Di
       {step === 'delete' && (
         <DeleteChoices
           ids={[dictationId]}
+          subject={dictation.name}
           onCancel={onClose}
           onDelete={() => {
             onClose();

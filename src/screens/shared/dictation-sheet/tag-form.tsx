@@ -3,9 +3,10 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { type ErrorCode, toAppError } from '@/core/errors';
 import type { Dictation } from '@/core/library/dictation';
 import { countTags } from '@/core/library/tags';
-import { common, describeError, useMessages } from '@/i18n';
+import { common, errorMessages, useMessages } from '@/i18n';
 import { Button, Chip, IconButton, Line, TextField } from '@/ui';
 import { useUnsaved } from '../draft-sheet';
 import { useEngine } from '../engine';
@@ -18,8 +19,9 @@ export function TagForm({ dictations, onDone }: { dictations: readonly Dictation
   const { tags, library } = useEngine();
   const t = useMessages(messages);
   const { done } = useMessages(common);
+  const errors = useMessages(errorMessages);
   const [typed, setTyped] = useState('');
-  const [error, setError] = useState<string | null>(null);
+  const [error, setError] = useState<ErrorCode | null>(null);
   useUnsaved(typed.trim() !== '');
   const ids = dictations.map(({ id }) => id);
   const carried = countTags(dictations);
@@ -33,7 +35,7 @@ export function TagForm({ dictations, onDone }: { dictations: readonly Dictation
     setTyped(text);
     setError(null);
   }
-  const showFailure = (cause: unknown) => setError(describeError(cause));
+  const showFailure = (cause: unknown) => setError(toAppError(cause).code);
   const add = (label: string, then = () => type('')) => void tags.add(ids, label).then(then, showFailure);
 
   return (
@@ -42,7 +44,7 @@ export function TagForm({ dictations, onDone }: { dictations: readonly Dictation
         autoFocus={shown.length === 0}
         label={t.newTag}
         value={typed}
-        error={error}
+        error={error && errors[error]}
         onChangeText={type}
         onSubmitEditing={() => add(typed)}
         blurOnSubmit={false}
