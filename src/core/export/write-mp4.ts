@@ -18,7 +18,9 @@ export async function writeMp4({ sound, info, reader, output, pace }: Rendering)
   const frames = framesOf(sound.timeline);
   const writer = await Mp4Writer.begin(output, frames, info);
   const scratch = new Uint8Array(COPIED_FRAMES * MAX_PACKET_BYTES);
-  for (const { slice, at } of placedSlices(sound.timeline)) {
+  const slices = placedSlices(sound.timeline);
+  reader.expect(slices.map(({ slice }) => sound.takes.get(slice.takeId)!));
+  for (const { slice, at } of slices) {
     const take = sound.takes.get(slice.takeId)!;
     const copied = take.format === 'aac';
     const packets = copied

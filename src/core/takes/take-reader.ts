@@ -17,7 +17,8 @@ export interface Packets {
   sizes: Uint16Array;
 }
 
-const MAX_OPEN_FILES = 16;
+const MAX_OPEN_FILES = 48;
+const OPENED_AT_ONCE = 16;
 
 /** Above this, a frame's peak proves that its 16-bit samples cannot all be zero. */
 const AUDIBLE_PEAK = 2;
@@ -26,7 +27,8 @@ const packetOffsets = new WeakMap<Take, Uint32Array>();
 
 /** Reads stretches of takes, and checks them against what was recorded. */
 export class TakeReader {
-  private readonly open = new Map<string, FileReader | null>();
+  private readonly open = new Map<string, Promise<FileReader | null>>();
+  private expected: string[] = [];
   /** Opening one file may close the others. */
   private readonly inTurn = pLimit(1);
 
@@ -42,6 +44,11 @@ export class TakeReader {
     } finally {
       await reader.closeAll();
     }
+  }
+
+  /** Names the takes that will be read, in their order, so that several files open at once. */
+  expect(takes: readonly Take[]): void {
+    this.expected = [...new Set(takes.map(({ path }) => path))];
   }
 
   async packets(take: Take, first: number, count: number, scratch?: Uint8Array): Promise<Packets> {
@@ -102,17 +109,27 @@ export class TakeReader {
 
   private async fileOf({ path }: Take): Promise<FileReader | null> {
     if (!this.open.has(path)) {
-      if (this.open.size >= MAX_OPEN_FILES) await this.closeAll();
-      const file = await this.files.open(path).catch(nullIfNotFound);
-      this.open.set(path, file);
+      const wanted = this.expected[0] === path ? this.expected.splice(0, OPENED_AT_ONCE) : [path];
+      if (this.open.size + wanted.length > MAX_OPEN_FILES) await this.closeAll();
+      for (const next of wanted) if (!this.open.has(next)) this.open.set(next, this.openFile(next));
     }
     return this.open.get(path)!;
+  }
+
+  private openFile(path: string): Promise<FileReader | null> {
+    const file = this.files.open(path).catch((error: unknown) => {
+      if (hasCode(error, 'not-found')) return null;
+      throw error;
+    });
+    // Whoever reads it meets the failure.
+    file.catch(() => {});
+    return file;
   }
 
   private async closeAll(): Promise<void> {
     const files = [...this.open.values()];
     this.open.clear();
-    await Promise.all(files.map(async (file) => file?.close()));
+    await Promise.all(files.map(async (file) => (await file.catch(() => null))?.close()));
   }
 }
 

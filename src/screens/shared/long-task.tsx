@@ -12,6 +12,9 @@ export interface LongTask {
   cancel(): void;
 }
 
+/** Each report renders a screen on the thread that does the work. */
+const PROGRESS_EVERY_MS = 200;
+
 /** One piece of long work at a time. It is cancelled when the component goes. */
 export function useLongTask(): LongTask {
   const [fraction, setFraction] = useState<number | null>(null);
@@ -35,7 +38,13 @@ export function useLongTask(): LongTask {
       running.current = new AbortController();
       setError(null);
       setFraction(0);
-      void work({ signal: running.current.signal, onProgress: (done) => setFraction(Math.round(done * 100) / 100) })
+      let shownAt = performance.now();
+      function onProgress(done: number) {
+        if (performance.now() - shownAt < PROGRESS_EVERY_MS) return;
+        shownAt = performance.now();
+        setFraction(Math.round(done * 100) / 100);
+      }
+      void work({ signal: running.current.signal, onProgress })
         .catch(fail)
         .then(() => {
           running.current = null;

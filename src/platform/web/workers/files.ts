@@ -1,9 +1,9 @@
 // Only a worker gets sync handles, and only they write in place: a writable stream keeps nothing until it is closed.
 import { expose, transfer } from 'comlink';
 import { createMD5, createSHA256 } from 'hash-wasm';
-import pLimit from 'p-limit';
 import type { FileEntry } from '@/core/ports/files';
 import { fileAt, folderAt, placeOf, writeWhole, type SyncHandle } from './opfs';
+import { Turns } from './turns';
 
 /** A written byte survives a killed browser at once, and a power cut once it is flushed. */
 const FLUSH_EVERY_MS = 2000;
@@ -18,9 +18,7 @@ interface OpenFile {
 
 const filesByUser = new Map<number, OpenFile>();
 let nextUser = 0;
-
-/** Opening, moving and removing take turns, so that none meets a lock that is only half taken. */
-const inTurn = pLimit(1);
+const turns = new Turns();
 
 function fileOf(user: number): OpenFile {
   const file = filesByUser.get(user);
@@ -76,13 +74,13 @@ async function list(path: string): Promise<FileEntry[]> {
 
 const worker = {
   open: (path: string) =>
-    inTurn(async () => {
+    turns.onPath(path, async () => {
       const user = await join(path, false);
       return { user, size: fileOf(user).handle.getSize() };
     }),
 
   create: (path: string) =>
-    inTurn(async () => {
+    turns.alone(async () => {
       closeAllUnder(path);
       const user = await join(path, true);
       fileOf(user).handle.truncate(0);
@@ -101,14 +99,16 @@ const worker = {
   list: async (path: string) => (await list(path).catch(unlessMissing)) ?? [],
 
   remove: (path: string) =>
-    inTurn(async () => {
-      closeAllUnder(path);
-      const [folder, name] = await placeOf(path);
-      await folder.removeEntry(name, { recursive: true });
-    }).catch(unlessMissing),
+    turns
+      .alone(async () => {
+        closeAllUnder(path);
+        const [folder, name] = await placeOf(path);
+        await folder.removeEntry(name, { recursive: true });
+      })
+      .catch(unlessMissing),
 
   move: (from: string, to: string) =>
-    inTurn(async () => {
+    turns.alone(async () => {
       const file = await fileAt(from);
       closeAllUnder(from);
       closeAllUnder(to);
