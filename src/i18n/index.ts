@@ -1,7 +1,7 @@
 export { common } from './common';
 export { describeError, errorMessages } from './errors';
-export { formatDuration, type Formats, formats, plural } from './formats';
+export { formatDuration, formats, plural } from './formats';
 export { useFormats, useLanguage, useMessages } from './hooks';
 export { hyphenate } from './hyphenate';
-export { chooseLanguage, type Language, localeStore } from './locale';
-export { defineMessages, type Messages, translate } from './messages';
+export { chooseLanguage, type Language } from './locale';
+export { defineMessages, translate } from './messages';

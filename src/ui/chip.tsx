@@ -8,21 +8,11 @@ import { tones, Touchable, type TouchableProps } from './touchable';
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: Glyph;
-  /** Stands after the label, such as a cross on a chip that removes itself. */
-  endIcon?: Glyph;
   /** Given as true or false, the chip is a check box. */
   selected?: boolean;
 }
 
-export function Chip({
-  label,
-  icon,
-  endIcon,
-  selected,
-  tone = selected ? 'primary' : 'neutral',
-  style,
-  ...props
-}: ChipProps) {
+export function Chip({ label, icon, selected, tone = selected ? 'primary' : 'neutral', style, ...props }: ChipProps) {
   const styles = useStyles();
   return (
     <Touchable
@@ -35,14 +25,13 @@ export function Chip({
       <Text variant="label" color={tones[tone].ink} maxScale={1.6}>
         {label}
       </Text>
-      {endIcon && <Icon glyph={endIcon} color={tones[tone].ink} size={16} />}
     </Touchable>
   );
 }
 
 interface BadgeProps {
   label: string;
-  tone?: 'primary' | 'record' | 'inverse';
+  tone?: 'primary' | 'inverse';
   /** Is never shortened to make room for its neighbours. */
   whole?: boolean;
 }
@@ -79,6 +68,5 @@ const useStyles = makeStyles((colors) => ({
   },
   whole: { flexShrink: 0 },
   primary: { backgroundColor: colors.signal, borderColor: colors.signal },
-  record: { backgroundColor: colors.record, borderColor: colors.record },
   inverse: { backgroundColor: colors.ink, borderColor: colors.ink },
 }));

@@ -1,4 +1,4 @@
-import { StyleSheet, type StyleProp, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { haptic } from './haptics';
 import { type Glyph, Icon } from './icon';
 import { Row } from './row';
@@ -13,7 +13,6 @@ export interface Option<Value> {
   /** A second line, which only `RadioGroup` shows. */
   detail?: string;
   icon?: Glyph;
-  disabled?: boolean;
 }
 
 interface ChoiceProps<Value> {
@@ -22,19 +21,16 @@ interface ChoiceProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange(value: Value): void;
-  disabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** What makes a `Touchable` one option of a group. */
 export function radioProps<Value>(
   option: Option<Value>,
-  { value, onChange, disabled }: Pick<ChoiceProps<Value>, 'value' | 'onChange' | 'disabled'>,
+  { value, onChange }: Pick<ChoiceProps<Value>, 'value' | 'onChange'>,
 ) {
   return {
     role: 'radio',
     'aria-checked': option.value === value,
-    disabled: disabled || option.disabled,
     onPress() {
       haptic('tick');
       onChange(option.value);
@@ -45,7 +41,7 @@ export function radioProps<Value>(
 /** A few short options side by side. */
 export function Segmented<Value extends string | number>(props: ChoiceProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={props.label} style={[styles.segments, props.style]}>
+    <View role="radiogroup" aria-label={props.label} style={styles.segments}>
       {props.options.map((option) => {
         const tone = option.value === props.value ? 'inverse' : 'neutral';
         return (
@@ -64,7 +60,7 @@ export function Segmented<Value extends string | number>(props: ChoiceProps<Valu
 /** Options one below the other, each with room for an explanation. */
 export function RadioGroup<Value extends string | number>(props: ChoiceProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={props.label} style={props.style}>
+    <View role="radiogroup" aria-label={props.label}>
       {props.options.map((option) => (
         <Row
           key={option.value}

@@ -21,7 +21,6 @@ export function PageStyle() {
       [data-field] > :is(input, textarea) { outline: none; }
       :is(button, [role=radio], [role=checkbox]):focus-visible { box-shadow: inset 0 0 0 5px ${ground}; }
       [type=range] { appearance: none; width: 100%; height: ${TARGET}px; margin: 0; background: none; cursor: pointer; }
-      [type=range]:disabled { opacity: 0.35; }
       [type=range]::-webkit-slider-runnable-track { ${track} }
       [type=range]::-moz-range-track { ${track} }
       [type=range]::-webkit-slider-thumb { appearance: none; margin-top: -12px; ${thumb} }

@@ -2,10 +2,10 @@ import { AacEncoder } from '../audio/aac/encoder';
 import { SAMPLE_RATE } from '../audio/grid';
 import type { Clock } from '../ports/clock';
 import { CaptureChain, type CaptureOptions } from '../recording/capture-chain';
+import { BITRATES_KBPS } from '../takes/take-writer';
 
 const SECONDS = 4;
 const BUFFERS_A_SECOND = 10;
-const HIGHEST_KBPS = 128;
 
 const HARDEST: CaptureOptions = {
   noiseReduction: true,
@@ -17,7 +17,7 @@ const HARDEST: CaptureOptions = {
 
 /** The share of its time that the app's thread spends on a recording at the most demanding settings. */
 export async function measureCaptureLoad(clock: Clock): Promise<number> {
-  const encoder = new AacEncoder(HIGHEST_KBPS);
+  const encoder = new AacEncoder(BITRATES_KBPS.high);
   const chain = new CaptureChain(HARDEST, { hold: (frame) => void encoder.encode(frame), keep() {}, drop() {} });
   const sound = Float32Array.from({ length: SAMPLE_RATE / BUFFERS_A_SECOND }, (_, i) => 0.2 * Math.sin(i * i * 1e-4));
   let busyMs = 0;

@@ -1,10 +1,10 @@
 import { Redirect, usePreventRemove } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { PresetForm } from '@/core/delivery/presets/preset-form';
 import { common, useMessages } from '@/i18n';
 import { Button, Dialog, goBack, Screen, showToast, TextField } from '@/ui';
-import { attempt } from '../shared/attempt';
+import { useSingleAttempt } from '../shared/attempt';
 import { useEngine } from '../shared/engine';
 import { messages as sharedMessages } from '../shared/messages';
 import { PRESETS_PATH } from '../shared/routes';
@@ -29,7 +29,7 @@ function Editor({ form, isNew }: { form: PresetForm; isNew: boolean }) {
   const [leaving, setLeaving] = useState<{ goOn(): void } | null>(null);
   const [removing, setRemoving] = useState(false);
   const [isOver, setOver] = useState(false);
-  const saving = useRef(false);
+  const attempt = useSingleAttempt();
   const allowLeaving = usePreventRemove(editor.isChanged && !isOver, ({ repeat }) => setLeaving({ goOn: repeat }));
   const isUsable = presets.isAvailable(editor.draft.targetType);
 
@@ -42,9 +42,8 @@ function Editor({ form, isNew }: { form: PresetForm; isNew: boolean }) {
 
   async function save(goOn?: () => void) {
     setLeaving(null);
-    if (saving.current || !editor.accepts(['name', ...editor.fields, 'filenamePattern'])) return;
-    saving.current = true;
-    const { name } = await form.save().finally(() => (saving.current = false));
+    if (!editor.accepts(['name', ...editor.fields, 'filenamePattern'])) return;
+    const { name } = await form.save();
     showToast(t.saved(name));
     leave(goOn);
   }
@@ -58,7 +57,7 @@ function Editor({ form, isNew }: { form: PresetForm; isNew: boolean }) {
   return (
     <Screen
       title={isNew ? t.newPreset : t.editPreset}
-      footer={isUsable && <Button tone="primary" label={words.save} onPress={() => attempt(save())} />}
+      footer={isUsable && <Button tone="primary" label={words.save} onPress={() => attempt(save)} />}
     >
       <TextField label={t.name} placeholder={t.nameExample} {...editor.field('name')} />
       <Destination editor={editor} />
@@ -70,7 +69,7 @@ function Editor({ form, isNew }: { form: PresetForm; isNew: boolean }) {
           message={shared.unsaved}
           actions={[
             ...(isUsable
-              ? [{ label: words.save, tone: 'primary', onPress: () => attempt(save(leaving.goOn)) } as const]
+              ? [{ label: words.save, tone: 'primary', onPress: () => attempt(() => save(leaving.goOn)) } as const]
               : []),
             { label: shared.discard, tone: 'danger', onPress: () => leave(leaving.goOn) },
           ]}
@@ -82,7 +81,7 @@ function Editor({ form, isNew }: { form: PresetForm; isNew: boolean }) {
           title={t.removeTitle}
           subject={presets.find(form.id)?.name}
           message={t.removeDetail}
-          actions={[{ label: words.delete, tone: 'danger', icon: Trash, onPress: () => attempt(remove()) }]}
+          actions={[{ label: words.delete, tone: 'danger', icon: Trash, onPress: () => attempt(remove) }]}
           onClose={() => setRemoving(false)}
         />
       )}

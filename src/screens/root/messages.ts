@@ -6,7 +6,6 @@ export const messages = defineMessages({
   unknownPage: { en: 'There is no such page.', de: 'Diese Seite gibt es nicht.' },
   notFound: { en: 'Not found', de: 'Nicht gefunden' },
   toList: { en: 'Show dictations', de: 'Diktate anzeigen' },
-  appStatus: { en: 'Status', de: 'Status' },
   open: { en: 'Open', de: 'Öffnen' },
   continueInNewPart: { en: 'Continue in new part', de: 'In neuem Teil fortsetzen' },
   stopped: { en: 'Recording stopped and saved', de: 'Aufnahme beendet und gespeichert' },
