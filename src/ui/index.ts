@@ -29,4 +29,4 @@ export { showToast, useToastShown, withdrawOffer } from './toast';
 export * from './tokens';
 export { type Tone, tones, Touchable, type TouchableProps } from './touchable';
 export { useLargeText } from './typography';
-export { useScreenWidth, useWideWindow } from './window';
+export { useSafeSize, useScreenWidth, useWideWindow } from './window';

@@ -15,6 +15,8 @@ import { GUTTER, HEAVY_RULE, space } from './tokens';
 import type { Tone } from './touchable';
 
 const SHEET_WIDTH = 480;
+/** On a phone that lies on its side, the keyboard leaves no room for margins. */
+const LOW_WINDOW = 480;
 
 interface SheetProps {
   title: string;
@@ -35,7 +37,10 @@ export function Sheet({ title, onClose, footer, flush, children }: SheetProps) {
   const t = useMessages(common);
   const insets = useSafeAreaInsets();
   const covered = useCovered();
-  const centred = useWindowDimensions().width > SHEET_WIDTH + 2 * space.huge;
+  const { width, height } = useWindowDimensions();
+  const centred = width > SHEET_WIDTH + 2 * space.huge;
+  const margin = height < LOW_WINDOW ? 0 : space.xl;
+  const margins = { paddingTop: insets.top + margin, paddingBottom: centred ? margin : 0 };
   useReturnFocus();
 
   return (
@@ -49,7 +54,7 @@ export function Sheet({ title, onClose, footer, flush, children }: SheetProps) {
     >
       <Curtain style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          <View style={[styles.place, centred && styles.centred, { paddingTop: insets.top + space.xl }]}>
+          <View style={[styles.place, centred && styles.centred, margins]}>
             <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
             <View
               onAccessibilityEscape={onClose}
@@ -125,7 +130,7 @@ export function Dialog({ title, actions, onClose, ...explanation }: DialogProps)
 const useStyles = makeStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   place: { flex: 1, justifyContent: 'flex-end' },
-  centred: { justifyContent: 'center', alignItems: 'center', paddingBottom: space.xl },
+  centred: { justifyContent: 'center', alignItems: 'center' },
   sheet: { flexShrink: 1, backgroundColor: colors.ground, borderTopWidth: 1, borderColor: colors.rule },
   framed: { width: SHEET_WIDTH, borderWidth: 1 },
   header: {

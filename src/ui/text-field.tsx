@@ -47,7 +47,7 @@ export function TextField({ label, hideLabel, hint, error, icon, trailing, autoF
           accessibilityHint={error ?? hint}
           {...{ 'aria-invalid': !!error, 'aria-describedby': error || hint ? noteId : undefined }}
           placeholderTextColor={colors.quiet}
-          maxFontSizeMultiplier={type.maxFontSizeMultiplier}
+          {...type.scaling}
           // iOS moves a field clear of the keyboard only if the field does not scroll by itself.
           scrollEnabled={false}
           // A line height pushes a single line off centre on iOS.

@@ -25,7 +25,7 @@ export function Text({ variant = 'body', color = 'ink', tabular, level, maxScale
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      maxFontSizeMultiplier={type.maxFontSizeMultiplier}
+      {...type.scaling}
       style={[styles.text, type.style, inks[color], tabular && styles.tabular, style]}
       // Android ignores soft hyphens otherwise.
       android_hyphenationFrequency={words === props.children ? undefined : 'normal'}

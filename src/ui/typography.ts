@@ -32,12 +32,15 @@ const scaled = ({ fontFamily, size, line }: (typeof variants)[TextVariant], scal
 
 const unscaled = styleForEach(variants, (variant) => scaled(variant, 1));
 
-export function typography(
-  variant: TextVariant,
-  maxScale = variants[variant].maxScale,
-): { style: TextStyle; maxFontSizeMultiplier: number } {
-  const scale = Math.min(browserScale, maxScale);
-  return { style: scale === 1 ? unscaled[variant] : scaled(variants[variant], scale), maxFontSizeMultiplier: maxScale };
+/** A style, and the props that limit its enlargement. */
+export function typography(variant: TextVariant, maxScale = variants[variant].maxScale) {
+  // Android limits the letters but not their line's height, so text at its limit is enlarged here instead.
+  const atLimit = Platform.OS === 'android' && Dimensions.get('window').fontScale > maxScale;
+  const scale = atLimit ? maxScale : Math.min(browserScale, maxScale);
+  return {
+    style: scale === 1 ? unscaled[variant] : scaled(variants[variant], scale),
+    scaling: { allowFontScaling: !atLimit, maxFontSizeMultiplier: maxScale },
+  };
 }
 
 const isLarge = ({ fontScale }: { fontScale: number }) => fontScale * browserScale >= 1.4;

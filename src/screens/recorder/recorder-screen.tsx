@@ -1,10 +1,10 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Editor } from '@/core/editing/editor';
 import type { Dictation } from '@/core/library/dictation';
 import { useMessages } from '@/i18n';
-import { goBack, IconButton, Screen, useScreenWidth, useToastShown, withdrawOffer } from '@/ui';
+import { goBack, IconButton, Screen, useSafeSize, useScreenWidth, useToastShown, withdrawOffer } from '@/ui';
 import { DictationSheet, type DictationStep } from '../shared/dictation-sheet/dictation-sheet';
 import { WithEditor } from '../shared/with-editor';
 import { ClockBar } from './clock-bar';
@@ -38,7 +38,7 @@ export function RecorderScreen({ dictationId }: { dictationId: string }) {
 /** Each part follows the engine by itself, so that nothing renders the whole screen while sound runs. */
 function Recorder({ editor, dictation }: { editor: Editor; dictation: Dictation }) {
   const t = useMessages(messages);
-  const { height } = useWindowDimensions();
+  const { height } = useSafeSize();
   const [step, setStep] = useState<DictationStep | null>(null);
   const [framesPerBar, setFramesPerBar] = useState<number>(ZOOM.initial);
   useEffect(withdrawOffer, []);
