@@ -117,10 +117,7 @@ export class TakeReader {
   }
 
   private openFile(path: string): Promise<FileReader | null> {
-    const file = this.files.open(path).catch((error: unknown) => {
-      if (hasCode(error, 'not-found')) return null;
-      throw error;
-    });
+    const file = this.files.open(path).catch(nullIfNotFound);
     // Whoever reads it meets the failure.
     file.catch(() => {});
     return file;
