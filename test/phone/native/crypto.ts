@@ -78,12 +78,15 @@ function exchange(start: (...args) => crypto.ECDH | crypto.DiffieHellman) {
   };
 }
 
+const X25519_PKCS8_PREFIX = Buffer.from('302e020100300506032b656e04220420', 'hex');
+
 function curveKeys() {
   const x25519 = (raw) => ({ kty: 'OKP', crv: 'X25519', x: bytesOf(raw).toString('base64url') });
   return {
     ...keyPair((curve) => crypto.generateKeyPairSync(curve)),
     diffieHellman(own, other) {
-      const privateKey = crypto.createPrivateKey({ format: 'jwk', key: { ...x25519(own), d: x25519(own).x } });
+      const key = Buffer.concat([X25519_PKCS8_PREFIX, bytesOf(own)]);
+      const privateKey = crypto.createPrivateKey({ format: 'der', type: 'pkcs8', key });
       const publicKey = crypto.createPublicKey({ format: 'jwk', key: x25519(other) });
       return result(crypto.diffieHellman({ privateKey, publicKey }));
     },
