@@ -26,6 +26,8 @@ test('a finger swipes a row, scrolls the list, and scrubs and scrolls on the wav
   const middle = await middleOf(dictation);
   await move(dictation, -120, 0);
   await expect(button(page, 'Duplicate')).toBeInViewport();
+  // A tap straight after a swipe only ends its fling.
+  await page.waitForTimeout(1000);
   await page.touchscreen.tap(40, middle.y);
   await expect(button(page, 'Duplicate')).toBeHidden();
   await expect(waveform(page)).toBeHidden();

@@ -1,6 +1,6 @@
 import QuickLRU from 'quick-lru';
 import { FRAME_SAMPLES } from '../audio/grid';
-import { framesOf } from '../editing/timeline';
+import { framesOf, slicesOf } from '../editing/timeline';
 import type { Platform } from '../ports/platform';
 import { decodeRange, type Sound } from '../takes/sound';
 import { TakeReader, type OnDamage } from '../takes/take-reader';
@@ -18,7 +18,10 @@ export function soundSource(sound: Sound, platform: Platform, onDamage: OnDamage
     const range = { from: index * WINDOW_FRAMES, to: Math.min(frames, (index + 1) * WINDOW_FRAMES) };
     const samples =
       windows.get(index) ??
-      TakeReader.use(platform.files, onDamage, (reader) => decodeRange(sound, range, reader, platform.decoder));
+      TakeReader.use(platform.files, onDamage, (reader) => {
+        reader.expect(slicesOf(sound.timeline, range.from, range.to).map(({ takeId }) => sound.takes.get(takeId)!));
+        return decodeRange(sound, range, reader, platform.decoder);
+      });
     windows.set(index, samples);
     return samples;
   }

@@ -1,13 +1,13 @@
 import { useDeferredValue, useMemo } from 'react';
-import { useStore } from 'zustand';
 import { type Filter, filterDictations, isUrgent } from '@/core/library/search';
 import { countTags } from '@/core/library/tags';
 import { useEngine } from '../shared/engine';
+import { useDrawnLater } from '../shared/use-drawn';
 import { useListState } from './list-state';
 
 /** The list's filter and the dictations that pass it. Typing never waits for the rows. */
 export function useFilter() {
-  const { dictations, tags } = useStore(useEngine().library.state);
+  const { dictations, tags } = useDrawnLater(useEngine().library.state, (state) => state);
   const chosen = useListState((state) => state.filter);
   // A tag that was removed in Settings has no chip left that could switch it off.
   const filter = useMemo(

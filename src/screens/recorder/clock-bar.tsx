@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { FRAMES_PER_SECOND } from '@/core/audio/grid';
 import type { Editor } from '@/core/editing/editor';
 import { formatDuration, useMessages } from '@/i18n';
@@ -9,6 +8,7 @@ import { useActivity } from '../shared/activity';
 import { useActivityLook } from '../shared/activity-look';
 import { useEngine } from '../shared/engine';
 import { formatFrames } from '../shared/time';
+import { useDrawn } from '../shared/use-drawn';
 import { messages } from './messages';
 import { usePlayhead } from './use-playhead';
 
@@ -19,8 +19,8 @@ export const ClockBar = memo(function ClockBar({ editor, small }: { editor: Edit
   const look = useActivityLook(useActivity(editor.dictationId));
   const seconds = usePlayhead(editor, FRAMES_PER_SECOND);
   const readTotal = () => formatFrames(editor.waveform().frames);
-  useStore(editor.state, readTotal);
-  const total = useStore(useEngine().recorder.state, readTotal);
+  useDrawn(editor.state, readTotal);
+  const total = useDrawn(useEngine().recorder.state, readTotal);
   const { fill, ink } = tones[look && look.tone !== 'neutral' ? look.tone : 'plain'];
 
   return (

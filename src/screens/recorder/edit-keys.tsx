@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
 import { GUTTER, makeStyles, space } from '@/ui';
+import { useDrawn } from '../shared/use-drawn';
 import { HistoryKeys } from './history-keys';
 import { SelectionKeys } from './selection-keys';
 import { ToolKeys } from './tool-keys';
@@ -19,7 +19,7 @@ interface EditKeysProps {
 /** The quiet keys between the waveform and the transport. */
 export const EditKeys = memo(function EditKeys({ editor, small, broad, ...zoom }: EditKeysProps) {
   const styles = useStyles();
-  const selecting = useStore(editor.state, ({ selection }) => selection !== null);
+  const selecting = useDrawn(editor.state, ({ selection }) => selection !== null);
   return (
     <View style={[styles.keys, selecting && styles.filled, !small && styles.airy, broad && styles.inLine]}>
       <View style={[styles.group, broad && styles.half]}>

@@ -1,16 +1,16 @@
 import Mic from 'lucide-react-native/icons/mic';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
 import type { RecorderState } from '@/core/recording/recorder';
 import { GUTTER, Icon, Line, space } from '@/ui';
 import { useEngine, useSetting } from '../shared/engine';
 import { LevelMeter } from '../shared/level-meter';
+import { useDrawn } from '../shared/use-drawn';
 
 export const InputLevel = memo(function InputLevel({ editor }: { editor: Editor }) {
   const ownReading = ({ take, reading }: RecorderState) => (take?.dictationId === editor.dictationId ? reading : null);
-  const reading = useStore(useEngine().recorder.state, ownReading);
+  const reading = useDrawn(useEngine().recorder.state, ownReading);
 
   return (
     <Line gap="xs" style={styles.line}>

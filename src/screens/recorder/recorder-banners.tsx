@@ -1,6 +1,5 @@
 import { memo, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
 import { errorMessages, useMessages } from '@/i18n';
 import { Banner, type BannerProps, Column, GUTTER, space } from '@/ui';
@@ -8,6 +7,7 @@ import { attempt } from '../shared/attempt';
 import { useEngine } from '../shared/engine';
 import { clearRecordRefusal, useRecordRefusal } from '../shared/start-recording';
 import { formatFrames } from '../shared/time';
+import { useDrawn } from '../shared/use-drawn';
 import { messages } from './messages';
 
 /** What stands in the way of recording or sending this dictation. */
@@ -16,8 +16,8 @@ export const RecorderBanners = memo(function RecorderBanners({ editor }: { edito
   const t = useMessages(messages);
   const errors = useMessages(errorMessages);
   const refusal = useRecordRefusal();
-  const room = useStore(storage.state, (state) => state.room);
-  const gap = useStore(editor.state, ({ gaps }) => gaps[0]);
+  const room = useDrawn(storage.state, (state) => state.room);
+  const gap = useDrawn(editor.state, ({ gaps }) => gaps[0]);
   useEffect(() => clearRecordRefusal, []);
 
   const banners: BannerProps[] = [];

@@ -1,18 +1,18 @@
 import Scissors from 'lucide-react-native/icons/scissors';
 import X from 'lucide-react-native/icons/x';
-import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
 import { useMessages } from '@/i18n';
 import { IconButton } from '@/ui';
 import { attempt } from '../shared/attempt';
 import { formatFrames } from '../shared/time';
+import { useDrawn } from '../shared/use-drawn';
 import { CaptionKey } from './caption-key';
 import { messages } from './messages';
 
 /** Stands in for Undo and Redo while a range is selected. */
 export function SelectionKeys({ editor }: { editor: Editor }) {
   const t = useMessages(messages);
-  const selection = useStore(editor.state, (state) => state.selection);
+  const selection = useDrawn(editor.state, (state) => state.selection);
   return (
     <>
       <CaptionKey

@@ -5,11 +5,11 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
 import { useMessages } from '@/i18n';
 import { IconButton } from '@/ui';
-import { useActivity } from '../shared/activity';
+import { useTakeIs } from '../shared/activity';
+import { useDrawn } from '../shared/use-drawn';
 import { messages as markMessages } from './marks/messages';
 import { setMark } from './marks/set-mark';
 import { messages } from './messages';
@@ -30,13 +30,13 @@ interface ToolKeysProps {
 export function ToolKeys({ editor, selecting, framesPerBar, onZoom }: ToolKeysProps) {
   const t = useMessages(messages);
   const { mark } = useMessages(markMessages);
-  const { take, playing } = useActivity(editor.dictationId);
-  const empty = useStore(editor.state, ({ frames }) => frames === 0);
-  const blank = empty && !take;
+  const takeOpen = useTakeIs(editor.dictationId, 'open');
+  const empty = useDrawn(editor.state, ({ frames }) => frames === 0);
+  const blank = empty && !takeOpen;
 
   function select() {
     // While listening, the end is not known yet.
-    if (playing) return editor.selectAtPlayhead('from');
+    if (editor.transport.playing) return editor.selectAtPlayhead('from');
     const { playhead, frames } = editor.state.getState();
     const length = framesIn(FIRST_SELECTION_POINTS, framesPerBar);
     editor.select({ from: playhead, to: playhead + (playhead < frames ? length : -length) });
@@ -62,7 +62,7 @@ export function ToolKeys({ editor, selecting, framesPerBar, onZoom }: ToolKeysPr
       ) : (
         <>
           <ToolKey icon={Flag} label={mark} disabled={blank} onPress={() => setMark(editor)} />
-          <ToolKey icon={Scissors} label={t.select} disabled={empty || take !== null} onPress={select} />
+          <ToolKey icon={Scissors} label={t.select} disabled={empty || takeOpen} onPress={select} />
         </>
       )}
       <SpeedKey editor={editor} disabled={blank} />

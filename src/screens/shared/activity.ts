@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import type { PlayRequest } from '@/core/playback/player';
 import type { RecorderState } from '@/core/recording/recorder';
 import { useEngine } from './engine';
+import { useDrawn } from './use-drawn';
 
 export type TakePhase = 'starting' | 'recording' | 'waiting' | 'paused' | 'autoPaused' | 'saving';
 
@@ -19,20 +19,34 @@ function phaseOf({ status, reading, autoPaused }: RecorderState): TakePhase | nu
 }
 
 /** Whether sound that reaches the microphone now may be kept. */
-export const isCapturing = (phase: TakePhase | undefined): boolean =>
+export const isCapturing = (phase: TakePhase | null | undefined): boolean =>
   phase === 'starting' || phase === 'recording' || phase === 'waiting';
+
+const counts = (dictationId: string, only?: string) => only === undefined || dictationId === only;
 
 /** In the given dictation, or in any. */
 export function useActivity(only?: string): Activity {
-  const { recorder, player } = useEngine();
-  const phase = useStore(recorder.state, phaseOf);
-  const dictationId = useStore(recorder.state, ({ take }) => take?.dictationId);
-  const playing = useStore(player.state, (state) => state.playing);
-  const counts = (id: string) => only === undefined || id === only;
+  const { recorder } = useEngine();
+  const phase = useDrawn(recorder.state, phaseOf);
+  const dictationId = useDrawn(recorder.state, ({ take }) => take?.dictationId);
   return {
-    take: phase && dictationId && counts(dictationId) ? { dictationId, phase } : null,
-    playing: playing && counts(playing.dictationId) ? playing : null,
+    take: phase && dictationId && counts(dictationId, only) ? { dictationId, phase } : null,
+    playing: usePlaying(only),
   };
+}
+
+export function usePlaying(only?: string): PlayRequest | null {
+  return useDrawn(useEngine().player.state, ({ playing }) =>
+    playing && counts(playing.dictationId, only) ? playing : null,
+  );
+}
+
+/** For those that need not render at every change of phase. */
+export function useTakeIs(dictationId: string, wanted: 'open' | 'capturing'): boolean {
+  return useDrawn(
+    useEngine().recorder.state,
+    (state) => state.take?.dictationId === dictationId && (wanted === 'open' || isCapturing(phaseOf(state))),
+  );
 }
 
 /** Reads a value at every drawn frame while it moves, and renders again only when it has changed. */

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import type { Engine } from '@/core/engine';
 import type { Dictation } from '@/core/library/dictation';
 import type { SettingValues } from '@/core/library/settings';
+import { useDrawn } from './use-drawn';
 
 export const EngineContext = createContext<Engine | null>(null);
 
@@ -19,6 +20,6 @@ export function useSetting<Key extends keyof SettingValues>(key: Key): SettingVa
 /** Undefined if there is none, or it has been deleted. */
 export function useDictation(id: string): Dictation | undefined {
   const { library } = useEngine();
-  const dictation = useStore(library.state, () => library.find(id));
+  const dictation = useDrawn(library.state, () => library.find(id));
   return dictation?.deletedAt === null ? dictation : undefined;
 }

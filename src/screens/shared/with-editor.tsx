@@ -1,5 +1,5 @@
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
-import { type ReactNode, startTransition, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import type { Editor } from '@/core/editing/editor';
 import { type ErrorCode, toAppError } from '@/core/errors';
 import type { Dictation } from '@/core/library/dictation';
@@ -26,8 +26,7 @@ export function WithEditor({ dictationId, via, children }: WithEditorProps) {
   useEffect(() => {
     let wanted = true;
     editors[via](dictationId).then(
-      // A whole screen is rendered in slices, so that sound and touch get their turns.
-      (editor) => wanted && startTransition(() => setLoaded({ id: dictationId, editor })),
+      (editor) => wanted && setLoaded({ id: dictationId, editor }),
       (error: unknown) => wanted && setLoaded({ id: dictationId, error: toAppError(error).code }),
     );
     return () => {

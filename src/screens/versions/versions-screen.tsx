@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
 import { useMessages } from '@/i18n';
 import { Button, EmptyState, GUTTER, LongList, Screen, showToast, space, Text } from '@/ui';
-import { useActivity } from '../shared/activity';
+import { usePlaying } from '../shared/activity';
 import { attempt } from '../shared/attempt';
 import { useEngine } from '../shared/engine';
 import { messages as sharedMessages } from '../shared/messages';
 import { recorderPath } from '../shared/routes';
+import { useDrawn } from '../shared/use-drawn';
 import { WithEditor } from '../shared/with-editor';
 import { ClearHistory } from './clear-history';
 import { messages } from './messages';
@@ -28,11 +28,11 @@ function Versions({ editor }: { editor: Editor }) {
   const { player } = useEngine();
   const t = useMessages(messages);
   const shared = useMessages(sharedMessages);
-  const versions = useStore(editor.state, (state) => state.versions);
-  const current = useStore(editor.state, (state) => state.current?.number);
+  const versions = useDrawn(editor.state, (state) => state.versions);
+  const current = useDrawn(editor.state, (state) => state.current?.number);
   const newestFirst = useMemo(() => [...versions].reverse(), [versions]);
   const [chosen, setChosen] = useState<number | null>(null);
-  const { playing } = useActivity(editor.dictationId);
+  const playing = usePlaying(editor.dictationId);
   const previewed = playing?.kind === 'preview' ? playing.version : null;
 
   useEffect(

@@ -79,6 +79,7 @@ export class Phone extends EventEmitter {
     this.app ??= new AppProcess(this);
     this.emit('front');
     await this.screen.shown();
+    await this.nextFrame();
     expect(this.faults).toEqual([]);
   }
 
@@ -129,6 +130,10 @@ export class Phone extends EventEmitter {
       this.tick();
       await this.settle();
     }
+  }
+
+  nextFrame() {
+    return this.pass(1 / 60);
   }
 
   /** Gives the app's thread a few turns. */

@@ -38,8 +38,12 @@ export async function record(phone: Phone, seconds: number, sound: Sound = tone(
 }
 
 /** With a screen reader's flicks. */
-export async function setPlayhead({ screen }: Phone, seconds: number) {
-  const at = async () => (await screen.find('adjustable', 'Waveform')).props.accessibilityValue.now;
+export async function setPlayhead(phone: Phone, seconds: number) {
+  const { screen } = phone;
+  async function at() {
+    await phone.nextFrame();
+    return (await screen.find('adjustable', 'Waveform')).props.accessibilityValue.now;
+  }
   while ((await at()) > 0) await screen.flick('Waveform', 'decrement');
   while ((await at()) < seconds) await screen.flick('Waveform', 'increment');
   expect(await at()).toBe(seconds);

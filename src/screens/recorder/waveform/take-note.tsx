@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import type { Editor } from '@/core/editing/editor';
 import { useMessages } from '@/i18n';
 import { GUTTER, makeStyles, space, Text, useAnnouncement } from '@/ui';
 import { useActivity } from '../../shared/activity';
 import { useEngine } from '../../shared/engine';
+import { useDrawn } from '../../shared/use-drawn';
 import { messages } from '../messages';
 
 /** Why words may not be arriving as they should. It floats, because what comes and goes must not move anything. */
@@ -12,7 +12,7 @@ export function TakeNote({ editor }: { editor: Editor }) {
   const styles = useStyles();
   const t = useMessages(messages);
   const phase = useActivity(editor.dictationId).take?.phase;
-  const clipping = useStore(useEngine().recorder.state, ({ reading }) => reading?.clipping);
+  const clipping = useDrawn(useEngine().recorder.state, ({ reading }) => reading?.clipping);
   const note = phase === 'autoPaused' ? t.autoPausedNote : phase === 'recording' && clipping ? t.tooLoud : null;
 
   return (

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Editor } from '@/core/editing/editor';
 import { useEngine } from '../../shared/engine';
+import { useDrawn } from '../../shared/use-drawn';
 
 /** The editor's state with a picture of its sound, which is renewed when an open take has grown by `unit` frames. */
 export function useWaveform(editor: Editor, unit: number) {
   // Without the playhead, whose moves must not redraw the bars.
-  const state = useStore(
+  const state = useDrawn(
     editor.state,
     useShallow(({ frames, mode, selection, gaps, marks }) => ({
       frames,
@@ -18,7 +18,7 @@ export function useWaveform(editor: Editor, unit: number) {
       peaks: editor.savedPeaks(),
     })),
   );
-  const takeUnits = useStore(useEngine().recorder.state, ({ take, frames }) =>
+  const takeUnits = useDrawn(useEngine().recorder.state, ({ take, frames }) =>
     take?.dictationId === editor.dictationId ? Math.floor(frames / unit) : null,
   );
   return useMemo(() => {
