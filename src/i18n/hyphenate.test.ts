@@ -9,6 +9,7 @@ test.each([
   'Rechtsprechung',
   'relationships',
   'Anschrift',
+  'https://steuerberatungsgesellschaft.example/oauth.html',
 ])('long words break only at their joints: %s', (expected) => {
   expect(hyphenate(expected.replaceAll('-', ''), 12).replaceAll('\u00AD', '-')).toBe(expected);
 });

@@ -11,6 +11,9 @@ const STEMS = `
   verfahren versicherung vertrag verwaltung vorgabe weise werkzeug`;
 const BEFORE_STEM = new RegExp(`(?=${STEMS.trim().split(/\s+/).join('|')})`, 'g');
 
+/** Addresses, file names and keys get copied, and an unseen hyphen would spoil the copy. */
+const ADDRESS = /[/@]|[.:]\w/;
+
 const withJoints = (word: string): string =>
   word.replace(BEFORE_STEM, (_, at: number) => (at < 3 ? '' : SOFT_HYPHEN)).replace(AFTER_LINK, `$1${SOFT_HYPHEN}`);
 
@@ -18,7 +21,8 @@ const withJoints = (word: string): string =>
  * Marks where German compounds of at least `shortest` letters may break. iOS hyphenates nothing by itself, and would
  * cut them after any letter. Joints read better than syllables, and need no dictionary.
  */
-export const hyphenate = (text: string, shortest: number): string =>
-  text.length < shortest
-    ? text
-    : text.replace(/[A-ZÄÖÜ]?[a-zäöüß]{10,}/g, (word) => (word.length < shortest ? word : withJoints(word)));
+export function hyphenate(text: string, shortest: number): string {
+  if (text.length < shortest) return text;
+  const mark = (word: string) => (word.length < shortest ? word : withJoints(word));
+  return text.replace(/\S{10,}/g, (run) => (ADDRESS.test(run) ? run : run.replace(/[A-ZÄÖÜ]?[a-zäöüß]+/g, mark)));
+}
