@@ -17,7 +17,7 @@ import {
 } from './support/delivery';
 import { expect, test } from './support/fixtures';
 import { OFFICE, openOffice } from './support/office';
-import { button, press } from './support/screens';
+import { button, press, tabTo } from './support/screens';
 import { fakeShareSheet } from './support/share-sheet';
 
 const TWO = ['Letter', 'Memo'].map((name) => ({ name, daysAgo: 0 })) as typeof OFFICE;
@@ -105,7 +105,7 @@ test('two presets take a tap each at once, and deleting a dictation can stop its
     await swipeSend(page, 'Letter');
     await press(page, 'Actions for Letter');
     await press(page, 'Delete');
-    await page.getByRole('switch', { name: 'Send all the same' }).click();
+    await page.getByRole('switch', { name: 'Send anyway' }).click();
     await press(page, 'Delete for good');
 
     await press(page, 'Actions for Memo');
@@ -153,6 +153,26 @@ test('without a preset a swipe explains itself, and a mail is never called sent'
   await expect(rowOf(page, 'Letter')).toContainText('Handed to the mail app');
   await openQueueFrom(page, 'Letter');
   await expect(jobs(page)).toContainText(/Handed to the mail app.*attach it to the mail/);
+});
+
+test('a second preset is set up, made the default and sent with by keyboard alone', async ({ app, page }) => {
+  async function type(name, text) {
+    await tabTo(field(page, name), 'End');
+    await page.keyboard.type(text);
+  }
+  await openOffice(app, TWO.slice(0, 1));
+  await addPreset(page, 'E-mail', { Recipients: 'anna@example.org' });
+  for (const name of ['Settings', 'Delivery presets', 'Add a preset']) await tabTo(button(page, name));
+  await type('Name', 'Archive');
+  await tabTo(button(page, 'Destination'));
+  await tabTo(page.getByRole('radio', { name: 'Cloud Bucket' }), 'Space');
+  await type('Bucket', 'archive');
+  await tabTo(page.getByRole('switch', { name: 'Default preset' }), 'Space');
+  await tabTo(button(page, 'Save'));
+  await expect(button(page, 'Archive')).toContainText('Default');
+  await expect(button(page, 'Office')).not.toContainText('Default');
+  for (const name of ['Back', 'Back', 'Actions for Letter', 'Send to Archive']) await tabTo(button(page, name));
+  await expect(rowOf(page, 'Letter')).toContainText('Saved on this device');
 });
 
 test('Share… hands a dictation to the share sheet in the chosen format', async ({ app, page }) => {

@@ -1,24 +1,13 @@
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { dictationOf, exposeMicrophone, holdDown, sayAtOnce, secondsOn, stop } from './support/recorder';
-import { button, elapsedTime, press, totalTime, transportState, turnOn } from './support/screens';
+import { button, elapsedTime, press, tabTo, totalTime, transportState, turnOn } from './support/screens';
 
 const expectState = (page, state) => expect(transportState(page)).toHaveText(state);
 const playhead = (page) => secondsOn(elapsedTime(page));
 
 /** `press` waits for the page between down and up, which on a busy machine would count as holding the key. */
 const tap = ({ keyboard }, key) => Promise.all([keyboard.down(key), keyboard.up(key)]);
-
-/** Presses Tab until the control has the focus, then Enter. */
-async function tabTo(control) {
-  const { keyboard } = control.page();
-  await control.waitFor();
-  for (let tabs = 0; tabs < 60 && !(await control.evaluate((it) => it === document.activeElement)); tabs++) {
-    await keyboard.press('Tab');
-  }
-  await expect(control).toBeFocused();
-  await keyboard.press('Enter');
-}
 
 test('hold to talk records, pauses, rewinds and listens under one thumb', async ({ page }) => {
   await turnOn(page, 'controls', 'Hold to talk');

@@ -44,7 +44,7 @@ export const messages = defineMessages({
     en: 'Recently deleted keeps dictations for 30 days. Deleting for good removes all versions at once and cannot be undone.',
     de: 'In „Zuletzt gelöscht“ bleiben Diktate 30 Tage erhalten. Endgültiges Löschen entfernt sofort alle Versionen und lässt sich nicht rückgängig machen.',
   },
-  stillSend: { en: 'Send all the same', de: 'Trotzdem senden' },
+  stillSend: { en: 'Send anyway', de: 'Trotzdem senden' },
   stillGoesOut: {
     en: (count: number) =>
       plural(count, '# delivery is waiting and will still go out.', '# deliveries are waiting and will still go out.'),

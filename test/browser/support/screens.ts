@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 // The ways in which a user works the list and the Recorder, in English.
 
@@ -9,6 +9,17 @@ export const waveform = (page: Page) => page.getByRole('slider', { name: 'Wavefo
 export const totalTime = (page: Page) => page.getByTestId('total-time');
 export const elapsedTime = (page: Page) => page.getByTestId('elapsed-time');
 export const transportState = (page: Page) => page.getByTestId('transport-state');
+
+/** Presses Tab until the control has the focus, then `key`. */
+export async function tabTo(control: Locator, key = 'Enter') {
+  const { keyboard } = control.page();
+  await control.waitFor();
+  for (let tabs = 0; tabs < 60 && !(await control.evaluate((it) => it === document.activeElement)); tabs++) {
+    await keyboard.press('Tab');
+  }
+  await expect(control).toBeFocused();
+  await keyboard.press(key);
+}
 
 /** From the list to the Recorder. */
 export async function newDictation(page: Page, name?: string) {

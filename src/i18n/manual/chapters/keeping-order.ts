@@ -38,7 +38,7 @@ export const keepingOrder: Chapter = {
       'Wischen Sie eine Zeile nach links für **Senden**, **Duplizieren** und **Löschen**. Die drei Punkte am Zeilenende bieten dasselbe. Um mehrere Diktate auf einmal zu senden, zu verschlagworten oder zu löschen, tippen Sie oben auf das Häkchensymbol **Diktate auswählen**.',
     ),
     paragraph(
-      'A deleted dictation stays under **Recently deleted** in **Settings** for 30 days, where **Put back** returns it with all its versions. **Delete for good** removes it at once. If it is still waiting to go out, it does so unless you turn off **Send all the same**.',
+      'A deleted dictation stays under **Recently deleted** in **Settings** for 30 days, where **Put back** returns it with all its versions. **Delete for good** removes it at once. If it is still waiting to go out, it does so unless you turn off **Send anyway**.',
       'Ein gelöschtes Diktat bleibt 30 Tage in den **Einstellungen** unter **Zuletzt gelöscht**. **Wiederherstellen** holt es mit allen Versionen zurück. **Endgültig löschen** entfernt es sofort. Wartet es noch auf den Versand, geht es hinaus, sofern Sie **Trotzdem senden** nicht ausschalten.',
     ),
     heading('Bring in other recordings', 'Andere Aufnahmen übernehmen'),
