@@ -45,7 +45,12 @@ export function Segmented<Value extends string | number>(props: ChoiceProps<Valu
       {props.options.map((option) => {
         const tone = option.value === props.value ? 'inverse' : 'neutral';
         return (
-          <Touchable key={option.value} tone={tone} style={styles.segment} {...radioProps(option, props)}>
+          <Touchable
+            key={option.value}
+            tone={tone}
+            style={[styles.segment, props.options.length > 3 && styles.third]}
+            {...radioProps(option, props)}
+          >
             {option.icon && <Icon glyph={option.icon} color={tones[tone].ink} size={18} />}
             <Text variant="label" color={tones[tone].ink} maxScale={1.4}>
               {option.label}
@@ -78,6 +83,8 @@ export function RadioGroup<Value extends string | number>(props: ChoiceProps<Val
 
 const styles = StyleSheet.create({
   segments: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  // Three to a line, so that none is left alone on the last.
+  third: { flexBasis: '30%' },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -21,7 +21,7 @@ export function RowSummary({ dictation }: { dictation: Dictation }) {
   const large = useLargeText();
   const job = [details.reference, details.workType].filter(Boolean).join(' · ');
   const duration = (
-    <Text variant={large ? 'label' : 'strong'} tabular style={styles.duration}>
+    <Text variant={large ? 'label' : 'strong'} tabular style={[styles.duration, large && styles.date]}>
       {formatFrames(frames)}
     </Text>
   );

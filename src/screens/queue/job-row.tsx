@@ -46,7 +46,12 @@ export const JobRow = memo(function JobRow({ job, inSendSheet }: JobRowProps) {
     state === 'handed-over' && !platform.mail.attaches && t.attachIt,
     state === 'sent' && job.targetType === 'icloud' && t.iCloudLater,
   ].filter(Boolean);
-  const facts = [!inSendSheet && job.presetName, format.dateTime(job.finishedAt ?? job.createdAt)].filter(Boolean);
+  const time = format.dateTime(job.finishedAt ?? job.createdAt).replace(/ /g, '\u00A0');
+  const facts = (
+    <Text variant="small" color="quiet">
+      {inSendSheet ? time : `${job.presetName}\u00A0· ${time}`}
+    </Text>
+  );
   const fileName = job.receipt?.remoteName ?? job.fileName;
 
   return (
@@ -66,12 +71,11 @@ export const JobRow = memo(function JobRow({ job, inSendSheet }: JobRowProps) {
                   {why?.title ? `${t[state]}: ${why.title}` : t[state]}
                 </Text>
                 {isUrgent(job) && !isFinished(job) && <Badge tone="primary" label={urgent} />}
-                <Text variant="small" color="quiet">
-                  {facts.join(' · ')}
-                </Text>
+                {facts}
               </Line>
             )}
           </View>
+          {isRunning(job) && facts}
           {notes.length > 0 && <Text variant="small">{notes.join(' ')}</Text>}
           {(inSendSheet || saysMore(fileName, job)) && (
             <Text variant="small" color="quiet">

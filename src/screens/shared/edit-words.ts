@@ -7,7 +7,7 @@ const causes = defineMessages({
   insert: { en: 'Insertion', de: 'Eingefügt' },
   overwrite: { en: 'Overwrite', de: 'Überschrieben' },
   delete: { en: 'Deletion', de: 'Gelöscht' },
-  restore: { en: 'Restore', de: 'Wiederhergestellt' },
+  restore: { en: 'Restore', de: 'Zurückgesetzt' },
   import: { en: 'Import', de: 'Importiert' },
 }) satisfies Record<Cause, Record<Language, string>>;
 
