@@ -220,8 +220,8 @@ class Typesetter {
 const scratch = new PDFDocument({ margin: 0, font: REGULAR });
 
 function writeSpans(pdf: PDFKit.PDFDocument, text: string, left: number, width: number): void {
-  // PDFKit may break a line between any two spans, which would begin the next with a full stop.
-  const spans = spansOf(text.replace(/(\S)\*\*([.,:;]+)/g, '$1$2**'));
+  // PDFKit may break a line between any two spans, which would begin the next with a full stop or a space.
+  const spans = spansOf(text.replace(/(\S)\*\*([.,:;]* ?)/g, '$1$2**'));
   pdf.x = left;
   pdf.fontSize(BODY.size);
   spans.forEach(({ text, isControl }, index) =>
