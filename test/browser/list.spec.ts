@@ -1,7 +1,7 @@
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { DAY_MS, OFFICE, openOffice } from './support/office';
-import { button, press, rows, swipeRow } from './support/screens';
+import { button, press, rows, swipeRow, tabTo } from './support/screens';
 
 const [MUELLER, SCHMIDT, WEBER, REPORT] = OFFICE.map(({ name }) => name);
 const ALL = [MUELLER, SCHMIDT, WEBER, REPORT];
@@ -239,31 +239,23 @@ test('a turned tablet keeps the search, the selection and a half-typed name', as
 });
 
 test('the list is worked by keyboard alone, beside the other screens of a wide window', async ({ app, page }) => {
-  const activate = async (target, key = 'Enter') => {
-    await expect(target).toBeVisible();
-    for (let tabs = 0; tabs < 60 && !(await target.evaluate((it) => it === document.activeElement)); tabs++) {
-      await page.keyboard.press('Tab');
-    }
-    await expect(target).toBeFocused();
-    await page.keyboard.press(key);
-  };
   await openOffice(app);
   await page.setViewportSize({ width: 1280, height: 800 });
-  await activate(row(page, WEBER).getByRole('button').first());
+  await tabTo(row(page, WEBER).getByRole('button').first());
   await expect(page.getByRole('heading', { level: 1 })).toContainText(WEBER);
   await expectAccessible(page);
-  await activate(button(page, `Actions for ${WEBER}`));
-  await activate(sheet(page).getByRole('button', { name: 'Rename' }));
+  await tabTo(button(page, `Actions for ${WEBER}`));
+  await tabTo(sheet(page).getByRole('button', { name: 'Rename' }));
   await expect(field(page, 'Name')).toHaveJSProperty('selectionEnd', WEBER.length);
   await expect(field(page, 'Name')).toHaveJSProperty('selectionStart', 0);
   await page.keyboard.type('Visit');
   await page.keyboard.press('Enter');
   await expectRows(page, [MUELLER, SCHMIDT, 'Visit', REPORT]);
 
-  await activate(button(page, 'Select dictations'));
-  await activate(row(page, 'Visit').getByRole('checkbox'), 'Space');
-  await activate(page.getByRole('navigation').getByRole('button', { name: 'Delete', exact: true }));
-  await activate(button(page, 'Move to Recently deleted'));
+  await tabTo(button(page, 'Select dictations'));
+  await tabTo(row(page, 'Visit').getByRole('checkbox'), 'Space');
+  await tabTo(page.getByRole('navigation').getByRole('button', { name: 'Delete', exact: true }));
+  await tabTo(button(page, 'Move to Recently deleted'));
   await expectRows(page, [MUELLER, SCHMIDT, REPORT]);
   await expect(page.getByText('Choose a dictation, or start a new one.')).toBeVisible();
 });
