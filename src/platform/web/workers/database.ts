@@ -2,6 +2,7 @@ import initSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-
 import { expose } from 'comlink';
 import type { SqlValue } from '@/core/ports/database';
 import { sqliteErrorCode } from '../../shared/sqlite-errors';
+import './hold-handles';
 import { fileAt, writeWhole } from './opfs';
 
 const connections = new Map<string, Database>();

@@ -2,6 +2,7 @@
 import { expose, transfer } from 'comlink';
 import { createMD5, createSHA256 } from 'hash-wasm';
 import type { FileEntry } from '@/core/ports/files';
+import './hold-handles';
 import { fileAt, folderAt, placeOf, writeWhole, type SyncHandle } from './opfs';
 import { Turns } from './turns';
 

@@ -8,7 +8,7 @@ export interface SyncHandle {
   close(): void;
 }
 
-interface PrivateFileHandle extends FileSystemFileHandle {
+export interface PrivateFileHandle extends FileSystemFileHandle {
   createSyncAccessHandle(): Promise<SyncHandle>;
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
 }
