@@ -48,10 +48,13 @@ export async function restore(
     const unset = await settingsToAdd(store, manifest.settings);
     await pace(1);
     await presets.restore(manifest.presets, (ofPresets) =>
-      library.change(() => {
-        const change = dictations.change(manifest.tags);
-        return { ...change, statements: [takes.save(), ...change.statements, ...unset.statements, ...ofPresets] };
-      }),
+      library.change(
+        () => {
+          const change = dictations.change(manifest.tags);
+          return { ...change, statements: [takes.save(), ...change.statements, ...unset.statements, ...ofPresets] };
+        },
+        () => pace(1),
+      ),
     );
     settings.state.setState(unset.values);
   } catch (error) {

@@ -24,6 +24,8 @@ export interface Change {
   statements?: readonly Statement[];
 }
 
+const ROWS_AT_ONCE = 500;
+
 /** The list's rows in memory. A change shows only once it is stored. */
 export class Library {
   readonly state: StoreApi<LibraryState>;
@@ -60,15 +62,22 @@ export class Library {
     return this.state.getState().tags.filter(({ id }) => tagIds.includes(id));
   }
 
-  /** `plan` runs when all earlier changes are stored, so it never builds on a stale row. */
-  change(plan: () => Change): Promise<void> {
+  /** `plan` runs when all earlier changes are stored, so it never builds on a stale row. `rest` splits up a long change. */
+  change(plan: () => Change, rest?: () => Promise<void>): Promise<void> {
     return this.turn(async () => {
       const { put: planned = [], remove = [], putTags = [], removeTag, statements = [] } = plan();
-      const put = planned.map((dictation) => ({ ...dictation, searchKey: this.searchKeyFor(dictation) }));
+      const put: Dictation[] = [];
       const writes: Statement[] = [];
       if (putTags.length) writes.push(tagTable.put(putTags));
       if (removeTag) writes.push(['DELETE FROM tags WHERE id = ?', removeTag]);
-      if (put.length) writes.push(dictationTable.put(put));
+      for (let first = 0; first < planned.length; first += ROWS_AT_ONCE) {
+        const rows = planned
+          .slice(first, first + ROWS_AT_ONCE)
+          .map((row) => ({ ...row, searchKey: this.searchKeyFor(row) }));
+        put.push(...rows);
+        writes.push(dictationTable.put(rows));
+        if (rest) await rest();
+      }
       if (remove.length) {
         writes.push(['DELETE FROM dictations WHERE id IN (SELECT value FROM json_each(?))', JSON.stringify(remove)]);
       }
