@@ -82,6 +82,13 @@ test('a delivery that waits', async ({ app, page }) => {
     await press(page, 'Actions for Müller ./. Öz');
     await press(page, 'Delete');
   });
+  await press(page, 'Delete for good');
+  await expect(rowOf(page, 'Müller')).toBeHidden();
+  await contactSheet(page, 'only-copy', '/queue', () => press(page, 'Cancel'));
+  await contactSheet(page, 'remove-preset', '/presets', async () => {
+    await press(page, 'Office');
+    await press(page, 'Delete preset');
+  });
 });
 
 test('a changed key', async ({ page }) => {

@@ -66,6 +66,12 @@ for (const name of ['', 'voice', 'tags', 'deleted', 'storage', 'details', 'lock'
   });
 }
 
+test('questions in the settings', async ({ app, page }) => {
+  await openOffice(app, FULL);
+  await contactSheet(page, 'remove-tag', '/settings/tags', () => press(page, `Remove tag: ${LONG.tags[0]}`));
+  await contactSheet(page, 'empty-bin', '/settings/deleted', () => press(page, 'Delete all for good'));
+});
+
 test('locked', async ({ page }) => {
   const owner = await addAuthenticator(page);
   await page.goto('/settings/lock');
