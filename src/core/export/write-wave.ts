@@ -1,7 +1,7 @@
 import { FRAME_SAMPLES } from '../audio/grid';
 import { toPcm16 } from '../audio/pcm';
 import { waveEnvelope } from '../audio/wave';
-import { framesOf, slicesOf } from '../editing/timeline';
+import { framesOf, slicesOf, type Range } from '../editing/timeline';
 import { decodeRange } from '../takes/sound';
 import type { Rendering } from './formats';
 
@@ -23,7 +23,8 @@ export async function writeWave(rendering: Rendering): Promise<void> {
   try {
     for (let from = 0, asked = 0; from < frames; from += WINDOW_FRAMES) {
       for (; asked < frames && ahead.length < WINDOWS_AHEAD; asked += WINDOW_FRAMES) {
-        const window = readWindow(rendering, asked, Math.min(frames, asked + WINDOW_FRAMES));
+        const range = { from: asked, to: Math.min(frames, asked + WINDOW_FRAMES) };
+        const window = rendering.reader.beside((reader) => readWindow({ ...rendering, reader }, range));
         window.catch(() => {});
         ahead.push(window);
       }
@@ -33,13 +34,13 @@ export async function writeWave(rendering: Rendering): Promise<void> {
       }
     }
   } finally {
-    // None may open a take after the reader has closed.
+    // No take stays open after a failure or a cancel.
     await Promise.all(ahead.map((window) => window.catch(() => {})));
   }
   await output.append(trailer);
 }
 
-function readWindow({ sound, reader, decoder }: Rendering, from: number, to: number): Promise<Window> {
+function readWindow({ sound, reader, decoder }: Rendering, { from, to }: Range): Promise<Window> {
   const [only, other] = slicesOf(sound.timeline, from - 1, to + 1);
   const take = sound.takes.get(only!.takeId)!;
   // Far from any join, PCM is already what the file needs.

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import { AacEncoder } from '../audio/aac/encoder';
 import { concatBytes } from '../audio/bytes';
 import { FRAME_SAMPLES } from '../audio/grid';
@@ -25,12 +24,10 @@ const AUDIBLE_PEAK = 2;
 
 const packetOffsets = new WeakMap<Take, Uint32Array>();
 
-/** Reads stretches of takes, and checks them against what was recorded. */
+/** Reads stretches of takes, one call at a time, and checks them against what was recorded. */
 export class TakeReader {
   private readonly open = new Map<string, Promise<FileReader | null>>();
   private expected: string[] = [];
-  /** Opening one file may close the others. */
-  private readonly inTurn = pLimit(1);
 
   private constructor(
     private readonly files: Files,
@@ -44,6 +41,11 @@ export class TakeReader {
     } finally {
       await reader.closeAll();
     }
+  }
+
+  /** Gives `work` a reader of its own, so that it can run beside other reads. */
+  beside<Result>(work: (reader: TakeReader) => Promise<Result>): Promise<Result> {
+    return TakeReader.use(this.files, this.onDamage, work);
   }
 
   /** Names the takes that will be read, in their order, so that several files open at once. */
@@ -97,22 +99,22 @@ export class TakeReader {
 
   /** False if the file is missing or cut short. */
   async hasAllBytes(take: Take): Promise<boolean> {
-    return ((await this.inTurn(() => this.fileOf(take)))?.size ?? 0) >= take.sizeBytes;
+    return ((await this.fileOf(take))?.size ?? 0) >= take.sizeBytes;
   }
 
-  private read(take: Take, position: number, length: number, scratch?: Uint8Array): Promise<Uint8Array> {
-    return this.inTurn(async () => {
-      const file = await this.fileOf(take);
-      return file && position < file.size ? file.read(position, length, scratch) : new Uint8Array(0);
-    });
+  private async read(take: Take, position: number, length: number, scratch?: Uint8Array): Promise<Uint8Array> {
+    const file = await this.fileOf(take);
+    return file && position < file.size ? file.read(position, length, scratch) : new Uint8Array(0);
   }
 
-  private async fileOf({ path }: Take): Promise<FileReader | null> {
-    if (!this.open.has(path)) {
-      const wanted = this.expected[0] === path ? this.expected.splice(0, OPENED_AT_ONCE) : [path];
-      if (this.open.size + wanted.length > MAX_OPEN_FILES) await this.closeAll();
-      for (const next of wanted) if (!this.open.has(next)) this.open.set(next, this.openFile(next));
-    }
+  private fileOf({ path }: Take): Promise<FileReader | null> {
+    return this.open.get(path) ?? this.openFrom(path);
+  }
+
+  private async openFrom(path: string): Promise<FileReader | null> {
+    const wanted = this.expected[0] === path ? this.expected.splice(0, OPENED_AT_ONCE) : [path];
+    if (this.open.size + wanted.length > MAX_OPEN_FILES) await this.closeAll();
+    for (const next of wanted) if (!this.open.has(next)) this.open.set(next, this.openFile(next));
     return this.open.get(path)!;
   }
 

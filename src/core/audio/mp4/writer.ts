@@ -53,7 +53,7 @@ export class Mp4Writer {
       payloads.set(new View(buffer, at + headerBytes, size), kept);
       at += headerBytes + size;
       kept += size;
-      sizeTable[tableEnd + 2] = size >> 8;
+      if (size > 0xff) sizeTable[tableEnd + 2] = size >> 8;
       sizeTable[tableEnd + 3] = size;
       tableEnd += 4;
     }
