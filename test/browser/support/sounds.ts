@@ -17,4 +17,4 @@ export function soundFile(expression: string, seconds: number) {
 }
 
 /** A steady tone at -10 dBFS. The noise suppressor may take it for noise. */
-export const toneFile = (hertz: number) => soundFile(`0.316*sin(2*PI*${hertz}*t)`, 5);
+export const toneFile = (hertz: number, seconds = 5) => soundFile(`0.316*sin(2*PI*${hertz}*t)`, seconds);
