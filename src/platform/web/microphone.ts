@@ -6,6 +6,11 @@ import type { CaptureMessage } from './workers/capture';
 
 /** The engine cleans the sound itself, the same way on every platform. */
 const UNPROCESSED = { echoCancellation: false, noiseSuppression: false, autoGainControl: false };
+/**
+ * Nobody listens to the microphone's context, so it trades a little delay for safety from dropouts. With the hint
+ * `playback`, Chromium leaves a gap in the take after 30 s of silent output.
+ */
+const LATENCY_SECONDS = 0.02;
 /** An audio thread that the system has stopped never sends its last buffer. */
 const TAIL_TIMEOUT_MS = 1000;
 
@@ -37,8 +42,7 @@ function capture(context: AudioContext, stream: MediaStream, listener: Microphon
 }
 
 export function createMicrophone(): Microphone {
-  // Nobody listens to this context, so it can trade a little delay for safety from dropouts.
-  const device: AudioDevice = new AudioDevice({ latencyHint: 'playback' }, () => loadWorklet());
+  const device: AudioDevice = new AudioDevice({ latencyHint: LATENCY_SECONDS }, () => loadWorklet());
   const loadWorklet = onceItSucceeds(() => device.context.audioWorklet.addModule('/workers/capture.js'));
 
   return {
