@@ -27,9 +27,10 @@ async function phoneWithSftp(os: Os, changes: Record<string, string> = {}, forma
 }
 
 /** An upload that is stuck halfway as the user locks the phone. */
-async function stalledUpload(os: Os) {
+async function stalledUpload(os: Os, prepare?: (phone: Phone) => void) {
   const way = await stallingWayTo(openSsh);
   const sending = await phoneWithSftp(os, { Port: String(way.port) }, 'WAVE');
+  prepare?.(sending.phone);
   await swipeSend(sending.phone);
   await eventually(() => way.isStalled).toBe(true);
   expect(sending.phone.awakeTags.size).toBe(1);
@@ -178,6 +179,19 @@ test('Android wakes the closed app to deliver, and opening it then finds the sam
   await showsStatus(phone, 'Sent');
   await arrived().toEqual(ONE_WAVE_FILE);
   expect(phone.app!.openedDatabases).toBe(1);
+});
+
+test('after Android has silently refused the service, the app asks for it again', async () => {
+  const { phone, way, arrived } = await stalledUpload('android', (phone) => (phone.refusesServiceLate = true));
+  await phone.pass(15);
+  phone.refusesServiceLate = false;
+  await phone.open();
+  await eventually(() => [...phone.app!.keptAliveBy]).toEqual(['task']);
+  await phone.leave();
+  await phone.pass(10);
+  way.release();
+  await arrived().toEqual(ONE_WAVE_FILE);
+  await letsGo(phone);
 });
 
 test('without a mail account the app says so and offers the share sheet', async () => {

@@ -4,11 +4,20 @@ import { createStore } from 'zustand/vanilla';
 import { isActive } from '@/core/delivery/queue/job';
 import type { Engine } from '@/core/engine';
 import { common, defineMessages, translate } from '@/i18n';
+import { clock } from './clock';
 import { NOTIFICATION_ICON } from './notifications';
 
 const messages = defineMessages({
   sending: { en: 'Sending dictations', de: 'Diktate werden gesendet' },
 });
+
+/** A service that has not begun by then was refused. The library reports that only for the request itself. */
+const BEGINS_WITHIN_MS = 10_000;
+
+let held = false;
+
+/** The library's own `isRunning` stays true after a late refusal. */
+export const isHeld = (): boolean => held;
 
 export const hasUploads = ({ deliveries }: Engine): boolean =>
   deliveries.state.getState().jobs.some((job) => job.needsNetwork && isActive(job));
@@ -26,7 +35,7 @@ function hasWork(engine: Engine): boolean {
 export function holdWhileWorking(engine: Engine): void {
   const { deliveries, recorder } = engine;
   const working = createStore(() => false);
-  let held = false;
+  let requestedAt = -Infinity;
 
   const nextChange = () =>
     new Promise<void>((resolve) => {
@@ -35,6 +44,8 @@ export function holdWhileWorking(engine: Engine): void {
 
   // The library ends the service when this resolves. Ending it before its task has begun would crash the app.
   async function untilDone(): Promise<void> {
+    held = true;
+    requestedAt = -Infinity;
     do {
       if (working.getState()) await nextChange();
       // Such as the notification of a failure.
@@ -44,8 +55,8 @@ export function holdWhileWorking(engine: Engine): void {
   }
 
   function hold(): void {
-    if (held || !working.getState()) return;
-    held = true;
+    if (held || !working.getState() || Math.abs(clock.now() - requestedAt) < BEGINS_WITHIN_MS) return;
+    requestedAt = clock.now();
     // Android may refuse it from the background. An upload then has the time of the wake-up that began it.
     BackgroundService.start(untilDone, {
       taskName: 'uploads',
@@ -53,7 +64,7 @@ export function holdWhileWorking(engine: Engine): void {
       taskDesc: translate(common).appName,
       taskIcon: { name: NOTIFICATION_ICON, type: 'drawable' },
       foregroundServiceType: ['dataSync'],
-    }).catch(() => (held = false));
+    }).catch(() => (requestedAt = -Infinity));
   }
 
   const look = () => working.setState(hasWork(engine));

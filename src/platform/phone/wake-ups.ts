@@ -1,8 +1,7 @@
 import { AppState } from 'react-native';
-import BackgroundService from 'react-native-background-actions';
 import BackgroundFetch from 'react-native-background-fetch';
 import type { Engine } from '@/core/engine';
-import { hasUploads } from './background-time';
+import { hasUploads, isHeld } from './background-time';
 
 const SCHEDULE = {
   minimumFetchInterval: 15,
@@ -59,7 +58,7 @@ export class WakeUps {
   }
 
   private async timeIsUp(taskId: string): Promise<void> {
-    const goesOn = AppState.currentState === 'active' || BackgroundService.isRunning();
+    const goesOn = AppState.currentState === 'active' || isHeld();
     if (!goesOn)
       await this.launch().then(
         ({ deliveries }) => deliveries.pause(),

@@ -28,6 +28,8 @@ export class Phone extends EventEmitter {
   graceEndsAt = 0;
   /** Stops timers in the background where the system would let them run. */
   holdsTimers = false;
+  /** Android takes the request for the uploads' service and then refuses it, as when its daily time is used up. */
+  refusesServiceLate = false;
 
   language = 'en-US';
   freeBytes = 10e9;

@@ -34,6 +34,8 @@ export function installBackground(app: AppProcess) {
         if (taskIcon.name !== 'notification_icon') throw new Error('Task icon not found');
         if (String(foregroundServiceType) !== 'dataSync')
           phone.faults.push('The service has a type that is not declared');
+        // RNBackgroundActionsTask.java stops without a word to JavaScript.
+        if (phone.refusesServiceLate) return;
         keptAliveBy.add('task');
         serviceHasBegun = false;
         setTimeout(() => {
