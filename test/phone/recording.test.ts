@@ -154,3 +154,11 @@ test('Android’s notification names no client, and pauses and resumes the take'
   expect(user.pitchesAt(await user.sharedSound(phone), [0.5, 1.2, 2.5])).toEqual([440, 880, 880]);
   expect(audio.shown).toEqual({});
 });
+
+test('the screen stays awake when Android makes a new window in mid-take, as for a new text size', async () => {
+  const phone = await recordingPhone('android');
+  await phone.leave();
+  phone.emit('newWindow');
+  await phone.open();
+  await eventually(() => phone.awakeTags.size).toBe(1);
+});

@@ -12,7 +12,8 @@ export function followAwake({ awake }: Engine): void {
   const apply = () =>
     void (awake.state.getState().awake ? activateKeepAwakeAsync() : deactivateKeepAwake()).catch(() => {});
   awake.state.subscribe(apply);
-  AppState.addEventListener('change', (state) => state === 'active' && apply());
+  // Android may have made a new window. The library sets its flag only if it holds no earlier request.
+  AppState.addEventListener('change', (state) => state === 'active' && void deactivateKeepAwake().then(apply, apply));
   apply();
 }
 

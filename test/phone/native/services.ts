@@ -42,10 +42,16 @@ export function installServices(app: AppProcess) {
     isLowPowerModeEnabledAsync: () => false,
   });
 
+  // ExpoKeepAwakeManager.kt sets the window's flag only for its first tag, and its tags outlive the window.
+  const tags = new Set<string>();
   definePromised('ExpoKeepAwake', {
-    activate: (tag) => void phone.awakeTags.add(tag),
-    deactivate: (tag) => void phone.awakeTags.delete(tag),
+    activate(tag) {
+      if (tags.size === 0) phone.awakeTags.add(tag);
+      tags.add(tag);
+    },
+    deactivate: (tag) => void (tags.delete(tag), phone.awakeTags.delete(tag)),
   });
+  phone.follow(app, 'newWindow', () => phone.awakeTags.clear());
   app.onKill(() => phone.awakeTags.clear());
 
   definePromised('ExpoLocalAuthentication', {
