@@ -43,5 +43,5 @@ export function launch(bundle: string) {
   });
   runInContext(AS_HERMES, globals);
   runInContext(bundle, globals);
-  return { fileServers: device.fileServers, crashes, globals };
+  return { fileServers: device.fileServers, crashes, globals, timing: device.tcpSockets.timing };
 }

@@ -47,6 +47,17 @@ test.each([
   await sendWithKey(phone.fileServers, server, makeKey(type, 'geheim', ...format));
 });
 
+test.each([
+  ['FTP', startVsftpd],
+  ['SFTP', startOpenSsh],
+])('%s delivers when the greeting overtakes the report of the connection', async (_, start) => {
+  const server = await start();
+  onTestFinished(server.stop);
+  const { fileServers, timing } = launch(bundle);
+  timing.connectLagMs = 200;
+  await send(fileServers, server);
+});
+
 describe('every shim is needed', () => {
   let openSsh, vsftpd, key;
   beforeAll(async () => {

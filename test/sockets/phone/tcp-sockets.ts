@@ -26,13 +26,21 @@ export function createTcpSockets(events: EventEmitter, crash: (error: Error) => 
     emit('close', id, { hadError: false });
   });
 
+  /** The reading thread starts before the connection is reported, so a server's greeting can come first. */
+  const timing = { connectLagMs: 0 };
+
   return {
+    timing,
     connect(id: number, host: string, port: number) {
       // On a worker thread, so the id is not known at once.
       setImmediate(() => {
         const socket = connect({ host, port, allowHalfOpen: true });
         sockets.set(id, socket);
-        socket.on('connect', () => emit('connect', id, { connection: { remoteAddress: socket.remoteAddress } }));
+        socket.on('connect', () => {
+          const connection = { remoteAddress: socket.remoteAddress };
+          if (timing.connectLagMs) setTimeout(emit, timing.connectLagMs, 'connect', id, { connection });
+          else emit('connect', id, { connection });
+        });
         socket.on('data', (bytes: Buffer) => {
           for (let start = 0; start < bytes.length; start += 16_384) {
             emit('data', id, { data: bytes.toString('base64', start, start + 16_384) });

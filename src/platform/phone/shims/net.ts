@@ -34,7 +34,11 @@ export class Socket extends EventEmitter {
     if (onConnect) this.once('connect', onConnect);
     this.connecting = true;
     const native = new TcpSocket.Socket();
-    native.on('data', (bytes) => this.receive(bytes as Uint8Array));
+    // Android starts reading before it reports the connection, and an answer to an early greeting could not be sent.
+    const early: Uint8Array[] = [];
+    native.on('data', (bytes) =>
+      this.connecting ? early.push(bytes as Uint8Array) : this.receive(bytes as Uint8Array),
+    );
     // The module reports errors as strings, and has closed the socket by then.
     native.on('error', (message) => this.closed(new Error(String(message))));
     native.on('close', () => this.closed());
@@ -44,6 +48,7 @@ export class Socket extends EventEmitter {
       this.connecting = false;
       this.remoteAddress = native.remoteAddress;
       this.emit('connect');
+      for (const bytes of early) this.receive(bytes);
     });
     return this;
   }
