@@ -36,10 +36,15 @@ function createCipher({ isCipher, cipherType, cipherKey, iv }) {
 
 class KeyObjectHandle {
   key: crypto.KeyObject;
-  init(kind, data, format, encoding) {
+  init(kind, data, format, encoding, passphrase) {
     // Without a format, the library tries DER in its usual encoding.
     const type = ENCODINGS[encoding] ?? (kind === PUBLIC ? 'spki' : 'pkcs8');
-    const input = { key: bytesOf(data), format: FORMATS[format ?? 0], type };
+    const input = {
+      key: bytesOf(data),
+      format: FORMATS[format ?? 0],
+      type,
+      passphrase: passphrase && bytesOf(passphrase),
+    };
     return Boolean((this.key = kind === PUBLIC ? crypto.createPublicKey(input) : crypto.createPrivateKey(input)));
   }
   getAsymmetricKeyType() {
@@ -74,6 +79,8 @@ function exchange(start: (...args) => crypto.ECDH | crypto.DiffieHellman) {
   return {
     init: (...args) => void (party = start(...args)),
     generateKeys: () => result(party.generateKeys()),
+    setPrivateKey: (key) => party.setPrivateKey(bytesOf(key)),
+    getPublicKey: () => result(party.getPublicKey()),
     computeSecret: (theirs) => result(party.computeSecret(bytesOf(theirs))),
   };
 }
