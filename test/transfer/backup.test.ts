@@ -5,6 +5,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { observe } from '../faults/observe';
 import { fillLibrary } from '../faults/operations';
+import { rewrite } from '../faults/harm';
 import { Device, scratchFolder } from '../support/device';
 import { startHeadless } from '../support/headless';
 import { savePreset } from '../support/sending';
@@ -180,6 +181,23 @@ describe('after damage', () => {
     expect(editor.state.getState().gaps).toHaveLength(1);
     expect(await restoreFile(device, file)).toEqual({ ...NOTHING, present: 1, mendedTakes: 1 });
     expect([editor.state.getState().gaps, await audioOf(device, 'Letter')]).toEqual([[], range(100, 4)]);
+  });
+
+  test('a take that is zeroed in part is mended, and never from a backup that has less of it', async () => {
+    const device = await Device.open();
+    const editor = await device.dictate('Letter', stamped(range(100, 4)));
+    const take = await takePathOf(device, 'Letter');
+    const zero = (from, to) => rewrite(take, (bytes) => bytes.fill(0, from * 2048, to * 2048));
+    const whole = await backUp(device);
+    zero(0, 2);
+    await expect(device.export(editor, 'wav')).rejects.toMatchObject({ code: 'audio-damaged' });
+    const holed = await backUp(device);
+    expect([whole.incompleteTakes, holed.incompleteTakes]).toEqual([0, 1]);
+    await device.restart();
+    expect(await restoreFile(device, whole.file)).toEqual({ ...NOTHING, present: 1, mendedTakes: 1 });
+    expect(await audioOf(device, 'Letter')).toEqual(range(100, 4));
+    zero(3, 4);
+    expect(await restoreFile(device, holed.file)).toEqual({ ...NOTHING, present: 1 });
   });
 
   test('a take that is cut short is reported at both ends, and comes back as the same gap', async () => {

@@ -21,7 +21,7 @@ import { ZipWriter } from './zip/writer';
 
 export interface Backup extends NamedFile {
   dictations: number;
-  /** Takes that were missing or cut short already. They come back as the same gaps. */
+  /** Takes that were missing, cut short or known to be damaged. They come back as the same gaps. */
   incompleteTakes: number;
 }
 
@@ -52,7 +52,7 @@ export async function backUp(parts: Parts, presets: Presets, word: string, work:
     } finally {
       await file?.close();
     }
-    if (size === take.sizeBytes) return;
+    if (size === take.sizeBytes && !parts.damage.state.getState().byTake.has(take.id)) return;
     const stillUsed = await store.read(`SELECT 1 FROM takes WHERE id = ? AND state = 'saved'`, take.id);
     if (stillUsed.length === 0) throw new AppError('busy', 'Audio was deleted while the backup was being written');
     incompleteTakes++;

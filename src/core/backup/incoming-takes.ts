@@ -1,10 +1,10 @@
-import { EXPORTS_FOLDER } from '../export/exporter';
 import { writeWhole } from '../file-access';
 import type { Parts } from '../parts';
 import type { Statement } from '../ports/database';
 import { discardTakes } from '../takes/sweep';
-import { newTakeFile, TAKES_FOLDER, type TakeFile } from '../takes/take';
+import { newTakeFile, type TakeFile } from '../takes/take';
 import type { Archive } from './archive';
+import { mendTake } from './mending';
 import { familyOf } from './records';
 import type { ListedTake } from './take-index';
 import { damaged } from './zip/directory';
@@ -17,7 +17,6 @@ interface Copy {
 
 interface StoredTake {
   id: string;
-  path: string;
   state: string;
   frames: number | null;
   sizeBytes: number | null;
@@ -29,41 +28,37 @@ const WITH_IDS = 'id IN (SELECT value FROM json_each(?))';
 
 /** Decides which of a backup's takes are needed here, and copies them. They count only once `save` is committed. */
 export class IncomingTakes {
-  bytes = 0;
+  newBytes = 0;
+  /** Of the takes that are here already, and are read through for damage. */
+  presentBytes = 0;
   incomplete = 0;
+  mended = 0;
   private readonly volumes: { takes: readonly ListedTake[]; copies: Copy[] }[] = [];
   /** By their id in the backup. */
   private readonly placed = new Map<string, { id: string; frames: number }>();
   /** By their id here. */
   private readonly added = new Set<string>();
-  private readonly mended = new Map<string, { take: ListedTake; path: string }>();
+  private readonly present = new Map<string, ListedTake>();
   private stored = new Map<string, StoredTake>();
-  private sizesOnDisk: Map<string, number> | null = null;
 
   constructor(
     private readonly parts: Parts,
     private readonly archive: Archive,
   ) {}
 
-  get mendedCount(): number {
-    return this.mended.size;
-  }
-
-  /** Looks at the next volume's takes. One that is here but has lost bytes is mended, whoever uses it. */
+  /** Looks at the next volume's takes. One that is here but is damaged is mended, whoever uses it. */
   async enter(takes: readonly ListedTake[]): Promise<void> {
     this.volumes.push({ takes, copies: [] });
     const rows = await this.parts.store.read<StoredTake>(
-      `SELECT id, path, state, frames, sizeBytes FROM takes WHERE ${WITH_IDS}`,
+      `SELECT id, state, frames, sizeBytes FROM takes WHERE ${WITH_IDS}`,
       JSON.stringify(takes.flatMap((take) => [take.id, secondId(take)])),
     );
     this.stored = new Map(rows.map((row) => [row.id, row]));
     for (const take of takes) {
       const twin = this.twinOf(take);
-      if (!twin || this.mended.has(twin.id)) continue;
-      const size = this.archive.audioOf(take)?.size ?? 0;
-      if (size <= (await this.sizeOnDisk(twin.path))) continue;
-      this.mended.set(twin.id, { take, path: twin.path });
-      this.bytes += size;
+      if (!twin || this.present.has(twin.id)) continue;
+      this.present.set(twin.id, take);
+      this.presentBytes += take.sizeBytes;
     }
   }
 
@@ -83,7 +78,7 @@ export class IncomingTakes {
       copies.push({ index, file: newTakeFile(id, take.dictationId, take.format, take.createdAt) });
       this.added.add(id);
       const size = this.archive.audioOf(take)?.size ?? 0;
-      this.bytes += size;
+      this.newBytes += size;
       if (size < take.sizeBytes) this.incomplete++;
     }
     this.placed.set(take.id, { id, frames: take.frames });
@@ -92,7 +87,6 @@ export class IncomingTakes {
 
   /** Each row is stored before its file, open and without an intent, so the launch after a kill removes both. */
   async copy(count: Count): Promise<void> {
-    const { store, platform, damage } = this.parts;
     for (const [number, { takes, copies }] of this.volumes.entries()) {
       if (copies.length === 0) continue;
       const indexes = await this.archive.indexes(number, takes);
@@ -101,14 +95,13 @@ export class IncomingTakes {
         const sql = `INSERT INTO takes VALUES (?, 'open', ?, ?, ?, ?, ?, NULL, ?, ?)`;
         return [sql, id, path, format, createdAt, frames, sizeBytes, packetSizes, peaks];
       };
-      await store.commit(copies.map(insert));
+      await this.parts.store.commit(copies.map(insert));
       for (const { index, file } of copies) await this.extract(takes[index]!, file.path, count);
     }
-    for (const [id, { take, path }] of this.mended) {
-      const draft = `${EXPORTS_FOLDER}/mended-take`;
-      await this.extract(take, draft, count);
-      await platform.files.move(draft, path);
-      damage.state.setState(({ byTake }) => ({ byTake: new Map([...byTake].filter(([other]) => other !== id)) }));
+    const rest = () => count(0);
+    for (const [id, take] of this.present) {
+      if (await mendTake(this.parts, id, (path) => this.extract(take, path, rest), rest)) this.mended++;
+      await count(take.sizeBytes);
     }
   }
 
@@ -125,13 +118,6 @@ export class IncomingTakes {
     return [this.stored.get(take.id), this.stored.get(secondId(take))].find(
       (row) => row?.state === 'saved' && row.frames === take.frames && row.sizeBytes === take.sizeBytes,
     );
-  }
-
-  private async sizeOnDisk(path: string): Promise<number> {
-    this.sizesOnDisk ??= new Map(
-      (await this.parts.platform.files.list(TAKES_FOLDER)).map(({ name, size }) => [`${TAKES_FOLDER}/${name}`, size]),
-    );
-    return this.sizesOnDisk.get(path) ?? 0;
   }
 
   private extract(take: ListedTake, path: string, count: Count): Promise<void> {

@@ -17,7 +17,7 @@ export interface Restored {
   present: number;
   /** Presets that came in, and lack their password, key or sign-in. */
   presetsToSignIn: number;
-  /** Takes that were missing or cut short here, and are back. */
+  /** Takes that were missing or damaged here, and are back. */
   mendedTakes: number;
   /** Takes that the backup itself lacks in part. They show as gaps. */
   incompleteTakes: number;
@@ -40,11 +40,11 @@ export async function restore(
     await dictations.enter(await archive.volume(index));
     await pace(0);
   }
-  await ensureRoom(platform.files, takes.bytes);
+  await ensureRoom(platform.files, takes.newBytes);
 
   const knownPresets = new Set(presets.all.map(({ id }) => id));
   try {
-    await takes.copy(byteCounter(takes.bytes, pace));
+    await takes.copy(byteCounter(takes.newBytes + takes.presentBytes, pace));
     const unset = await settingsToAdd(store, manifest.settings);
     await pace(1);
     await presets.restore(manifest.presets, (ofPresets) =>
@@ -67,7 +67,7 @@ export async function restore(
   return {
     ...dictations.counts,
     presetsToSignIn: loggedOut.length,
-    mendedTakes: takes.mendedCount,
+    mendedTakes: takes.mended,
     incompleteTakes: takes.incomplete,
   };
 }
