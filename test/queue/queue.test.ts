@@ -51,6 +51,36 @@ describe('tapping twice', () => {
     expect([device.job(first.id).status, device.statusOf(letter)]).toEqual(['cancelled', 'sent']);
   });
 
+  test('a version that fails while its correction waits is given up once that arrives', async () => {
+    const { device, preset, letter, server, names } = await setUp();
+    device.network.switch(false);
+    const first = await device.queue(letter, preset);
+    await device.record(letter, stamped([1]));
+    await device.queue(letter, preset);
+    server.freeBytes = 0;
+    device.engine.deliveries.onFailed(() => (server.freeBytes = Infinity));
+    device.network.switch(true);
+    await device.settle();
+    expect(device.job(first)).toMatchObject({ status: 'cancelled', lastError: { code: 'target-full' } });
+    expect([device.statusOf(letter), await names()]).toEqual(['sent', ['Letter.m4a']]);
+  });
+
+  test('a mark that is set while the file uploads goes out with the next tap', async () => {
+    const { device, preset, letter, server, holdUpload } = await setUp({ format: 'wav' });
+    const held = holdUpload();
+    await device.queue(letter, preset);
+    const release = await held;
+    await letter.marks.add('Enclosure');
+    await device.queue(letter, preset);
+    release();
+    await device.settle();
+    const files = Object.entries(await server.files());
+    expect(files.map(([name, bytes]) => [name, bytes.includes('Enclosure')])).toEqual([
+      ['Letter.wav', false],
+      ['Letter-1.wav', true],
+    ]);
+  });
+
   test('a corrected version never overtakes the one that waits, and its job sheet names that', async () => {
     const { device, preset, letter, server } = await setUp({ format: 'wav', jobSheet: 'en' });
     server.before(/upload/, () => answer(500, 'Down'));

@@ -31,11 +31,10 @@ export class IncomingDictations {
     private readonly parts: Parts,
     private readonly takes: IncomingTakes,
   ) {
-    const { dictations, deleted } = parts.library.state.getState();
-    for (const dictation of [...dictations, ...deleted]) {
+    for (const dictation of parts.library.everything) {
       this.families.set(familyOf(dictation.id), [...this.relativesOf(dictation.id), dictation]);
     }
-    this.names = new Set(dictations.map(({ name }) => name));
+    this.names = new Set(parts.library.state.getState().dictations.map(({ name }) => name));
   }
 
   async enter(volume: Awaited<ReturnType<Archive['volume']>>): Promise<void> {

@@ -48,6 +48,11 @@ export class Library {
     return new Library(store, dictations, await store.readJson<Tag[]>(tagTable.select()));
   }
 
+  /** With those in Recently deleted. */
+  get everything(): readonly Dictation[] {
+    return this.all;
+  }
+
   find(id: string): Dictation | undefined {
     return this.byId.get(id);
   }

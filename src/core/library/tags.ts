@@ -87,8 +87,7 @@ export class Tags {
   }
 
   private carriers(tagId: string): Dictation[] {
-    const { dictations, deleted } = this.library.state.getState();
-    return [...dictations, ...deleted].filter(({ tagIds }) => tagIds.includes(tagId));
+    return this.library.everything.filter(({ tagIds }) => tagIds.includes(tagId));
   }
 }
 

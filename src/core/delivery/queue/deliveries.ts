@@ -1,3 +1,4 @@
+import { str as crcOfText } from 'crc-32';
 import { AppError, hasCode } from '../../errors';
 import type { Exporter } from '../../export/exporter';
 import type { Parts } from '../../parts';
@@ -5,6 +6,7 @@ import { factsOf } from '../pattern';
 import type { Preset } from '../presets/preset';
 import type { Presets } from '../presets/presets';
 import { serverOf } from '../presets/vault';
+import { BUCKETS_FOLDER } from '../targets/bucket-local';
 import { Courier } from './courier';
 import { Dispatcher } from './dispatcher';
 import { canRetry, isFinished, planFor, type Job } from './job';
@@ -70,8 +72,10 @@ export class Deliveries {
     for (const dictationId of new Set(dictationIds)) {
       try {
         const version = await this.exporter.versionToSend(dictationId);
+        const marks = await this.outbox.marksOf({ dictationId, version });
+        const marksDigest = crcOfText(JSON.stringify(marks));
         const dictation = library.get(dictationId);
-        orders.push({ id: platform.newId(), dictation, version, facts: factsOf(dictation, library) });
+        orders.push({ id: platform.newId(), dictation, version, marksDigest, facts: factsOf(dictation, library) });
       } catch (error) {
         if (!hasCode(error, 'empty-dictation')) throw error;
       }
@@ -168,6 +172,11 @@ export class Deliveries {
     }
   }
 
+  /** After a repair. Gives the number of files. */
+  keepFilesOfLostJobs(): Promise<number> {
+    return this.outbox.moveStraysTo(`${BUCKETS_FOLDER}/unsent`);
+  }
+
   async forgetDeleted(): Promise<void> {
     await this.jobs.forgetDeleted();
     await this.tidyUp();
@@ -207,11 +216,8 @@ export class Deliveries {
   /** Where a repair or a restored backup left a dictation without its job, the user must see that it never went out. */
   private async failUnqueued(): Promise<void> {
     const { library } = this.parts;
-    const { dictations, deleted } = library.state.getState();
     const queued = new Set(this.jobs.stored.filter(({ status }) => status === 'pending').map((job) => job.dictationId));
-    const lost = [...dictations, ...deleted].filter(
-      ({ id, deliveryStatus }) => deliveryStatus === 'queued' && !queued.has(id),
-    );
+    const lost = library.everything.filter(({ id, deliveryStatus }) => deliveryStatus === 'queued' && !queued.has(id));
     if (lost.length === 0) return;
     await library.change(() => ({ put: lost.map(({ id }) => ({ ...library.get(id), deliveryStatus: 'failed' })) }));
   }

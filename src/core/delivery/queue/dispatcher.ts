@@ -3,6 +3,7 @@ import { failureOf, Suspended } from '../connection';
 import type { Courier } from './courier';
 import { isUrgent, needsTidying, type Job } from './job';
 import type { JobList } from './job-list';
+import { cancelled, isOutdatedBy } from './new-jobs';
 import type { Outbox } from './outbox';
 import { afterFailure, isOutOfReach, needsUser, waitOf } from './retry-rules';
 
@@ -161,7 +162,11 @@ export class Dispatcher {
     // A file that arrived although it was cancelled at the last moment is done.
     const end = result === 'cancelled' ? { status: result } : { status: 'done' as const, outcome: result };
     const finishedAt = clock.now();
-    await this.jobs.update(job.id, () => ({ ...end, finishedAt, nextAttemptAt: null, lastError: null }));
+    await this.jobs.updateAll((other) =>
+      other.id === job.id
+        ? { ...end, finishedAt, nextAttemptAt: null, lastError: null }
+        : end.status === 'done' && isOutdatedBy(job, other) && cancelled(other, finishedAt),
+    );
   }
 
   private async tidyUp(job: Job, signal: AbortSignal): Promise<void> {

@@ -17,6 +17,8 @@ export interface Job extends Plan {
   version: number;
   /** The dictation as it was at the tap. It may have been renamed or deleted since. */
   facts: Facts;
+  /** Tells whether a later tap has other marks to send. */
+  marksDigest?: number;
   presetId: string;
   status: JobStatus;
   createdAt: number;

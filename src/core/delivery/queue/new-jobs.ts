@@ -13,6 +13,7 @@ export interface Order {
   dictation: Dictation;
   version: number;
   facts: Facts;
+  marksDigest: number;
 }
 
 export const revived = (job: Job): Job => ({
@@ -72,30 +73,38 @@ export function withOrders(
 
 const isOpen = ({ status }: Job) => status === 'pending' || status === 'failed';
 
+/** Once a later tap's file has arrived, the office would take this one's for the correction. */
+export const isOutdatedBy = (arrived: Job, job: Job): boolean =>
+  isOpen(job) &&
+  job.dictationId === arrived.dictationId &&
+  job.presetId === arrived.presetId &&
+  job.version <= arrived.version &&
+  job.createdAt < arrived.createdAt;
+
 /** An unfinished job for the very same file goes on, since that file may have arrived unnoticed. */
-function reused(own: readonly Job[], { version, facts }: Order, now: number): Job | undefined {
-  const same = own.filter((job) => job.version === version && JSON.stringify(job.facts) === JSON.stringify(facts));
+function reused(own: readonly Job[], order: Order, now: number): Job | undefined {
+  const contentOf = ({ version, facts, marksDigest }: Job | Order) => JSON.stringify([version, facts, marksDigest]);
+  const same = own.filter((job) => contentOf(job) === contentOf(order));
   const open = same.find(isOpen);
   if (open) return { ...revived(open), createdAt: now };
   return same.find(({ status, createdAt }) => status === 'done' && Math.abs(now - createdAt) < DOUBLE_TAP_MS);
 }
 
-/** While nothing of it has left the device, a job takes on a new name, tags or job details. */
-function renewed(own: readonly Job[], { version, facts }: Order, preset: Preset, now: number): Job | undefined {
+/** While nothing of it has left the device, a job takes on a new name, tags, marks or job details. */
+function renewed(own: readonly Job[], order: Order, preset: Preset, now: number): Job | undefined {
+  const { version, facts, marksDigest } = order;
   const isUntouched = ({ checkpoints, receipt, isOnlyCopy }: Job) => !checkpoints.audio && !receipt && !isOnlyCopy;
   const open = own.find((job) => job.version === version && isOpen(job) && isUntouched(job));
-  return open && { ...revived(open), ...planFor(preset, facts), facts, rendered: null, createdAt: now };
+  return open && { ...revived(open), ...planFor(preset, facts), facts, marksDigest, rendered: null, createdAt: now };
 }
 
-function newJob({ id, dictation, version, facts }: Order, siblings: readonly Job[], preset: Preset, now: number): Job {
+function newJob({ dictation, ...order }: Order, siblings: readonly Job[], preset: Preset, now: number): Job {
   const shown = OUTCOMES.find((outcome) => outcome === dictation.deliveryStatus);
   return {
-    id,
+    ...order,
     dictationId: dictation.id,
-    version,
-    facts,
     presetId: preset.id,
-    ...planFor(preset, facts),
+    ...planFor(preset, order.facts),
     status: 'pending',
     createdAt: now,
     finishedAt: null,

@@ -1,8 +1,8 @@
 import { strToU8 } from 'fflate';
-import { loadMarks, placeMarks } from '../../editing/marks';
+import { loadMarks, placeMarks, type PlacedMark } from '../../editing/marks';
 import { AppError, nullIfNotFound } from '../../errors';
 import type { Exporter } from '../../export/exporter';
-import { FORMATS } from '../../export/formats';
+import { EXPORT_FORMATS, FORMATS } from '../../export/formats';
 import { withReader, writeWhole } from '../../file-access';
 import type { LongWork } from '../../pace';
 import type { Parts } from '../../parts';
@@ -13,6 +13,8 @@ import type { JobList } from './job-list';
 import { jobSheetText } from './job-sheet';
 
 const OUTBOX_FOLDER = 'outbox';
+
+const jobIdOf = (fileName: string): string => fileName.split('.')[0]!;
 
 export const audioOf = ({ id, format, fileName }: Job): NamedFile => ({
   path: `${OUTBOX_FOLDER}/${id}.${format}`,
@@ -61,13 +63,30 @@ export class Outbox {
   async sweep(): Promise<void> {
     const { files } = this.parts.platform;
     for (const { name } of await files.list(OUTBOX_FOLDER)) {
-      const [id, path] = [name.split('.')[0]!, `${OUTBOX_FOLDER}/${name}`];
+      const [id, path] = [jobIdOf(name), `${OUTBOX_FOLDER}/${name}`];
       const isNeeded = () => {
         const job = this.jobs.find(id);
         return this.readers.has(id) || (!!job && keepsFiles(job) && filesOf(job).some((file) => file.path === path));
       };
       if (!isNeeded()) await this.inLine(id, async () => isNeeded() || files.remove(path));
     }
+  }
+
+  /** Audio whose job is lost may be the only copy of a dictation that was deleted while it waited. */
+  async moveStraysTo(folder: string): Promise<number> {
+    const { files } = this.parts.platform;
+    const strays = (await files.list(OUTBOX_FOLDER)).filter(
+      ({ name }) => EXPORT_FORMATS.some((format) => name.endsWith(format)) && !this.jobs.find(jobIdOf(name)),
+    );
+    for (const { name } of strays) await files.move(`${OUTBOX_FOLDER}/${name}`, `${folder}/${name}`);
+    return strays.length;
+  }
+
+  async marksOf({ dictationId, version }: Pick<Job, 'dictationId' | 'version'>): Promise<PlacedMark[]> {
+    const marks = await loadMarks(this.parts.store, dictationId);
+    if (marks.length === 0) return [];
+    const history = await this.parts.histories.read(dictationId);
+    return placeMarks(marks, history.soundOf(history.version(version)));
   }
 
   private inLine(id: string, step: () => Promise<unknown>): Promise<unknown> {
@@ -117,11 +136,6 @@ export class Outbox {
       (job) => job.id !== id && job.dictationId === dictationId && job.route === route,
     );
     return earlier.flatMap(({ receipt }) => receipt?.remoteName ?? []);
-  }
-
-  private async marksOf({ dictationId, version }: Job) {
-    const history = await this.parts.histories.read(dictationId);
-    return placeMarks(await loadMarks(this.parts.store, dictationId), history.soundOf(history.version(version)));
   }
 
   private sizeOf(path: string): Promise<number | null> {

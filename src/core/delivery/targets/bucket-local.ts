@@ -7,14 +7,16 @@ import type { OutgoingFile } from '../target';
 import { type BucketStore, hexToBase64, type Transfer } from './bucket';
 import { damagedInTransit } from './http-attempt';
 
+export const BUCKETS_FOLDER = 'buckets';
+
 const CHUNK_BYTES = 1024 * 1024;
 
 /** A move replaces, so two presets for one bucket must not look and move at the same time. */
 const inTurn = pLimit(1);
 
-/** Buckets as folders of the app's own, under `buckets/`. */
+/** Buckets as folders of the app's own. */
 export function localBucketStore(files: Files): BucketStore {
-  const pathOf = (bucket: string, objectName: string) => `buckets/${bucket}/${objectName}`;
+  const pathOf = (bucket: string, objectName: string) => `${BUCKETS_FOLDER}/${bucket}/${objectName}`;
 
   /** iOS tells no upper case from lower, so neither does this. */
   async function entryAt(path: string) {
@@ -38,7 +40,7 @@ export function localBucketStore(files: Files): BucketStore {
     async put(bucket, name, file, transfer) {
       const md5 = await file.digest('md5');
       // No bucket's name starts with a dot, and the next attempt replaces what a crash leaves here.
-      const draft = `buckets/.incoming/${file.path.replace(/\W/g, '-')}`;
+      const draft = `${BUCKETS_FOLDER}/.incoming/${file.path.replace(/\W/g, '-')}`;
       try {
         await copy(file, draft, transfer);
         if ((await files.digest(draft, 'md5')) !== md5) throw damagedInTransit('the folder');
