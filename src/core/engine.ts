@@ -4,17 +4,17 @@ import { Editors } from './editing/editors';
 import { Exporter } from './export/exporter';
 import { Dictations } from './library/dictations';
 import { Library } from './library/library';
-import { rebuildLibrary } from './library/rebuild';
 import { Settings } from './library/settings';
 import { Tags } from './library/tags';
 import { Parts } from './parts';
 import type { Platform } from './ports/platform';
-import { openStore } from './store/open-store';
+import { openStore } from './repair/open-store';
+import { rebuildLibrary } from './repair/rebuild';
 import { sweepTakes } from './takes/sweep';
 import { Transfers } from './transfers';
 
 export interface EngineOptions {
-  /** Names the dictations that are rebuilt from their audio, in the device's language. */
+  /** Names and tags the dictations that are rebuilt from their audio, in the device's language. */
   recoveredWord?: string;
 }
 

@@ -13,7 +13,7 @@ export type Notice =
   | { kind: 'take-unsaved'; dictationId: string; error: AppError }
   | { kind: 'take-recovered'; dictationId: string; frames: number }
   /** The database was damaged or gone, and this many dictations were rebuilt from their audio. */
-  | { kind: 'library-rebuilt'; dictations: number }
+  | { kind: 'library-rebuilt'; dictations: number; tag: string; unsentFiles: number }
   | { kind: 'failed'; error: AppError };
 
 /** What happened without the user asking. Each notice stays until a screen dismisses it. */

@@ -1,8 +1,10 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Device } from '../support/device';
-import { expectNoOrphans, filesIn, range, stamped, stampsOf } from '../support/stamps';
+import { LOCAL_BUCKET, savePreset } from '../support/sending';
+import { expectNoOrphans, filesIn, range, stamped, stampsInWave, stampsOf } from '../support/stamps';
 import { backUpTo, importFile, restoreFile } from '../transfer/material';
 
 /** A dictation as plain arrays: each version is its frames' stamps, and a mark is the stamp that it stands on. */
@@ -117,6 +119,15 @@ const ACTIONS = {
     imported.edit(await stampsOf(device.engine, (await device.engine.histories.read(id)).soundOf()));
     expect(imported.audio).toEqual(model.audio);
     models.set(id, imported);
+  },
+  async send({ device, editor, model }) {
+    if (model.audio.length === 0) return;
+    const { deliveries, presets } = device.engine;
+    const preset = presets.default ?? (await savePreset(device, { ...LOCAL_BUCKET, format: 'wav' }));
+    const [id] = await deliveries.send([editor.dictationId], preset.id);
+    await deliveries.runDue();
+    const file = path.join(device.folder, 'buckets', LOCAL_BUCKET.bucket, deliveries.find(id).receipt.remoteName);
+    expect(stampsInWave(readFileSync(file))).toEqual(model.audio);
   },
   /** To a new device, and back over the library itself. */
   async backUpAndRestore({ device, models }) {

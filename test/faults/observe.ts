@@ -30,6 +30,6 @@ export async function observe(engine) {
   }));
   const jobs = engine.deliveries.state
     .getState()
-    .jobs.map(({ facts, version, presetName }) => [facts.name, version, presetName]);
+    .jobs.map(({ facts, version, presetName, status }) => [facts.name, version, presetName, status === 'cancelled']);
   return { dictations: seen, presets, jobs, tags: tags.map(({ label }) => label), settings: engine.settings.values };
 }

@@ -1,9 +1,10 @@
-import { cpSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { PLAIN } from '../support/device';
 import { LOCAL_BUCKET, savePreset } from '../support/sending';
 import { range, stamped } from '../support/stamps';
 import { audioFile, backUpTo, importFile, restoreFile } from '../transfer/material';
+import { ruinPage } from './harm';
 
 export const voice = (frames, pitch = 20) =>
   Float32Array.from({ length: frames * 1024 }, (_, i) => 0.3 * Math.sin(i / pitch));
@@ -54,6 +55,19 @@ async function killInMidTake(device) {
 
 const addPreset = (device) => savePreset(device, LOCAL_BUCKET);
 
+const firstJob = (deliveries) => deliveries.state.getState().jobs[0].id;
+
+/** The job fails because its audio is away for the moment. */
+async function failAJob(device) {
+  const { deliveries } = device.engine;
+  const takes = path.join(device.folder, 'takes');
+  const preset = await addPreset(device);
+  renameSync(takes, `${takes}-away`);
+  await deliveries.send([find(device, 'Letter')], preset.id);
+  await deliveries.runDue();
+  renameSync(`${takes}-away`, takes);
+}
+
 async function withFirstMark(device, change) {
   const { marks } = await letter(device);
   await change(marks, marks.placed()[0].id);
@@ -100,6 +114,7 @@ export const OPERATIONS = {
   'delete for good': { run: (device) => device.engine.dictations.deleteForGood([find(device, 'Letter')]) },
   'clear history': { run: (device) => device.engine.dictations.clearHistory(find(device, 'Letter')) },
   tag: { run: (device) => device.engine.tags.set(find(device, 'Letter'), ['Clinic', 'Court']) },
+  'rename a tag': { run: (device) => device.engine.tags.rename(firstTag(device), 'Appeal') },
   'remove a tag': { run: (device) => device.engine.tags.remove(firstTag(device)) },
   settings: { run: ({ engine }) => engine.settings.update({ quality: 'high', language: 'de' }) },
   export: { run: async (device) => device.export(await letter(device), 'm4a') },
@@ -113,6 +128,18 @@ export const OPERATIONS = {
       await deliveries.runDue();
     },
   },
+  'cancel a job': { prepare: failAJob, run: ({ engine: { deliveries } }) => deliveries.cancel(firstJob(deliveries)) },
+  'retry a job': {
+    prepare: failAJob,
+    run: ({ engine: { deliveries } }) => deliveries.retry([firstJob(deliveries)]).then(() => deliveries.runDue()),
+  },
+  'clear the history that a job needs': {
+    async prepare(device) {
+      await failAJob(device);
+      await device.record(await letter(device), stamped([700]));
+    },
+    run: (device) => device.engine.dictations.clearHistory(find(device, 'Letter')),
+  },
   'import audio': {
     prepare: ({ folder }) => audioFile(folder, 'Memo.wav', 0.3),
     run: (device) => importFile(device, path.join(device.folder, 'Memo.wav')),
@@ -124,6 +151,9 @@ export const OPERATIONS = {
   },
   'first launch': { prepare: (device) => device.close().then(() => rmSync(device.folder, { recursive: true })) },
   'recover a take': { prepare: killInMidTake },
+  'repair a database with a bad page': {
+    prepare: (device) => device.engine.store.onDamage().then(() => ruinPage(device, 'versions')),
+  },
   'rebuild a damaged database': {
     prepare: (device) =>
       device.close().then(() => writeFileSync(path.join(device.folder, 'library.db'), 'x'.repeat(9000))),

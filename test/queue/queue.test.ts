@@ -4,13 +4,8 @@ import { describe, expect, test } from 'vitest';
 import { AppError } from '@/core/errors';
 import { eventually, LOCAL_BUCKET, MINUTE, savePreset } from '../support/sending';
 import { answer } from '../support/servers/cloud-provider';
-import { filesIn, stamped } from '../support/stamps';
+import { filesIn, stamped, stampsInWave } from '../support/stamps';
 import { isAwake, setUp } from './dropbox-office';
-
-const stampsIn = (wave) =>
-  Array.from({ length: wave.readUInt32LE(wave.indexOf('data') + 4) / 2048 }, (_, frame) =>
-    wave.readInt16LE(wave.indexOf('data') + 8 + frame * 2048 + 1024),
-  );
 
 test('a job passes through its states, keeps the screen on only while it uploads, and leaves no file', async () => {
   const { device, preset, letter, names } = await setUp();
@@ -89,7 +84,7 @@ describe('tapping twice', () => {
     await device.engine.dictations.setDetails(letter.dictationId, { priority: 'urgent' });
     await device.send(letter, preset);
     const files = await server.files();
-    expect([files['Letter.wav'], files['Letter-1.wav']].map((wave) => stampsIn(wave).length)).toEqual([8, 9]);
+    expect([files['Letter.wav'], files['Letter-1.wav']].map((wave) => stampsInWave(wave).length)).toEqual([8, 9]);
     expect(files['Letter-1.txt'].toString()).toContain('Sent before as: Letter.wav\r\n');
   });
 
@@ -151,7 +146,7 @@ test.each([
   device.network.online = true;
   await device.restart();
   await device.settle();
-  expect(stampsIn((await server.files())['Letter.wav'])).toEqual([100, 101, 102, 103, 104, 105, 106, 107]);
+  expect(stampsInWave((await server.files())['Letter.wav'])).toEqual([100, 101, 102, 103, 104, 105, 106, 107]);
   expect([filesIn(device.folder, 'outbox'), device.notices]).toEqual([[], []]);
 });
 
@@ -180,7 +175,7 @@ test('an open take is closed and sent, and dictations without audio are left out
   await device.microphone.say(stamped([7, 7, 7, 7]));
   expect(await device.engine.deliveries.send([empty.dictationId, letter.dictationId], preset.id)).toHaveLength(1);
   await device.settle();
-  expect(stampsIn((await server.files())['Letter.wav'])).toHaveLength(12);
+  expect(stampsInWave((await server.files())['Letter.wav'])).toHaveLength(12);
 });
 
 test('a retry follows the mended preset, and a deleted preset fails its jobs', async () => {

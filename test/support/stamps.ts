@@ -27,6 +27,11 @@ export function stampsOf(engine, sound) {
   });
 }
 
+export const stampsInWave = (wave) =>
+  Array.from({ length: wave.readUInt32LE(wave.indexOf('data') + 4) / 2048 }, (_, frame) =>
+    wave.readInt16LE(wave.indexOf('data') + 8 + frame * 2048 + 1024),
+  );
+
 export const currentStamps = (engine, editor) => stampsOf(engine, editor.history.soundOf());
 
 export function filesIn(folder, name) {

@@ -51,7 +51,7 @@ export function fitsTyped(typed: string): (text: string) => boolean {
   return (text) => spellingsOf(text).some((spelling) => wanted.some((part) => spelling.includes(part)));
 }
 
-export function searchKeyOf({ name, details }: Dictation): string {
+export function searchKeyOf({ name, details }: Pick<Dictation, 'name' | 'details'>): string {
   const fields = [name, details.author, details.workType, details.reference, details.note];
   return spellingsOf(fields.filter(Boolean).join('\n')).join('\n');
 }

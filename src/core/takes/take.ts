@@ -1,6 +1,7 @@
 import { FRAME_SAMPLES, msToFrames } from '../audio/grid';
 import type { Mode } from '../library/settings';
 import type { Statement } from '../ports/database';
+import type { Files } from '../ports/files';
 
 export type TakeFormat = 'aac' | 'pcm';
 
@@ -44,11 +45,14 @@ export function newTakeFile(id: string, dictationId: string, format: TakeFormat,
   return { id, format, createdAt, path: `${TAKES_FOLDER}/${dictationId}_${createdAt}_${id}.${format}` };
 }
 
-export function parseTakeFileName(name: string): (TakeFile & { dictationId: string }) | null {
+function parseTakeFileName(name: string): (TakeFile & { dictationId: string }) | null {
   const [, dictationId, createdAt, id, format] = /^([a-z\d-]+)_(\d+)_([a-z\d-]+)\.(aac|pcm)$/i.exec(name) ?? [];
   if (!dictationId || !id) return null;
   return { ...newTakeFile(id, dictationId, format as TakeFormat, Number(createdAt)), dictationId };
 }
+
+export const listTakeFiles = async (files: Files) =>
+  (await files.list(TAKES_FOLDER)).flatMap(({ name }) => parseTakeFileName(name) ?? []);
 
 export const parseTakePath = (path: string) => parseTakeFileName(path.slice(TAKES_FOLDER.length + 1));
 
@@ -58,17 +62,18 @@ export function openTake({ id, path, format, createdAt }: TakeFile, intent: Inte
   return [sql, id, path, format, createdAt, intent && JSON.stringify(intent)];
 }
 
-/** Saves a take and its first use in one go, so that a saved take is never without one. */
-export function saveTake(take: Take, dictationId: string): Statement[] {
+export function putTake(take: Take): Statement {
   const { id, path, format, createdAt, frames, sizeBytes, packetSizes: sizes, peaks } = take;
   const sql = `INSERT INTO takes VALUES (?, 'saved', ?, ?, ?, ?, ?, NULL, ?, ?) ON CONFLICT DO UPDATE SET
     state = 'saved', intent = NULL, frames = excluded.frames, sizeBytes = excluded.sizeBytes,
     packetSizes = excluded.packetSizes, peaks = excluded.peaks`;
   const sizeBytesLittleEndian = sizes && new Uint8Array(sizes.slice().buffer);
-  return [
-    [sql, id, path, format, createdAt, frames, sizeBytes, sizeBytesLittleEndian, peaks],
-    ['INSERT OR IGNORE INTO takeUses (dictationId, takeId) VALUES (?, ?)', dictationId, id],
-  ];
+  return [sql, id, path, format, createdAt, frames, sizeBytes, sizeBytesLittleEndian, peaks];
+}
+
+/** Saves a take and its first use in one go, so that a saved take is never without one. */
+export function saveTake(take: Take, dictationId: string): Statement[] {
+  return [putTake(take), ['INSERT OR IGNORE INTO takeUses (dictationId, takeId) VALUES (?, ?)', dictationId, take.id]];
 }
 
 export type TakeRow = Omit<Take, 'packetSizes'> & { packetSizes: Uint8Array | null };

@@ -40,11 +40,20 @@ export const messages = defineMessages({
     de: (name: string, length: string) =>
       `Die App wurde während der Aufnahme beendet. Das Gesprochene (${length}) ist in „${name}“ gespeichert.`,
   },
+  repaired: { en: 'Dictation list repaired', de: 'Diktatliste repariert' },
+  repairedDetail: {
+    en: 'It was damaged. The recordings are stored apart from it.',
+    de: 'Sie war beschädigt. Die Aufnahmen sind getrennt davon gespeichert.',
+  },
   rebuilt: {
-    en: (count: number) =>
-      `${plural(count, '# dictation was', '# dictations were')} rebuilt from the recordings. Check names, tags and edits.`,
-    de: (count: number) =>
-      `${plural(count, '# Diktat wurde', '# Diktate wurden')} aus den Aufnahmen wiederhergestellt. Bitte prüfen Sie Namen, Schlagwörter und Korrekturen.`,
+    en: (count: number, tag: string) =>
+      `Check the name and the corrections of ${plural(count, 'the dictation', 'the # dictations')} with the tag “${tag}”.`,
+    de: (count: number, tag: string) =>
+      `Bitte prüfen Sie Namen und Korrekturen ${plural(count, 'des Diktats', 'der # Diktate')} mit dem Schlagwort „${tag}“.`,
+  },
+  unsentFiles: {
+    en: 'Files that had not been sent yet are in Settings, under Storage.',
+    de: 'Noch nicht gesendete Dateien finden Sie in den Einstellungen unter Speicher.',
   },
   microphoneDead: { en: 'The microphone gives no sound', de: 'Das Mikrofon liefert keinen Ton' },
   microphoneDeadDetail: {

@@ -51,8 +51,15 @@ export function NoticeBanner({ notice }: { notice: Notice }) {
         const message = t.recoveredDetail(library.find(notice.dictationId)?.name ?? '', formatFrames(notice.frames));
         return { tone: 'success', title: t.recovered, message, actions: openActions(notice.dictationId) };
       }
-      case 'library-rebuilt':
-        return { tone: 'warning', message: t.rebuilt(notice.dictations) };
+      case 'library-rebuilt': {
+        const { dictations, tag, unsentFiles } = notice;
+        const lines = [
+          t.repairedDetail,
+          dictations > 0 && t.rebuilt(dictations, tag),
+          unsentFiles > 0 && t.unsentFiles,
+        ];
+        return { tone: 'warning', title: t.repaired, message: lines.filter(Boolean).join(' ') };
+      }
       case 'failed':
         return { tone: 'error', message: errors[notice.error.code] };
     }
