@@ -8,6 +8,8 @@ export interface Files {
   create(path: string): Promise<FileWriter>;
   /** The files directly inside a folder; none if the folder is missing. */
   list(folder: string): Promise<FileEntry[]>;
+  /** The names of the folders directly inside a folder; none if it is missing. */
+  folders(folder: string): Promise<string[]>;
   /** Removes a file, or a folder with all it holds. A missing path is no error. */
   remove(path: string): Promise<void>;
   /** Replaces any file at `to`, and makes its folders. */

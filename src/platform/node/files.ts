@@ -44,15 +44,19 @@ function createFile(file: string): FileWriter {
 
 export function nodeFiles(root: string): Files {
   const inRoot = (relative: string): string => path.join(root, relative);
+  function namesIn(folder: string, is: 'isFile' | 'isDirectory'): string[] {
+    const entries = fs.existsSync(inRoot(folder)) ? fs.readdirSync(inRoot(folder), { withFileTypes: true }) : [];
+    return entries.filter((entry) => entry[is]()).map(({ name }) => name);
+  }
+
   return {
     open: (file) => openFile(inRoot(file)),
     create: (file) => guarded(() => createFile(inRoot(file))),
     list: (folder) =>
-      guarded(() => {
-        const entries = fs.existsSync(inRoot(folder)) ? fs.readdirSync(inRoot(folder), { withFileTypes: true }) : [];
-        const names = entries.filter((entry) => entry.isFile()).map(({ name }) => name);
-        return names.map((name) => ({ name, size: fs.statSync(path.join(root, folder, name)).size }));
-      }),
+      guarded(() =>
+        namesIn(folder, 'isFile').map((name) => ({ name, size: fs.statSync(path.join(root, folder, name)).size })),
+      ),
+    folders: (folder) => guarded(() => namesIn(folder, 'isDirectory')),
     remove: (file) => guarded(() => fs.rmSync(inRoot(file), { recursive: true, force: true })),
     move: (from, to) =>
       guarded(() => {

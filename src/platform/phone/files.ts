@@ -58,15 +58,21 @@ function createFile(file: File): FileWriter {
   return { append: (bytes) => writeAt(size, bytes), patch: writeAt, close: () => guarded(() => handle.close()) };
 }
 
+function entriesIn(path: string): (File | Directory)[] {
+  const folder = folderAt(path);
+  return folder.exists ? folder.list() : [];
+}
+
 export const files: Files = {
   open: (path) => openFile(fileAt(path)),
   create: (path) => guarded(() => createFile(fileAt(path))),
   list: (path) =>
-    guarded(() => {
-      const folder = folderAt(path);
-      const entries = folder.exists ? folder.list() : [];
-      return entries.filter((entry) => entry instanceof File).map(({ name, size }) => ({ name, size }));
-    }),
+    guarded(() =>
+      entriesIn(path)
+        .filter((entry) => entry instanceof File)
+        .map(({ name, size }) => ({ name, size })),
+    ),
+  folders: (path) => guarded(() => entriesIn(path).flatMap((entry) => (entry instanceof Directory ? entry.name : []))),
   remove: (path) => guarded(() => [fileAt(path), folderAt(path)].find(({ exists }) => exists)?.delete()),
   move: (from, to) => guarded(() => existing(fileAt(from)).move(withFolders(fileAt(to)), { overwrite: true })),
   digest: (path, algorithm) => guarded(() => existing(fileAt(path)).digest(algorithm === 'md5' ? 'MD5' : 'SHA-256')),

@@ -46,6 +46,7 @@ export function createFiles(): Files {
     },
 
     list: (folder) => call((worker) => worker.list(inAppFolder(folder))),
+    folders: (folder) => call((worker) => worker.folders(inAppFolder(folder))),
     remove: (path) => call((worker) => worker.remove(inAppFolder(path))),
     move: (from, to) => call((worker) => worker.move(inAppFolder(from), inAppFolder(to))),
     digest: (path, algorithm) => call((worker) => worker.digest(inAppFolder(path), algorithm)),

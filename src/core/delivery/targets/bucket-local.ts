@@ -8,6 +8,8 @@ import { type BucketStore, hexToBase64, type Transfer } from './bucket';
 import { damagedInTransit } from './http-attempt';
 
 export const BUCKETS_FOLDER = 'buckets';
+/** No bucket's name starts with a dot, and the next attempt replaces what a crash leaves here. */
+export const DRAFTS_FOLDER = `${BUCKETS_FOLDER}/.incoming`;
 
 const CHUNK_BYTES = 1024 * 1024;
 
@@ -39,8 +41,7 @@ export function localBucketStore(files: Files): BucketStore {
   return {
     async put(bucket, name, file, transfer) {
       const md5 = await file.digest('md5');
-      // No bucket's name starts with a dot, and the next attempt replaces what a crash leaves here.
-      const draft = `${BUCKETS_FOLDER}/.incoming/${file.path.replace(/\W/g, '-')}`;
+      const draft = `${DRAFTS_FOLDER}/${file.path.replace(/\W/g, '-')}`;
       try {
         await copy(file, draft, transfer);
         if ((await files.digest(draft, 'md5')) !== md5) throw damagedInTransit('the folder');

@@ -75,15 +75,16 @@ export const filesContract: Contract = {
     );
   }),
 
-  'lists only the files directly inside a folder': inScratchFolder(async (files) => {
-    ensureEqual(await files.list(FOLDER), []);
+  'lists the files and the folders directly inside a folder': inScratchFolder(async (files) => {
+    ensureEqual([await files.list(FOLDER), await files.folders(FOLDER)], [[], []]);
     await write(files, NESTED, bytes(1));
-    await write(files, `${FOLDER}/Öz 100% #1.m4a`, bytes(1, 2));
+    await write(files, `${FOLDER}/Öz 100% #1 [^].m4a`, bytes(1, 2));
     const entries = await files.list(FOLDER);
     ensureEqual(
       entries.map(({ name, size }) => [name.normalize(), size]),
-      [['Öz 100% #1.m4a', 2]],
+      [['Öz 100% #1 [^].m4a', 2]],
     );
+    ensureEqual(await files.folders(FOLDER), ['deep']);
   }),
 
   'removes files, whole folders and missing paths': inScratchFolder(async (files) => {

@@ -73,6 +73,12 @@ async function list(path: string): Promise<FileEntry[]> {
   return (await Promise.all(files)).flatMap((file) => (file ? [{ name: file.name, size: file.size }] : []));
 }
 
+async function folders(path: string): Promise<string[]> {
+  const names: string[] = [];
+  for await (const { kind, name } of (await folderAt(path)).values()) if (kind === 'directory') names.push(name);
+  return names;
+}
+
 const worker = {
   open: (path: string) =>
     turns.onPath(path, async () => {
@@ -98,6 +104,8 @@ const worker = {
   close,
 
   list: async (path: string) => (await list(path).catch(unlessMissing)) ?? [],
+
+  folders: async (path: string) => (await folders(path).catch(unlessMissing)) ?? [],
 
   remove: (path: string) =>
     turns

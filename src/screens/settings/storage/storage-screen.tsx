@@ -1,7 +1,8 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { type ComponentProps, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { listSavedFiles } from '@/core/delivery/saved-files';
 import { type ErrorCode, toAppError } from '@/core/errors';
 import type { StorageUse } from '@/core/library/storage';
 import { errorMessages, useFormats, useMessages } from '@/i18n';
@@ -14,25 +15,29 @@ import { messages } from './messages';
 
 const MOST_HISTORY = 5;
 
+type Share = ComponentProps<typeof Row> & { bytes: number; color: ColorName };
+
 interface Measured {
   use?: StorageUse;
+  savedBytes?: number;
   mostHistory?: { id: string; bytes: number }[];
   failure?: ErrorCode;
 }
 
 /** Measured again whenever the screen comes to the front or a dictation changes. */
 function useMeasured(): Measured {
-  const { storage, library } = useEngine();
+  const { storage, library, platform } = useEngine();
   const dictations = useStore(library.state);
   const focused = useIsFocused();
   const [measured, setMeasured] = useState<Measured>({});
   useEffect(() => {
     if (!focused) return;
-    Promise.all([storage.use(), storage.mostHistory(MOST_HISTORY)]).then(
-      ([use, mostHistory]) => setMeasured({ use, mostHistory }),
+    Promise.all([storage.use(), storage.mostHistory(MOST_HISTORY), listSavedFiles(platform.files)]).then(
+      ([use, mostHistory, saved]) =>
+        setMeasured({ use, mostHistory, savedBytes: saved.reduce((sum, { size }) => sum + size, 0) }),
       (error: unknown) => setMeasured({ failure: toAppError(error).code }),
     );
-  }, [storage, dictations, focused]);
+  }, [storage, platform, dictations, focused]);
   return measured;
 }
 
@@ -41,12 +46,12 @@ export function StorageScreen() {
   const t = useMessages(messages);
   const errors = useMessages(errorMessages);
   const format = useFormats();
-  const { use, mostHistory = [], failure } = useMeasured();
+  const { use, savedBytes = 0, mostHistory = [], failure } = useMeasured();
 
   return (
     <Screen title={useMessages(settingsMessages).storage}>
       {failure && <Banner tone="error" message={errors[failure]} />}
-      {use && <Shares use={use} />}
+      {use && <Shares use={use} savedBytes={savedBytes} />}
       {mostHistory.length > 0 && (
         <Section title={t.mostHistory} note={t.mostHistoryNote}>
           {mostHistory.map(({ id, bytes }) => (
@@ -63,16 +68,20 @@ export function StorageScreen() {
   );
 }
 
-function Shares({ use }: { use: StorageUse }) {
+function Shares({ use, savedBytes }: { use: StorageUse; savedBytes: number }) {
   const t = useMessages(messages);
   const { deleted } = useMessages(settingsMessages);
   const format = useFormats();
   const colors = useColors();
-  const shares: { title: string; detail?: string; bytes: number; color: ColorName }[] = [
+  const shares: Share[] = [
     { title: t.current, bytes: use.currentBytes, color: 'ink' },
     { title: t.history, detail: t.historyDetail, bytes: use.historyBytes, color: 'info' },
     { title: deleted, bytes: use.deletedBytes, color: 'faint' },
   ];
+  if (savedBytes > 0) {
+    const onPress = () => router.navigate('/settings/saved');
+    shares.push({ title: t.saved, bytes: savedBytes, color: 'done', chevron: true, onPress });
+  }
   const total = shares.reduce((sum, { bytes }) => sum + bytes, 0);
 
   return (

@@ -1,0 +1,1 @@
+export { SavedFilesScreen as default } from '@/screens/settings/storage/saved-files-screen';
