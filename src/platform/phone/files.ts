@@ -15,8 +15,12 @@ export async function guarded<Result>(work: () => Result | Promise<Result>, need
   }
 }
 
-export const fileAt = (path: string): File => new File(Paths.document, path);
-const folderAt = (path: string): Directory => new Directory(Paths.document, path);
+/** The library's own joining leaves `[`, `]` and `^` as they are, which Android refuses in an address. */
+const addressIn = (folder: Directory, path: string): string =>
+  folder.uri + path.split('/').map(encodeURIComponent).join('/');
+
+export const fileAt = (path: string, folder = Paths.document): File => new File(addressIn(folder, path));
+const folderAt = (path: string): Directory => new Directory(addressIn(Paths.document, path));
 
 export function existing(file: File): File {
   if (!file.exists) throw new AppError('not-found', `There is no file ${file.name}`);

@@ -16,15 +16,12 @@ export function clearSharedCopies(): void {
   for (const folder of [outbox(), new Directory(Paths.cache, 'DocumentPicker')]) if (folder.exists) folder.delete();
 }
 
-/** The library's own joining leaves `[`, `]` and `^` as they are, which Android refuses in an address. */
-const fileIn = (folder: Directory, name: string) => new File(folder.uri + encodeURIComponent(name));
-
 export async function namedCopy({ path, name }: NamedFile): Promise<File> {
   const source = existing(fileAt(path));
   return guarded(async () => {
     const folder = new Directory(outbox(), String(Date.now()));
     folder.create({ intermediates: true, idempotent: true });
-    const copy = fileIn(folder, name);
+    const copy = fileAt(name, folder);
     await source.copy(copy, { overwrite: true });
     return copy;
   }, source.size);
@@ -39,7 +36,7 @@ async function copyInto(folder: Directory, copy: File): Promise<void> {
     try {
       return await copy.copy(folder);
     } catch (error) {
-      const isTaken = Platform.OS === 'ios' ? fileIn(folder, copy.name).exists : /ALREADY_EXISTS/.test(codeOf(error));
+      const isTaken = Platform.OS === 'ios' ? fileAt(copy.name, folder).exists : /ALREADY_EXISTS/.test(codeOf(error));
       if (!isTaken) throw error;
     }
     copy.rename(numberedName(name, collisions));
