@@ -5,7 +5,7 @@ import { microphoneContract } from './microphone';
 import { secretsContract } from './secrets';
 import { speakerContract } from './speaker';
 
-export type { Contract, ContractPorts } from './contract';
+export type { Contract } from './contract';
 
 /** What every adapter of a port must do. Run the checks one after another. */
 export const contracts = {
