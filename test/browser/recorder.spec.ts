@@ -156,6 +156,38 @@ test('marks are set while recording and listening, take notes, are jumped to and
   await expect(page.getByRole('textbox', { name: 'Case reference' })).toBeVisible();
 });
 
+test('a note that is recorded over is offered back, at its place', async ({ page }) => {
+  await dictationOf(page, 60);
+  await setPlayhead(page, 4);
+  await press(page, 'Mark');
+  await press(page, 'Edit mark 1');
+  await page.getByRole('textbox', { name: 'Note for the typist' }).fill('Deadline in bold');
+  await press(page, 'Save');
+  await page.getByRole('radio', { name: 'Overwrite' }).click();
+  async function recordOverMark() {
+    await setPlayhead(page, 2);
+    await press(page, 'Record');
+    await sayAtOnce(page, 5);
+    await stop(page);
+  }
+
+  const offer = page.getByRole('alert').filter({ hasText: 'You recorded over a note' });
+  await recordOverMark();
+  await expect(offer).toContainText('Deadline in bold');
+  await press(page, 'Undo');
+  await expect(offer).toBeHidden();
+
+  await recordOverMark();
+  await expect(offer).toBeVisible();
+  const afterTake = await elapsedTime(page).textContent();
+  await press(page, 'Bring back');
+  await expect(offer).toBeHidden();
+  await expect(elapsedTime(page)).toHaveText(afterTake);
+  await page.reload();
+  await press(page, 'Marks');
+  await expect(button(page, 'Mark 1 at 0:04')).toContainText('Deadline in bold');
+});
+
 test('recording and playback go on behind other screens, whose bar pauses, stops and leads back', async ({ page }) => {
   await dictationOf(page, 30);
   const bar = page.getByTestId('activity-bar');

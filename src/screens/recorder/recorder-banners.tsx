@@ -8,6 +8,7 @@ import { useEngine } from '../shared/engine';
 import { clearRecordRefusal, useRecordRefusal } from '../shared/start-recording';
 import { formatFrames } from '../shared/time';
 import { useDrawn } from '../shared/use-drawn';
+import { useLostNotes } from './marks/use-lost-notes';
 import { messages } from './messages';
 
 /** What stands in the way of recording or sending this dictation. */
@@ -18,6 +19,7 @@ export const RecorderBanners = memo(function RecorderBanners({ editor }: { edito
   const refusal = useRecordRefusal();
   const room = useDrawn(storage.state, (state) => state.room);
   const gap = useDrawn(editor.state, ({ gaps }) => gaps[0]);
+  const lostNotes = useLostNotes(editor);
   useEffect(() => clearRecordRefusal, []);
 
   const banners: BannerProps[] = [];
@@ -39,6 +41,7 @@ export const RecorderBanners = memo(function RecorderBanners({ editor }: { edito
     const goThere = { label: t.selectGap(formatFrames(gap.from)), onPress };
     banners.push({ tone: 'error', message: errors['audio-damaged'], actions: [goThere] });
   }
+  if (lostNotes) banners.push(lostNotes);
 
   return (
     banners.length > 0 && (

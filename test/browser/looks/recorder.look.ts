@@ -68,6 +68,15 @@ test('full, with a selection, and its versions', async ({ page }) => {
   await contactSheet(page, 'marks', path, () => press(page, 'Marks'));
   await contactSheet(page, 'versions', `${path}/versions`);
   await contactSheet(page, 'clear-history', `${path}/versions`, () => press(page, 'Clear history'));
+  await contactSheet(page, 'recorder-lost-note', path, async () => {
+    await setPlayhead(page, 1);
+    await press(page, 'Mark');
+    await press(page, 'Edit mark 1');
+    await page.getByRole('textbox').fill('Anlage K 1 beifügen');
+    await press(page, 'Save');
+    await page.getByRole('radio', { name: 'Overwrite' }).click();
+    await record(page, 2);
+  });
 });
 
 test('hold to talk, waiting for a voice', async ({ app, page }) => {

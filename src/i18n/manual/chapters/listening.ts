@@ -48,8 +48,8 @@ export const listening: Chapter = {
       ),
     ),
     paragraph(
-      'Marks stay with their words through every correction. In the file that you send they appear as chapters or cue points.',
-      'Marken bleiben bei jeder Korrektur an ihren Worten. In der gesendeten Datei erscheinen sie als Kapitel oder Sprungmarken.',
+      'Marks stay with their words through every correction. If you record over one that has a note, **Bring back** sets it again. In the file that you send, marks appear as chapters or cue points.',
+      'Marken bleiben bei jeder Korrektur an ihren Worten. Überschreiben Sie eine Marke mit Notiz, setzt **Zurückholen** sie wieder. In der gesendeten Datei erscheinen Marken als Kapitel oder Sprungmarken.',
     ),
   ],
 };

@@ -1,4 +1,4 @@
-import { defineMessages } from '@/i18n';
+import { defineMessages, plural } from '@/i18n';
 
 export const messages = defineMessages({
   mark: { en: 'Mark', de: 'Marke' },
@@ -13,6 +13,11 @@ export const messages = defineMessages({
   note: { en: 'Note for the typist', de: 'Notiz für das Sekretariat' },
   edit: { en: (number: number) => `Edit mark ${number}`, de: (number: number) => `Marke ${number} bearbeiten` },
   remove: { en: 'Remove mark', de: 'Marke entfernen' },
+  overwritten: {
+    en: (count: number) => plural(count, 'You recorded over a note', 'You recorded over # notes'),
+    de: (count: number) => plural(count, 'Sie haben eine Notiz überschrieben', 'Sie haben # Notizen überschrieben'),
+  },
+  bringBack: { en: 'Bring back', de: 'Zurückholen' },
   listHint: {
     en: 'Marks move with their words, and go into the sent file with their notes.',
     de: 'Marken bleiben bei Korrekturen an ihrer Textstelle und stehen samt Notiz in der gesendeten Datei.',
