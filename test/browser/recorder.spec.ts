@@ -82,6 +82,26 @@ test('the waveform is dragged, zoomed and adjusted, and a range is deleted', asy
   await expect(button(page, 'Redo')).toContainText('Deletion at 0:04');
 });
 
+test('one tap leads from a correction back to the very end', async ({ page }) => {
+  await dictationOf(page, 300);
+  await expect(button(page, 'To end')).toBeDisabled();
+  await setPlayhead(page, 3);
+  await press(page, 'Record');
+  await sayAtOnce(page, 5);
+  await expect(button(page, 'To end')).toBeDisabled();
+  await press(page, 'Pause');
+  await press(page, 'To end');
+  await expect(button(page, 'Undo')).toContainText('Insertion at 0:03');
+  const end = await totalTime(page).textContent();
+  await expect(elapsedTime(page)).toHaveText(end);
+
+  const overview = page.getByTestId('overview');
+  await overview.click({ position: { x: 8, y: 20 } });
+  await expect(elapsedTime(page)).toHaveText('0:00');
+  await overview.click({ position: { x: (await overview.boundingBox()).width - 8, y: 20 } });
+  await expect(elapsedTime(page)).toHaveText(end);
+});
+
 test('a version is previewed and restored, and clearing the history says what it costs', async ({ page }) => {
   await dictationOf(page, 20);
   const first = await totalTime(page).textContent();

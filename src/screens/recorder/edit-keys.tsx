@@ -22,7 +22,7 @@ export const EditKeys = memo(function EditKeys({ editor, small, broad, ...zoom }
   const selecting = useDrawn(editor.state, ({ selection }) => selection !== null);
   return (
     <View style={[styles.keys, selecting && styles.filled, !small && styles.airy, broad && styles.inLine]}>
-      <View style={[styles.group, broad && styles.half]}>
+      <View style={[styles.group, !selecting && styles.packed, broad && styles.half]}>
         <ToolKeys editor={editor} selecting={selecting} {...zoom} />
       </View>
       <View style={broad ? styles.divider : [styles.rule, selecting && styles.flush]} />
@@ -39,6 +39,7 @@ const useStyles = makeStyles((colors) => ({
   filled: { paddingLeft: GUTTER },
   inLine: { flexDirection: 'row', gap: space.sm },
   group: { flexDirection: 'row', gap: 2 },
+  packed: { gap: 0 },
   half: { flex: 1 },
   rule: { height: 1, marginHorizontal: space.sm, backgroundColor: colors.rule },
   flush: { marginLeft: 0 },

@@ -3,10 +3,11 @@ import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Editor } from '@/core/editing/editor';
+import type { Version } from '@/core/editing/version';
 import { useMessages } from '@/i18n';
-import { useLargeText } from '@/ui';
+import { space, useLargeText } from '@/ui';
 import { useTakeIs } from '../shared/activity';
 import { attempt } from '../shared/attempt';
 import { useEditWords } from '../shared/edit-words';
@@ -47,8 +48,11 @@ export const HistoryKeys = memo(function HistoryKeys({ editor }: { editor: Edito
       <ToolKey
         icon={History}
         label={shared.versions}
+        style={styles.versions}
         onPress={() => router.push(`${recorderPath(editor.dictationId)}/versions`)}
       />
     </>
   );
 });
+
+const styles = StyleSheet.create({ versions: { flexGrow: 0, paddingHorizontal: space.sm } });

@@ -32,6 +32,7 @@ export const messages = defineMessages({
   },
   firstTake: { en: 'Tap Record and speak.', de: 'Tippen Sie auf „Aufnehmen“ und sprechen Sie.' },
   firstTakeHeld: { en: 'Hold the red switch and speak.', de: 'Halten Sie den roten Schalter und sprechen Sie.' },
+  toEnd: { en: 'To end', de: 'Zum Ende' },
   zoomIn: { en: 'Zoom in', de: 'Vergrößern' },
   zoomOut: { en: 'Zoom out', de: 'Verkleinern' },
   speed: { en: 'Playback speed', de: 'Wiedergabetempo' },

@@ -4,12 +4,12 @@ import Flag from 'lucide-react-native/icons/flag';
 import Scissors from 'lucide-react-native/icons/scissors';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { StyleSheet } from 'react-native';
 import type { Editor } from '@/core/editing/editor';
 import { useMessages } from '@/i18n';
 import { IconButton } from '@/ui';
 import { useTakeIs } from '../shared/activity';
 import { useDrawn } from '../shared/use-drawn';
+import { EndKey } from './end-key';
 import { messages as markMessages } from './marks/messages';
 import { setMark } from './marks/set-mark';
 import { messages } from './messages';
@@ -66,11 +66,11 @@ export function ToolKeys({ editor, selecting, framesPerBar, onZoom }: ToolKeysPr
         </>
       )}
       <SpeedKey editor={editor} disabled={blank} />
+      {!selecting && <EndKey editor={editor} />}
       <IconButton
         icon={ZoomOut}
         label={t.zoomOut}
         disabled={blank || framesPerBar >= ZOOM.widest}
-        style={styles.zoom}
         onPress={() => onZoom(clampZoom(framesPerBar * 2))}
       />
       <IconButton
@@ -82,5 +82,3 @@ export function ToolKeys({ editor, selecting, framesPerBar, onZoom }: ToolKeysPr
     </>
   );
 }
-
-const styles = StyleSheet.create({ zoom: { marginLeft: 'auto' } });

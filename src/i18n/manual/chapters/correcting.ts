@@ -16,6 +16,7 @@ export const correcting: Chapter = {
         'Tap **Record**, speak, and tap **Stop**. All that follows moves back to make room.',
         'Tippen Sie auf **Aufnehmen**, sprechen Sie und tippen Sie auf **Stopp**. Alles Folgende rückt nach hinten.',
       ),
+      words('Tap **To end** to go on dictating.', 'Tippen Sie auf **Zum Ende**, um weiterzudiktieren.'),
     ),
     heading('Say it again', 'Etwas neu sprechen'),
     paragraph(

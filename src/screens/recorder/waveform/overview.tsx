@@ -12,6 +12,8 @@ import { useWaveform } from './use-waveform';
 
 const REDRAW_FRAMES = 16;
 const MARK_SIZE = 8;
+/** A thumb this near an end means that end. Just short of it, the next take would go in before the last words. */
+const END_ZONE = space.md;
 
 interface OverviewProps {
   editor: Editor;
@@ -32,7 +34,8 @@ export const Overview = memo(function Overview({ editor, width, enabled }: Overv
     centre: framesIn(width / 2, framesPerBar),
   };
   const scrub = useScrub(editor);
-  const follow = ({ x }: { x: number }) => scrub.moveTo(frameAt(x, scale));
+  const follow = ({ x }: { x: number }) =>
+    scrub.moveTo(x < END_ZONE ? 0 : x > width - END_ZONE ? Infinity : frameAt(x, scale));
   const pan = usePanGesture({
     enabled,
     disableReanimated: true,
