@@ -18,6 +18,10 @@ import { CaptionKey } from './caption-key';
 import { messages } from './messages';
 import { ToolKey } from './tool-key';
 
+/** In points: a letter of a caption, and what Versions and the margins take of the row. */
+const LETTER_WIDTH = 6.3;
+const BESIDE_CAPTIONS = 110;
+
 export const HistoryKeys = memo(function HistoryKeys({ editor }: { editor: Editor }) {
   const t = useMessages(messages);
   const shared = useMessages(sharedMessages);
@@ -27,7 +31,9 @@ export const HistoryKeys = memo(function HistoryKeys({ editor }: { editor: Edito
   const takeOpen = useTakeIs(editor.dictationId, 'open');
   const largeText = useLargeText();
   const { width } = useWindowDimensions();
-  const describe = largeText || width < 360 ? words.cause : words.summary;
+  const letters = largeText ? 0 : (width - BESIDE_CAPTIONS) / 2 / LETTER_WIDTH;
+  const describe = (version: Version) =>
+    words.summary(version).length <= letters ? words.summary(version) : words.cause(version);
 
   return (
     <>

@@ -14,7 +14,7 @@ const causes = defineMessages({
 const messages = defineMessages({
   at: {
     en: (cause: string, at: string) => `${cause} at ${at}`,
-    de: (cause: string, at: string) => `${cause} ${at}`,
+    de: (cause: string, at: string) => `${cause} bei ${at}`,
   },
   between: {
     en: (from: string, to: string) => `From ${from} to ${to}`,
