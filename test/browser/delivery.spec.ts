@@ -68,7 +68,7 @@ test('a swipe in airplane mode waits, and goes out with the screen awake once on
   await page.evaluate(() => delete document.documentElement.dataset.wakeLock);
   await app.context.setOffline(true);
   await swipeSend(page, 'Letter');
-  await expect(rowOf(page, 'Letter')).toContainText('On its way');
+  await expect(rowOf(page, 'Letter')).toContainText('Waiting for a network');
   await openQueueFrom(page, 'Letter');
   await expect(jobs(page)).toContainText('Waiting for a network');
   await expect(page.locator('html')).not.toHaveAttribute('data-wake-lock');
@@ -86,7 +86,9 @@ test('a swipe in airplane mode waits, and goes out with the screen awake once on
   await press(page, 'Back');
   await expect(rowOf(page, 'Letter')).toContainText('Sent');
   await rowOf(page, 'Letter').getByRole('button').first().click();
+  await expect(page.getByTestId('delivery-line')).toHaveText('Sent');
   await record(page, 3);
+  await expect(page.getByTestId('delivery-line')).toHaveText('Changed after it was sent');
   await press(page, 'Back');
   await expect(rowOf(page, 'Letter')).toContainText('Changed after it was sent');
   await expectAccessible(page);
@@ -201,6 +203,9 @@ test('a server that is down is tried again later, and its new key stops the uplo
   await swipeSend(page, 'Letter');
   await press(page, 'Show');
   await expect(jobs(page)).toContainText(/Waiting: Not reachable.*Attempt 2 of 5 follows at \d+:\d\d/);
+  await press(page, 'Back');
+  await expect(rowOf(page, 'Letter').getByText('Waiting', { exact: true })).toBeVisible();
+  await openQueueFrom(page, 'Letter');
   await press(page, 'Cancel');
   await expect(jobs(page)).toContainText('Cancelled');
 

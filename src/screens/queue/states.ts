@@ -8,7 +8,7 @@ import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Upload from 'lucide-react-native/icons/upload';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { Job } from '@/core/delivery/queue/job';
+import { isActive, isRunning, type Job } from '@/core/delivery/queue/job';
 import type { QueueState } from '@/core/delivery/queue/job-list';
 import type { Dictation } from '@/core/library/dictation';
 import { changedSinceSent } from '@/core/library/search';
@@ -50,12 +50,21 @@ export function stateAtPreset(
   return last && (last.status === 'done' && last.version !== version ? 'changed' : stateOfJob(last, online));
 }
 
-export function stateOfDictation(dictation: Dictation, jobs: readonly Job[]): State | null {
+/** "On its way" would be a false comfort while the network or the server holds a dictation up. */
+function stateInQueue({ id }: Dictation, { jobs, online }: QueueState): State {
+  const active = jobs.filter((job) => job.dictationId === id && isActive(job));
+  if (active.some(isRunning)) return 'queued';
+  if (active.some((job) => stateOfJob(job, online) === 'offline')) return 'offline';
+  return active.some(({ lastError }) => lastError) ? 'pending' : 'queued';
+}
+
+export function stateOfDictation(dictation: Dictation, queue: QueueState): State | null {
   const { deliveryStatus: status } = dictation;
   if (status === 'none') return null;
-  if (status === 'queued' || status === 'failed') return status;
+  if (status === 'queued') return stateInQueue(dictation, queue);
+  if (status === 'failed') return status;
   if (changedSinceSent(dictation)) return 'changed';
   if (status !== 'handed-over') return status;
-  const last = jobs.filter((job) => job.dictationId === dictation.id && job.outcome === status).pop();
+  const last = queue.jobs.filter((job) => job.dictationId === dictation.id && job.outcome === status).pop();
   return last ? stateOfJob(last, true) : status;
 }

@@ -5,6 +5,7 @@ import type { Editor } from '@/core/editing/editor';
 import type { Dictation } from '@/core/library/dictation';
 import { useMessages } from '@/i18n';
 import { goBack, IconButton, Screen, useSafeSize, useScreenWidth, useToastShown, withdrawOffer } from '@/ui';
+import { DeliveryLine } from '../queue/delivery-status';
 import { DictationSheet, type DictationStep } from '../shared/dictation-sheet/dictation-sheet';
 import { WithEditor } from '../shared/with-editor';
 import { ClockBar } from './clock-bar';
@@ -16,6 +17,7 @@ import { messages } from './messages';
 import { FilingLine, NameTitle } from './name-and-tags';
 import { RecorderBanners } from './recorder-banners';
 import { Shortcuts } from './shortcuts/shortcuts';
+import { useKeyScale } from './tool-key';
 import { ZOOM } from './waveform/scale';
 import { Waveform } from './waveform/waveform';
 
@@ -24,6 +26,7 @@ const LOW_WINDOW = 360;
 const CROWDED = 500;
 const CROWDED_BY_TOAST = 580;
 const SMALL_WINDOW = 740;
+const DELIVERY_FROM = 600;
 const OVERVIEW_FROM = 660;
 const BROAD_SCREEN = 780;
 
@@ -42,6 +45,7 @@ function Recorder({ editor, dictation }: { editor: Editor; dictation: Dictation 
   const [step, setStep] = useState<DictationStep | null>(null);
   const [framesPerBar, setFramesPerBar] = useState<number>(ZOOM.initial);
   useEffect(withdrawOffer, []);
+  const maxScale = useKeyScale();
   const small = height < SMALL_WINDOW;
   const broad = useScreenWidth() >= BROAD_SCREEN;
   // Where the height runs out, the tags are the first to give way.
@@ -61,6 +65,7 @@ function Recorder({ editor, dictation }: { editor: Editor; dictation: Dictation 
       <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.body}>
         <RecorderBanners editor={editor} />
         {!crowded && filing}
+        {height >= DELIVERY_FROM && <DeliveryLine dictation={dictation} maxScale={maxScale} />}
         <ClockBar editor={editor} small={small} />
         <InputLevel editor={editor} />
         <Waveform

@@ -42,6 +42,7 @@ test('delivery', async ({ app, page }) => {
     }
     await openSendSheet('Weber');
     await contactSheet(page, 'send', page.url());
+    await contactSheet(page, 'recorder-sent', page.url().replace(/\/send$/, ''));
     await contactSheet(page, 'delivery-status', '/');
     await contactSheet(page, 'send-several', '/', async () => {
       await press(page, 'Select dictations');
