@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Send from 'lucide-react-native/icons/send';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Preset } from '@/core/delivery/presets/preset';
@@ -14,12 +13,13 @@ import { useEngine } from '../shared/engine';
 import { PRESETS_PATH } from '../shared/routes';
 import { messages } from './messages';
 
-interface ChoiceProps {
+interface PresetChoicesProps {
+  dictation?: Dictation;
   onChoose(preset: Preset): void;
 }
 
 /** The presets, or what they are good for while there are none. */
-export function PresetChoices({ onChoose, dictation }: ChoiceProps & { dictation?: Dictation }) {
+export function PresetChoices({ onChoose, dictation }: PresetChoicesProps) {
   const t = useMessages(messages);
   const states = useMessages(queueMessages);
   const queue = useStore(useEngine().deliveries.state);
@@ -54,9 +54,4 @@ export function PresetChoices({ onChoose, dictation }: ChoiceProps & { dictation
       <Button compact label={t.managePresets} onPress={() => router.push(PRESETS_PATH)} />
     </Column>
   );
-}
-
-export function DefaultPresetKey({ preset, onChoose }: ChoiceProps & { preset: Preset }) {
-  const t = useMessages(messages);
-  return <Button tone="primary" icon={Send} label={t.sendTo(preset.name)} onPress={() => onChoose(preset)} />;
 }

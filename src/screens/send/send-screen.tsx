@@ -1,23 +1,28 @@
+import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Preset } from '@/core/delivery/presets/preset';
 import { isFinished } from '@/core/delivery/queue/job';
 import { common, useMessages } from '@/i18n';
-import { Button, goBack, haptic, Screen, Text } from '@/ui';
+import { Button, haptic, Screen, Text } from '@/ui';
 import { useDefaultPreset } from '../presets/use-presets';
 import { JobRow } from '../queue/job-row';
 import { attempt } from '../shared/attempt';
 import { useDictation, useEngine } from '../shared/engine';
+import { useOpenOverList } from '../shared/routes';
 import { formatFrames } from '../shared/time';
 import { FileChoices } from './file-choices';
-import { DefaultPresetKey, PresetChoices } from './preset-choices';
+import { messages } from './messages';
+import { PresetChoices } from './preset-choices';
 
 export function SendScreen({ dictationId }: { dictationId: string }) {
   const { deliveries, platform } = useEngine();
+  const t = useMessages(messages);
   const words = useMessages(common);
   const dictation = useDictation(dictationId);
   const preset = useDefaultPreset();
+  const open = useOpenOverList();
   const [openedAt] = useState(() => platform.clock.now());
   const [hasSent, setSent] = useState(false);
   const jobs = useStore(deliveries.state, (queue) => queue.jobs).filter(
@@ -31,10 +36,11 @@ export function SendScreen({ dictationId }: { dictationId: string }) {
   }
   const choose = (chosen: Preset) => attempt(send(chosen));
 
+  // One button in both cases, so that it keeps the focus. The list has its key for the next dictation in this place.
   const footer = hasSent ? (
-    <Button tone="primary" label={words.done} onPress={goBack} />
+    <Button tone="primary" label={words.done} onPress={() => open('/')} />
   ) : (
-    preset && <DefaultPresetKey preset={preset} onChoose={choose} />
+    preset && <Button tone="primary" icon={Send} label={t.sendTo(preset.name)} onPress={() => choose(preset)} />
   );
 
   return (

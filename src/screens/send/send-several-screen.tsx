@@ -1,13 +1,14 @@
 import { Redirect } from 'expo-router';
+import Send from 'lucide-react-native/icons/send';
 import type { Preset } from '@/core/delivery/presets/preset';
 import { useMessages } from '@/i18n';
-import { goBack, Screen } from '@/ui';
+import { Button, goBack, Screen } from '@/ui';
 import { useDefaultPreset } from '../presets/use-presets';
 import { useSingleAttempt } from '../shared/attempt';
 import { useEngine } from '../shared/engine';
 import { sendAndTell, useChosen } from './actions';
 import { messages } from './messages';
-import { DefaultPresetKey, PresetChoices } from './preset-choices';
+import { PresetChoices } from './preset-choices';
 
 /** The Send Sheet for a selection. The list's status icons show how each dictation fares. */
 export function SendSeveralScreen() {
@@ -26,7 +27,12 @@ export function SendSeveralScreen() {
   const choose = (chosen: Preset) => attempt(() => send(chosen));
 
   return (
-    <Screen title={t.several(ids.length)} footer={preset && <DefaultPresetKey preset={preset} onChoose={choose} />}>
+    <Screen
+      title={t.several(ids.length)}
+      footer={
+        preset && <Button tone="primary" icon={Send} label={t.sendTo(preset.name)} onPress={() => choose(preset)} />
+      }
+    >
       <PresetChoices onChoose={choose} />
     </Screen>
   );

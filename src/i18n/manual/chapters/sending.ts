@@ -14,8 +14,8 @@ export const sending: Chapter = {
     ),
     points(
       words(
-        'In a dictation, tap **Send** and then a preset.',
-        'Tippen Sie im Diktat auf **Senden** und dann auf ein Versandprofil.',
+        'In a dictation, tap **Send** and then a preset. **Done** leads back to the list.',
+        'Tippen Sie im Diktat auf **Senden** und dann auf ein Versandprofil. **Fertig** führt zurück zur Liste.',
       ),
       words(
         'In the list, swipe a row to the left and tap **Send**. It goes out with your **Default preset**.',
