@@ -1,10 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { isActive } from '@/core/delivery/queue/job';
 import { common, useMessages } from '@/i18n';
-import { Button, Column, Explanation, showToast, SwitchRow } from '@/ui';
+import { Button, Column, Explanation, showToast, space, SwitchRow } from '@/ui';
 import { attempt } from '../attempt';
 import { useEngine } from '../engine';
 import { messages } from '../messages';
@@ -58,11 +59,14 @@ export function DeleteChoices({ ids, subject, onDelete, onCancel }: DeleteChoice
           onChange={setStillSends}
         />
       )}
-      <Column gap="xs">
+      {/* Small and apart, because nothing asks again and a thumb can miss the harmless keys. */}
+      <Button compact tone="danger" icon={X} label={t.deleteForGood} onPress={() => attempt(deleteForGood())} />
+      <Column gap="xs" style={styles.harmless}>
         <Button tone="primary" icon={Trash} label={t.moveToDeleted} onPress={() => attempt(moveToDeleted())} />
-        <Button tone="danger" icon={X} label={t.deleteForGood} onPress={() => attempt(deleteForGood())} />
         <Button label={cancel} onPress={onCancel} />
       </Column>
     </>
   );
 }
+
+const styles = StyleSheet.create({ harmless: { marginTop: space.sm } });
