@@ -16,6 +16,7 @@ export { Progress } from './progress';
 export { useReducedMotion } from './reduced-motion';
 export { Row } from './row';
 export { goBack, Screen } from './screen';
+export { Revealed } from './scroll-area';
 export { Section } from './section';
 export { Dialog, Explanation, Sheet } from './sheet';
 export { Slider } from './slider';

@@ -1,9 +1,10 @@
 import { router, useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { common, useMessages } from '@/i18n';
 import { IconButton } from './button';
+import { ScrollArea } from './scroll-area';
 import { Column, Line } from './stack';
 import { Text } from './text';
 import { makeStyles } from './theme';
@@ -66,14 +67,14 @@ export function Screen(props: ScreenProps) {
       <View style={styles.fill}>
         {props.toastOnTop && <FrontToast />}
         {scroll ? (
-          <ScrollView
+          <ScrollArea
             // Text with no control in it could not be scrolled by keyboard otherwise.
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, limit]}
           >
             {children}
-          </ScrollView>
+          </ScrollArea>
         ) : (
           <View style={[styles.fill, limit]}>{children}</View>
         )}

@@ -59,6 +59,15 @@ test('the editor names each problem beside its field, and loses nothing without 
   await expect(shown(page, 'No presets yet.')).toBeVisible();
 });
 
+test('the answer to a connection test at the lower edge scrolls into view', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 568 });
+  await page.goto('/');
+  await startPreset(page, 'Cloud Bucket', { Bucket: 'archive' });
+  await button(page, 'Test connection').evaluate((key) => key.scrollIntoView({ block: 'end' }));
+  await press(page, 'Test connection');
+  await expect(page.getByRole('status').filter({ hasText: 'The connection works' })).toBeInViewport({ ratio: 1 });
+});
+
 test('a selection goes to the bucket’s server, and a bucket without an address stays here', async ({ app, page }) => {
   const backend = await startBucketBackend();
   try {

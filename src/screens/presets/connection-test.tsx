@@ -2,7 +2,7 @@ import PlugZap from 'lucide-react-native/icons/plug-zap';
 import { useEffect, useState } from 'react';
 import type { TestResult } from '@/core/delivery/presets/connection-test';
 import { common, useLanguage, useMessages } from '@/i18n';
-import { Banner, type BannerProps, Button, haptic } from '@/ui';
+import { Banner, type BannerProps, Button, haptic, Revealed } from '@/ui';
 import { explain } from '../queue/failures';
 import { HostKeySheet } from '../queue/host-key';
 import { messages as queueMessages } from '../queue/messages';
@@ -60,10 +60,13 @@ export function ConnectionTest({ editor }: { editor: PresetEditor }) {
 
   const isRunning = !!run && !result;
   const newKey = result && !result.ok && result.hostKey;
-  // The answer stands where the key was, which is surely in view.
   return (
     <>
-      {run && <Banner {...(result ? report(result) : { message: t.testing })} />}
+      {run && (
+        <Revealed>
+          <Banner {...(result ? report(result) : { message: t.testing })} />
+        </Revealed>
+      )}
       <Button
         icon={PlugZap}
         label={isRunning ? cancel : t.test}
