@@ -164,6 +164,7 @@ test('job details suggest earlier values, save as they are typed and can be sear
   await expectAccessible(page);
   await field(page, 'Work type').pressSequentially('let');
   await earlier.click();
+  await expect(earlier).toHaveText(['Pleading', 'Letter']);
   await page.getByRole('radio', { name: 'Urgent' }).click();
   await field(page, 'Author').fill('x'.repeat(121));
   await expect(field(page, 'Author')).toHaveAccessibleDescription(/Shorten it to 120 characters/);
@@ -171,7 +172,10 @@ test('job details suggest earlier values, save as they are typed and can be sear
   await expect(page.getByText('What you typed is not saved yet.')).toBeVisible();
   await field(page, 'Author').fill('Dr. Groß');
   await field(page, 'Note for the typist').fill('Two copies\nto the client');
+  await field(page, 'Case reference').focus();
+  const place = await field(page, 'Case reference').boundingBox();
   await field(page, 'Case reference').pressSequentially('7/27');
+  expect(await field(page, 'Case reference').boundingBox()).toEqual(place);
   await press(page, 'Done');
   await expect(row(page, WEBER)).toContainText(/7\/27 · Letter.*Urgent/);
 

@@ -90,7 +90,11 @@ function Suggestions({ field, typed, except, onChoose }: SuggestionsProps) {
   const t = useMessages(messages);
   const { library } = useEngine();
   const [earlier] = useState(() => library.state.getState().dictations.filter(({ id }) => id !== except));
-  const values = useMemo(() => suggestDetails(earlier, field, typed, SUGGESTIONS), [earlier, field, typed]);
+  const values = useMemo(() => {
+    const fitting = suggestDetails(earlier, field, typed, SUGGESTIONS);
+    // If the row went away, the sheet would shrink and move the field that is being typed in.
+    return fitting.length > 0 ? fitting : suggestDetails(earlier, field, '', SUGGESTIONS);
+  }, [earlier, field, typed]);
   if (values.length === 0) return null;
   return (
     <ScrollView
