@@ -63,6 +63,7 @@ export function ToastHost() {
             {toast.action && (
               <Button
                 compact
+                style={styles.action}
                 tone="primary"
                 label={toast.action.label}
                 onPress={() => {
@@ -84,5 +85,6 @@ const useStyles = makeStyles((colors) => ({
   toast: { maxWidth: 520, padding: space.xs, paddingLeft: space.md, borderRadius: RADIUS, backgroundColor: colors.ink },
   failed: { backgroundColor: colors.record },
   content: { flex: 1 },
+  action: { alignSelf: 'center' },
   message: { flexGrow: 1, flexBasis: 140, paddingVertical: space.xs },
 }));
