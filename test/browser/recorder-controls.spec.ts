@@ -138,6 +138,7 @@ test('a foot pedal is given a key, and plays for as long as it is held', async (
 
   await keyboard.press('End');
   const end = await secondsOn(totalTime(page));
+  await expect.poll(() => playhead(page)).toBe(end);
   await keyboard.down('s');
   await expect.poll(() => playhead(page)).toBeLessThan(end - 1);
   // A key that is held repeats.
