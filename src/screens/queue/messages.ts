@@ -58,8 +58,8 @@ export const messages = defineMessages({
   shareInstead: { en: 'Share instead', de: 'Stattdessen teilen' },
   onlyCopyTitle: { en: 'Discard the only copy?', de: 'Einzige Kopie verwerfen?' },
   onlyCopy: {
-    en: 'This version is no longer among your dictations. If you cancel its delivery, its audio is gone for good.',
-    de: 'Diese Version ist nicht mehr unter Ihren Diktaten. Wenn Sie den Versand abbrechen, ist die Aufnahme endgültig verloren.',
+    en: 'This version is no longer among your dictations. If you discard it, its audio is gone for good.',
+    de: 'Diese Version ist nicht mehr unter Ihren Diktaten. Wenn Sie sie verwerfen, ist die Aufnahme endgültig verloren.',
   },
   discardForGood: { en: 'Discard for good', de: 'Endgültig verwerfen' },
 
