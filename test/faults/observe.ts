@@ -28,8 +28,13 @@ export async function observe(engine) {
     isDefault,
     hostKey,
   }));
-  const jobs = engine.deliveries.state
-    .getState()
-    .jobs.map(({ facts, version, presetName, status }) => [facts.name, version, presetName, status === 'cancelled']);
-  return { dictations: seen, presets, jobs, tags: tags.map(({ label }) => label), settings: engine.settings.values };
+  const { jobs } = engine.deliveries.state.getState();
+  return {
+    dictations: seen,
+    presets,
+    jobs: jobs.map(({ facts, version, presetName }) => [facts.name, version, presetName]),
+    cancelledJobs: jobs.filter(({ status }) => status === 'cancelled').length,
+    tags: tags.map(({ label }) => label),
+    settings: engine.settings.values,
+  };
 }
