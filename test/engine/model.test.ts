@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { slicesOf } from '@/core/editing/timeline';
 import { Device } from '../support/device';
 import { LOCAL_BUCKET, savePreset } from '../support/sending';
 import { expectNoOrphans, filesIn, range, stamped, stampsInWave, stampsOf } from '../support/stamps';
@@ -155,6 +156,11 @@ async function expectLikeModel({ engine }, id, model, { allVersions }) {
   expect(await stampsOf(engine, history.soundOf())).toEqual(model.audio);
   expect([frames, dictation.frames, versions.length]).toEqual([model.audio.length, frames, model.versions.length]);
   expect([!!undo, !!redo]).toEqual([model.undoStack.length > 0, model.redoStack.length > 0]);
+  const uses = await engine.store.read('SELECT takeId, currentFrames FROM takeUses WHERE dictationId = ?', id);
+  for (const { takeId, currentFrames } of uses) {
+    const heard = slicesOf(history.soundOf().timeline).filter((slice) => slice.takeId === takeId);
+    expect(currentFrames).toBe(heard.reduce((sum, slice) => sum + slice.frames, 0));
+  }
   expectMarks(marks, model);
   expect([engine.library.tagsOf(dictation).map(({ label }) => label), !!dictation.deletedAt]).toEqual([
     model.tags,

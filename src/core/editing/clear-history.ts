@@ -8,7 +8,7 @@ import { newTakeFile, openTake, saveTake, type Take } from '../takes/take';
 import type { Editor } from './editor';
 import { updateTakeUses, type History } from './history';
 import { markTable } from './marks';
-import { merged, slicesOf, splice, type Range } from './timeline';
+import { merged, slicesOf, type Range } from './timeline';
 import { versionTable, type Version } from './version';
 
 export interface HistoryCost {
@@ -94,7 +94,7 @@ function switchOver({ dictationId, marks }: Editor, current: Version, copies: Co
     ['DELETE FROM versions WHERE dictationId = ?', dictationId],
     versionTable.put([{ ...edit, dictationId, number, parent: null, createdAt }]),
     ...[...copies.values()].flatMap(({ take }) => saveTake(take, dictationId)),
-    updateTakeUses(dictationId, current.timeline, splice(null, 0, 0, added)),
+    updateTakeUses(dictationId, slicesOf(current.timeline), added),
     ['DELETE FROM takeUses WHERE dictationId = ? AND currentFrames = 0', dictationId],
     ['DELETE FROM marks WHERE dictationId = ?', dictationId],
     markTable.put(marks.placed().map((mark) => ({ ...mark, ...relocate(mark.takeId, mark.frame) }))),

@@ -8,7 +8,7 @@ import { liesInTakes } from '../store/intact';
 import type { Store } from '../store/store';
 import type { Sound } from '../takes/sound';
 import { saveTake, SELECT_TAKES_OF_DICTATION, takeFromRow, type Intent, type Take, type TakeRow } from '../takes/take';
-import { slicesOf, type Timeline } from './timeline';
+import { slicesOf, type Slice } from './timeline';
 import { buildVersion, takeEdit, versionTable, type Edit, type Version, type VersionRow } from './version';
 
 export interface HistoryState {
@@ -61,7 +61,7 @@ export class History {
     if (!rows.every(({ added }) => liesInTakes(added, this.takes))) await store.reportDamage('versions');
     this.byNumber.clear();
     for (const row of rows) this.byNumber.set(row.number, buildVersion(row, this.byNumber));
-    this.show();
+    this.show([...this.byNumber.values()]);
   }
 
   get current(): Version | null {
@@ -102,10 +102,13 @@ export class History {
     };
     const version = buildVersion(row, this.byNumber);
     const statements = [versionTable.put([row]), ...takes.flatMap((take) => saveTake(take, dictationId))];
-    await this.makeCurrent(version, { redoTip: null, nextVersion: number + 1 }, statements);
+    await this.makeCurrent(version, { redoTip: null, nextVersion: number + 1 }, [
+      ...statements,
+      this.usesAfter(version),
+    ]);
     for (const take of takes) this.takes.set(take.id, take);
     this.byNumber.set(number, version);
-    this.show();
+    this.show(this.state.getState().versions.concat(version));
     return version;
   }
 
@@ -114,7 +117,7 @@ export class History {
     const { undo } = this.state.getState();
     if (!undo) return null;
     const redoTip = this.parts.library.get(this.dictationId).redoTip ?? undo.number;
-    await this.makeCurrent(this.version(undo.parent!), { redoTip });
+    await this.makeCurrent(this.version(undo.parent!), { redoTip }, [this.usesAfter(undo, 'undone')]);
     this.show();
     return undo;
   }
@@ -123,33 +126,40 @@ export class History {
     const { redo } = this.state.getState();
     if (!redo) return null;
     const { redoTip } = this.parts.library.get(this.dictationId);
-    await this.makeCurrent(redo, { redoTip: redoTip === redo.number ? null : redoTip });
+    await this.makeCurrent(redo, { redoTip: redoTip === redo.number ? null : redoTip }, [this.usesAfter(redo)]);
     this.show();
     return redo;
   }
 
-  private makeCurrent(version: Version, fields: Partial<Dictation>, statements: readonly Statement[] = []) {
+  private makeCurrent(version: Version, fields: Partial<Dictation>, statements: readonly Statement[]) {
     const { library, clock } = this.parts;
     const row = { ...fields, version: version.number, frames: version.frames, updatedAt: clock.now() };
-    const uses = updateTakeUses(this.dictationId, this.current?.timeline ?? null, version.timeline);
-    return library.update(this.dictationId, row, [...statements, uses]);
+    return library.update(this.dictationId, row, statements);
   }
 
-  private show(): void {
+  /** Only a restore has to look at all the slices. */
+  private usesAfter({ parent, restoredFrom, at, removed, added, timeline }: Version, undone?: 'undone'): Statement {
+    const before = this.byNumber.get(parent)?.timeline ?? null;
+    const [out, into] =
+      restoredFrom === null ? [slicesOf(before, at, at + removed), added] : [slicesOf(before), slicesOf(timeline)];
+    return undone ? updateTakeUses(this.dictationId, into, out) : updateTakeUses(this.dictationId, out, into);
+  }
+
+  private show(versions = this.state.getState().versions): void {
     const { version, redoTip } = this.parts.library.get(this.dictationId);
     const current = this.byNumber.get(version) ?? null;
     let redo = this.byNumber.get(redoTip);
     while (redo && redo.parent !== version) redo = this.byNumber.get(redo.parent);
     const undo = current?.parent === null ? null : current;
-    this.state.setState({ versions: [...this.byNumber.values()], current, undo, redo: redo ?? null });
+    this.state.setState({ versions, current, undo, redo: redo ?? null });
   }
 }
 
 /** Keeps count of how much of each take is current, so that storage use is known without reading any history. */
-export function updateTakeUses(dictationId: string, before: Timeline, after: Timeline): Statement {
+export function updateTakeUses(dictationId: string, removed: readonly Slice[], added: readonly Slice[]): Statement {
   const gained = new Map<string, number>();
-  for (const { takeId, frames } of slicesOf(before)) gained.set(takeId, (gained.get(takeId) ?? 0) - frames);
-  for (const { takeId, frames } of slicesOf(after)) gained.set(takeId, (gained.get(takeId) ?? 0) + frames);
+  for (const { takeId, frames } of removed) gained.set(takeId, (gained.get(takeId) ?? 0) - frames);
+  for (const { takeId, frames } of added) gained.set(takeId, (gained.get(takeId) ?? 0) + frames);
   const changes: Record<string, number> = {};
   gained.forEach((frames, takeId) => {
     if (frames !== 0) changes[takeId] = frames;

@@ -111,7 +111,7 @@ export function firstVersion(dictation: Dictation, take: Take) {
     statements: [
       versionTable.put([{ ...edit, dictationId, number: 0, parent: null, createdAt }]),
       ...saveTake(take, dictationId),
-      updateTakeUses(dictationId, null, slice),
+      updateTakeUses(dictationId, [], [slice]),
     ],
   };
 }
