@@ -2,6 +2,7 @@ import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { AppError } from '@/core/errors';
+import { isSentAsItIs } from '@/core/library/search';
 import { eventually, LOCAL_BUCKET, MINUTE, savePreset } from '../support/sending';
 import { answer } from '../support/servers/cloud-provider';
 import { filesIn, stamped, stampsInWave } from '../support/stamps';
@@ -21,6 +22,20 @@ test('a job passes through its states, keeps the screen on only while it uploads
   expect([progress.at(-1), deliveries.progress.getState()]).toEqual([1, {}]);
   expect(library.get(letter.dictationId)).toMatchObject({ deliveryStatus: 'sent', sentVersion: 0 });
   expect([await names(), filesIn(device.folder, 'outbox')]).toEqual([['Letter.m4a'], []]);
+});
+
+test.each([
+  ['a new mark', false, (_, letter) => letter.marks.add('Enclosure')],
+  ['urgency', false, ({ dictations }, { dictationId }) => dictations.setDetails(dictationId, { priority: 'urgent' })],
+  ['an unchanged form', true, ({ dictations }, { dictationId }) => dictations.setDetails(dictationId, { note: '' })],
+  ['a tag', true, ({ tags }, { dictationId }) => tags.add([dictationId], 'Billed')],
+])('after %s, it is %s that the office has the dictation as it is', async (_, isSent, change) => {
+  const { device, preset, letter } = await setUp();
+  await device.send(letter, preset);
+  await change(device.engine, letter);
+  expect(isSentAsItIs(device.engine.library.get(letter.dictationId))).toBe(isSent);
+  await device.send(letter, preset);
+  expect(isSentAsItIs(device.engine.library.get(letter.dictationId))).toBe(true);
 });
 
 describe('tapping twice', () => {

@@ -38,10 +38,10 @@ export const librarySteps = {
   list: step(
     z.strictObject({ search: z.string().optional(), tag: z.string().optional() }),
     ({ engine }, { search, tag }) => {
-      const { dictations } = engine.library.state.getState();
+      const { dictations, tags } = engine.library.state.getState();
       const tagIds = tag === undefined ? [] : [engine.tags.find(tag)?.id ?? ''];
       return {
-        dictations: filterDictations(dictations, { text: search, tagIds }).map((dictation) => ({
+        dictations: filterDictations(dictations, { text: search, tagIds }, tags).map((dictation) => ({
           name: dictation.name,
           durationMs: framesToMs(dictation.frames),
           tags: engine.library.tagsOf(dictation).map(({ label }) => label),

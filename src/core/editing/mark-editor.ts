@@ -3,6 +3,7 @@ import { checked } from '../checked';
 import { AppError } from '../errors';
 import { tidyLine } from '../library/names';
 import type { Parts } from '../parts';
+import type { Statement } from '../ports/database';
 import type { History } from './history';
 import {
   loadMarks,
@@ -62,9 +63,7 @@ export class MarkEditor {
   }
 
   async remove(id: string): Promise<void> {
-    await this.parts.store.commit([
-      ['DELETE FROM marks WHERE dictationId = ? AND id = ?', this.history.dictationId, id],
-    ]);
+    await this.commit(['DELETE FROM marks WHERE dictationId = ? AND id = ?', this.history.dictationId, id]);
     this.marks = this.marks.filter((mark) => mark.id !== id);
     this.onChange();
   }
@@ -85,9 +84,16 @@ export class MarkEditor {
     return { takeId: slice.takeId, frame: slice.offset };
   }
 
+  private commit(statement: Statement): Promise<void> {
+    const { library, store } = this.parts;
+    const { id, sentVersion } = library.get(this.history.dictationId);
+    return sentVersion === null ? store.commit([statement]) : library.update(id, { sentVersion: null }, [statement]);
+  }
+
   private async put(typed: Mark): Promise<Mark> {
     const mark = { ...typed, note: checked(noteSchema, typed.note, 'invalid-note') };
-    await this.parts.store.commit([markTable.put([mark])]);
+    if (this.marks.some(({ id, note }) => id === mark.id && note === mark.note)) return mark;
+    await this.commit(markTable.put([mark]));
     this.marks = [...this.marks.filter(({ id }) => id !== mark.id), mark];
     this.onChange();
     return mark;

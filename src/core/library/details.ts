@@ -20,6 +20,11 @@ export const detailsSchema = z.object({
 
 export type JobDetails = z.infer<typeof detailsSchema>;
 
+export function sameDetails(a: JobDetails, b: JobDetails): boolean {
+  const fields = Object.keys(DETAIL_LIMITS) as DetailField[];
+  return (a.priority ?? 'normal') === (b.priority ?? 'normal') && fields.every((it) => (a[it] ?? '') === (b[it] ?? ''));
+}
+
 /** The values of a field in these dictations that fit what has been typed, in the order of the list and once each. */
 export function suggestDetails(
   dictations: readonly Dictation[],

@@ -22,7 +22,7 @@ export interface Dictation {
   /** Stored, because folding 10,000 names would hold up the first keystroke. */
   searchKey: string;
   deliveryStatus: DeliveryStatus;
-  /** The version that last went out. If it is not the current one, the dictation has changed since. */
+  /** The version that last went out; null again once its marks or job details change. */
   sentVersion: number | null;
 }
 

@@ -5,7 +5,7 @@ import type { Editors } from '../editing/editors';
 import type { Parts } from '../parts';
 import type { Statement } from '../ports/database';
 import { sweepTakes } from '../takes/sweep';
-import { detailsSchema, type JobDetails } from './details';
+import { detailsSchema, sameDetails, type JobDetails } from './details';
 import { blankDictation, type Dictation } from './dictation';
 import { checkedName, nextNumberedName } from './names';
 
@@ -67,7 +67,8 @@ export class Dictations {
     return library.change(() => {
       const dictation = library.get(id);
       const details = checked(detailsSchema, { ...dictation.details, ...changes });
-      return { put: [{ ...dictation, details, updatedAt: platform.clock.now() }] };
+      const sentVersion = sameDetails(details, dictation.details) ? dictation.sentVersion : null;
+      return { put: [{ ...dictation, details, sentVersion, updatedAt: platform.clock.now() }] };
     });
   }
 

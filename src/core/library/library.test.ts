@@ -5,8 +5,10 @@ import { KEPT_AFTER_DELETION_MS } from './dictations';
 import { nextNumberedName } from './names';
 import { filterDictations } from './search';
 
-const listed = ({ engine }, filter = {}) =>
-  filterDictations(engine.library.state.getState().dictations, filter).map(({ name }) => name);
+function listed({ engine }, filter = {}) {
+  const { dictations, tags } = engine.library.state.getState();
+  return filterDictations(dictations, filter, tags).map(({ name }) => name);
+}
 const labels = ({ engine }) => engine.library.state.getState().tags.map(({ label }) => label);
 
 describe('search', () => {
@@ -19,12 +21,15 @@ describe('search', () => {
     ['strasse', ['Café Hauptstraße']],
     ['CAFE', ['Café Hauptstraße']],
     ['345/26', ['Café Hauptstraße']],
+    ['12o345', ['Café Hauptstraße']],
+    ['raeumung haupt', ['Café Hauptstraße']],
     ['.*', []],
   ])('%j finds %j', async (text, names) => {
     const device = await Device.open();
     for (const name of ['Müller ./. Öz', 'Dr. Mueller']) await device.dictate(name);
     const { dictationId } = await device.dictate('Café Hauptstraße');
     await device.engine.dictations.setDetails(dictationId, { reference: '12 O 345/26' });
+    await device.engine.tags.add([dictationId], 'Räumung');
     await device.restart();
     expect(listed(device, { text })).toEqual(names);
   });

@@ -1,8 +1,8 @@
-import type { Dictation } from './dictation';
+import type { Dictation, Tag } from './dictation';
 import { INVISIBLE, tidyLine } from './names';
 
 export interface Filter {
-  /** Every word must occur in the name or the job details. */
+  /** Every word must occur in the name, the job details or a tag. */
   text?: string;
   /** The dictation must have all of them. */
   tagIds?: readonly string[];
@@ -52,24 +52,28 @@ export function fitsTyped(typed: string): (text: string) => boolean {
 }
 
 export function searchKeyOf({ name, details }: Pick<Dictation, 'name' | 'details'>): string {
-  const fields = [name, details.author, details.workType, details.reference, details.note];
-  return spellingsOf(fields.filter(Boolean).join('\n')).join('\n');
+  const { author, workType, reference, note } = details;
+  // "12 O 345/26" is also typed without its spaces.
+  const fields = new Set([name, author, workType, reference, reference?.replace(/ /g, ''), note]);
+  return spellingsOf([...fields].filter(Boolean).join('\n')).join('\n');
 }
 
 export const isUrgent = ({ details }: Dictation): boolean => details.priority === 'urgent';
 
-export function changedSinceSent({ sentVersion, version }: Dictation): boolean {
-  return sentVersion !== null && sentVersion !== version;
-}
+export const isSentAsItIs = ({ sentVersion, version }: Dictation): boolean =>
+  sentVersion !== null && sentVersion === version;
 
 function hasDelivery(dictation: Dictation, wanted: NonNullable<Filter['delivery']>): boolean {
   if (wanted === 'queued' || wanted === 'failed') return dictation.deliveryStatus === wanted;
-  const sent = dictation.sentVersion !== null && !changedSinceSent(dictation);
-  return sent === (wanted === 'sent');
+  return isSentAsItIs(dictation) === (wanted === 'sent');
 }
 
 /** Gives the very same array if the filter asks for nothing. */
-export function filterDictations(dictations: readonly Dictation[], filter: Filter): readonly Dictation[] {
+export function filterDictations(
+  dictations: readonly Dictation[],
+  filter: Filter,
+  tags: readonly Tag[] = [],
+): readonly Dictation[] {
   const { text = '', tagIds = [], from, to, urgent, delivery } = filter;
   let found = dictations;
   if (from !== undefined) found = found.filter(({ createdAt }) => createdAt >= from);
@@ -77,11 +81,26 @@ export function filterDictations(dictations: readonly Dictation[], filter: Filte
   for (const id of tagIds) found = found.filter((dictation) => dictation.tagIds.includes(id));
   if (urgent) found = found.filter(isUrgent);
   if (delivery) found = found.filter((dictation) => hasDelivery(dictation, delivery));
-  for (const word of new Set(tidyLine(text).split(' ').filter(Boolean))) {
-    const [plain = '', spelledOut] = spellingsOf(word);
-    found = found.filter(
-      ({ searchKey }) => searchKey.includes(plain) || (spelledOut !== undefined && searchKey.includes(spelledOut)),
-    );
+  // The longest word leaves the fewest rows for the others.
+  const words = [...new Set(tidyLine(text).split(' ').filter(Boolean))].sort((a, b) => b.length - a.length);
+  for (const word of words) found = withWord(found, word, tags);
+  return found;
+}
+
+/** Plain loops, because on Hermes a callback for each of 10,000 rows would take a whole frame. */
+function withWord(dictations: readonly Dictation[], word: string, tags: readonly Tag[]): Dictation[] {
+  const [plain = '', spelledOut] = spellingsOf(word);
+  const fits = fitsTyped(word);
+  const fittingTags = new Set(tags.filter(({ label }) => fits(label)).map(({ id }) => id));
+  const anyTagFits = fittingTags.size > 0;
+  const found: Dictation[] = [];
+  for (let row = 0, rows = dictations.length; row < rows; row++) {
+    const { searchKey, tagIds } = dictations[row]!;
+    let isHit = false;
+    for (let tag = anyTagFits ? tagIds.length : 0; tag > 0 && !isHit;) isHit = fittingTags.has(tagIds[--tag]!);
+    if (isHit || searchKey.includes(plain) || (spelledOut !== undefined && searchKey.includes(spelledOut))) {
+      found.push(dictations[row]!);
+    }
   }
   return found;
 }

@@ -15,7 +15,7 @@ export function useFilter() {
     [chosen, tags],
   );
   const applied = useDeferredValue(filter);
-  const found = useMemo(() => filterDictations(dictations, applied), [dictations, applied]);
+  const found = useMemo(() => filterDictations(dictations, applied, tags), [dictations, applied, tags]);
   const used = useMemo(() => ({ tags: countTags(dictations), urgent: dictations.some(isUrgent) }), [dictations]);
 
   return {

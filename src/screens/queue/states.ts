@@ -11,7 +11,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { isActive, isRunning, type Job } from '@/core/delivery/queue/job';
 import type { QueueState } from '@/core/delivery/queue/job-list';
 import type { Dictation } from '@/core/library/dictation';
-import { changedSinceSent } from '@/core/library/search';
+import { isSentAsItIs } from '@/core/library/search';
 import type { ColorName, Glyph } from '@/ui';
 
 /** Each state's sign. Its word is the message of the same name. Only what has surely arrived is green. */
@@ -40,14 +40,15 @@ export function stateOfJob({ status, outcome, needsNetwork, targetType }: Job, o
 
 /** How the dictation last fared with one preset, as far as the queue still tells. */
 export function stateAtPreset(
-  { id, version }: Dictation,
+  { id, version, sentVersion }: Dictation,
   presetId: string,
   { jobs, online }: QueueState,
 ): State | undefined {
   const last = jobs
     .filter((job) => job.dictationId === id && job.presetId === presetId && job.status !== 'cancelled')
     .pop();
-  return last && (last.status === 'done' && last.version !== version ? 'changed' : stateOfJob(last, online));
+  if (last?.status === 'done' && (last.version !== version || sentVersion === null)) return 'changed';
+  return last && stateOfJob(last, online);
 }
 
 /** "On its way" would be a false comfort while the network or the server holds a dictation up. */
@@ -63,7 +64,7 @@ export function stateOfDictation(dictation: Dictation, queue: QueueState): State
   if (status === 'none') return null;
   if (status === 'queued') return stateInQueue(dictation, queue);
   if (status === 'failed') return status;
-  if (changedSinceSent(dictation)) return 'changed';
+  if (!isSentAsItIs(dictation)) return 'changed';
   if (status !== 'handed-over') return status;
   const last = queue.jobs.filter((job) => job.dictationId === dictation.id && job.outcome === status).pop();
   return last ? stateOfJob(last, true) : status;

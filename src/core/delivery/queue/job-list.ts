@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../errors';
+import { sameDetails } from '../../library/details';
 import type { DeliveryStatus, Dictation } from '../../library/dictation';
 import type { Parts } from '../../parts';
 import { isJob } from '../../store/intact';
@@ -101,11 +102,13 @@ export class JobList {
   private rowsAfter(jobs: readonly Job[], moved: readonly Job[]): Dictation[] {
     const touched = new Map<string, Job[]>(moved.map(({ dictationId }) => [dictationId, []]));
     for (const job of jobs) touched.get(job.dictationId)?.push(job);
-    const delivered = new Map(moved.filter(({ outcome }) => outcome).map((job) => [job.dictationId, job.version]));
+    const delivered = new Map(moved.filter(({ outcome }) => outcome).map((job) => [job.dictationId, job]));
     return [...touched].flatMap(([id, own]) => {
       const dictation = this.parts.library.find(id);
       if (!dictation) return [];
-      return { ...dictation, deliveryStatus: statusOf(own), sentVersion: delivered.get(id) ?? dictation.sentVersion };
+      const job = delivered.get(id);
+      const arrived = job && { sentVersion: sameDetails(job.facts.details, dictation.details) ? job.version : null };
+      return { ...dictation, deliveryStatus: statusOf(own), ...arrived };
     });
   }
 

@@ -29,8 +29,8 @@ export const keepingOrder: Chapter = {
     ),
     heading('Find it again', 'Wiederfinden'),
     paragraph(
-      'Type any part of a name or of the job details into the search field. Capitals and accents do not matter: “mueller” finds “Müller”. Below the field you can filter by **Date**, **Delivery** and tags, also together. **Not sent yet** shows all that the office is still waiting for.',
-      'Tippen Sie einen Teil des Namens oder der Auftragsdaten in das Suchfeld. Großschreibung und Umlaute spielen keine Rolle: „mueller“ findet „Müller“. Darunter filtern Sie nach **Zeitraum**, **Versand** und Schlagwörtern, auch kombiniert. **Noch nicht gesendet** zeigt alles, worauf das Büro noch wartet.',
+      'Type any part of a name, a tag or the job details into the search field. Capitals and accents do not matter: “mueller” finds “Müller”. Below the field you can filter by **Date**, **Delivery** and tags, also together. **Not sent yet** shows all that the office is still waiting for.',
+      'Tippen Sie einen Teil des Namens, eines Schlagworts oder der Auftragsdaten in das Suchfeld. Großschreibung und Umlaute spielen keine Rolle: „mueller“ findet „Müller“. Darunter filtern Sie nach **Zeitraum**, **Versand** und Schlagwörtern, auch kombiniert. **Noch nicht gesendet** zeigt alles, worauf das Büro noch wartet.',
     ),
     heading('Work from the list', 'In der Liste arbeiten'),
     paragraph(
