@@ -63,10 +63,12 @@ export const isUrgent = ({ details }: Dictation): boolean => details.priority ==
 export const isSentAsItIs = ({ sentVersion, version }: Dictation): boolean =>
   sentVersion !== null && sentVersion === version;
 
-function hasDelivery(dictation: Dictation, wanted: NonNullable<Filter['delivery']>): boolean {
-  if (wanted === 'queued' || wanted === 'failed') return dictation.deliveryStatus === wanted;
-  return isSentAsItIs(dictation) === (wanted === 'sent');
-}
+const HAS_DELIVERY: Record<NonNullable<Filter['delivery']>, (dictation: Dictation) => boolean> = {
+  queued: ({ deliveryStatus }) => deliveryStatus === 'queued',
+  failed: ({ deliveryStatus }) => deliveryStatus === 'failed',
+  sent: isSentAsItIs,
+  unsent: (dictation) => !isSentAsItIs(dictation),
+};
 
 /** Gives the very same array if the filter asks for nothing. */
 export function filterDictations(
@@ -74,16 +76,15 @@ export function filterDictations(
   filter: Filter,
   tags: readonly Tag[] = [],
 ): readonly Dictation[] {
-  const { text = '', tagIds = [], from, to, urgent, delivery } = filter;
+  const { text = '', tagIds = [], from = -Infinity, to = Infinity, urgent, delivery } = filter;
   let found = dictations;
-  if (from !== undefined) found = found.filter(({ createdAt }) => createdAt >= from);
-  if (to !== undefined) found = found.filter(({ createdAt }) => createdAt < to);
+  // What leaves the fewest rows goes first.
   for (const id of tagIds) found = found.filter((dictation) => dictation.tagIds.includes(id));
   if (urgent) found = found.filter(isUrgent);
-  if (delivery) found = found.filter((dictation) => hasDelivery(dictation, delivery));
-  // The longest word leaves the fewest rows for the others.
   const words = [...new Set(tidyLine(text).split(' ').filter(Boolean))].sort((a, b) => b.length - a.length);
   for (const word of words) found = withWord(found, word, tags);
+  if (from > -Infinity || to < Infinity) found = found.filter(({ createdAt }) => createdAt >= from && createdAt < to);
+  if (delivery) found = found.filter(HAS_DELIVERY[delivery]);
   return found;
 }
 
@@ -96,11 +97,9 @@ function withWord(dictations: readonly Dictation[], word: string, tags: readonly
   const found: Dictation[] = [];
   for (let row = 0, rows = dictations.length; row < rows; row++) {
     const { searchKey, tagIds } = dictations[row]!;
-    let isHit = false;
+    let isHit = searchKey.includes(plain) || (spelledOut !== undefined && searchKey.includes(spelledOut));
     for (let tag = anyTagFits ? tagIds.length : 0; tag > 0 && !isHit;) isHit = fittingTags.has(tagIds[--tag]!);
-    if (isHit || searchKey.includes(plain) || (spelledOut !== undefined && searchKey.includes(spelledOut))) {
-      found.push(dictations[row]!);
-    }
+    if (isHit) found.push(dictations[row]!);
   }
   return found;
 }

@@ -77,7 +77,10 @@ function statementsFor(rescued: readonly Rescued[]): Statement[] {
     versionTable.put(rescued.flatMap(({ versions, history }) => (history ? versions : []))),
     markTable.put(rescued.flatMap(({ marks }) => marks)),
     ...[...new Set(rescued.flatMap(({ takes }) => takes))].map(putTake),
-    ['INSERT OR IGNORE INTO takeUses SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)', JSON.stringify(uses)],
+    [
+      'INSERT OR IGNORE INTO takeUses SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)',
+      JSON.stringify(uses),
+    ],
   ];
 }
 
