@@ -50,8 +50,8 @@ export const presets: Chapter = {
         '**E-Mail** öffnet eine Nachricht mit Empfängern, Betreff und Datei, die Sie dann absenden. Im Browser hängen Sie die Datei selbst an.',
       ),
       words(
-        '**Cloud Bucket** is a small server that your office runs for this app. Whoever runs it gives you an address, a bucket and a token.',
-        '**Cloud-Bucket** ist ein kleiner Server, den Ihr Büro für diese App betreibt. Adresse, Bucket und Zugangstoken erhalten Sie von der Person, die ihn betreut.',
+        '**Cloud Bucket** is a small server that your office runs for this app. Whoever runs it gives you an address, a bucket and a token. Without an address the files stay on this device, in **Settings** under **Storage**.',
+        '**Cloud-Bucket** ist ein kleiner Server, den Ihr Büro für diese App betreibt. Adresse, Bucket und Zugangstoken erhalten Sie von der Person, die ihn betreut. Ohne Adresse bleiben die Dateien auf diesem Gerät, in den **Einstellungen** unter **Speicher**.',
       ),
     ),
     heading('Format and file name', 'Format und Dateiname'),
