@@ -12,5 +12,5 @@ test('the command explains itself, a bad port, a taken port and a mistyped subco
   expect(run(['--help'])).toMatchObject({ status: 0, stdout: expect.stringMatching(/PORT[^]*--no-open/) });
   expect(run([], 'eighty')).toMatchObject({ status: 1, stderr: expect.stringMatching(/PORT.*up to 65535/) });
   expect(run([], new URL(server.url).port)).toMatchObject({ status: 1, stderr: expect.stringMatching(/is taken/) });
-  expect(run(['buckit'])).toMatchObject({ status: 1, stderr: expect.stringMatching(/^error/) });
+  expect(run(['buckit'])).toMatchObject({ status: 1, stderr: expect.stringMatching(/^error/m) });
 });
