@@ -109,6 +109,8 @@ test('a tag filters the list, search finds a name, and a deleted dictation can b
   await press(page, 'Move to Recently deleted');
   await expect(rows(page)).toHaveCount(0);
   await press(page, 'Settings');
+  // The list has a row of the same name, until Settings covers it.
+  await expect(page.getByRole('heading', { name: 'Dictations', exact: true })).toBeHidden();
   await press(page, 'Recently deleted');
   await press(page, 'Put back: Müller');
   await press(page, 'Back');
