@@ -41,6 +41,16 @@ describe('after damage', () => {
     expect(await restoreFile(device, holed.file)).toEqual({ ...NOTHING, present: 1 });
   });
 
+  test('mending leaves the last of the disk for recording', async () => {
+    const device = await Device.open();
+    await device.dictate('Letter', stamped(range(100, 4)));
+    const { file } = await backUp(device);
+    rmSync(await takePathOf(device, 'Letter'));
+    device.engine.platform.files.freeBytes = async () => 10_000_000;
+    await expect(restoreFile(device, file)).rejects.toMatchObject({ code: 'storage-full' });
+    expect(filesIn(device.folder, 'takes')).toEqual([]);
+  });
+
   test('a take that is cut short is reported at both ends, and comes back as the same gap', async () => {
     const [device, other] = [await Device.open(), await blank()];
     await device.dictate('Letter', stamped(range(100, 4)));

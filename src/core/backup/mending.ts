@@ -2,6 +2,7 @@ import { EXPORTS_FOLDER } from '../export/exporter';
 import type { Parts } from '../parts';
 import { countDamagedFrames } from '../takes/damage';
 import { takeFromRow, type TakeRow } from '../takes/take';
+import { ensureRoom } from './progress';
 
 const DRAFT = `${EXPORTS_FOLDER}/mended-take`;
 
@@ -17,6 +18,7 @@ export async function mendTake(
   );
   const lostHere = take && (await countDamagedFrames(files, take, rest));
   if (!lostHere) return false;
+  await ensureRoom(files, take.sizeBytes);
   await extractTo(DRAFT);
   if ((await countDamagedFrames(files, { ...take, path: DRAFT }, rest)) >= lostHere) {
     await files.remove(DRAFT);
