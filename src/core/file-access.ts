@@ -1,3 +1,4 @@
+import { strToU8 } from 'fflate';
 import type { FileReader, Files, FileWriter } from './ports/files';
 
 export async function withReader<Result>(
@@ -26,4 +27,14 @@ export async function writeWhole(files: Files, path: string, fill: (writer: File
     await files.remove(path).catch(() => {});
     throw error;
   }
+}
+
+/** So that a crash leaves no half file that passes for a whole one. */
+export async function viaDraft(files: Files, path: string, write: (draft: string) => Promise<void>): Promise<void> {
+  await write(`${path}.part`);
+  await files.move(`${path}.part`, path);
+}
+
+export function writeText(files: Files, path: string, text: string): Promise<void> {
+  return viaDraft(files, path, (draft) => writeWhole(files, draft, (writer) => writer.append(strToU8(text))));
 }

@@ -12,7 +12,7 @@ export type Notice =
   /** The audio is on the disk but not yet a version. `recovery.retry` and the next launch try again. */
   | { kind: 'take-unsaved'; dictationId: string; error: AppError }
   | { kind: 'take-recovered'; dictationId: string; frames: number }
-  /** The database was damaged or gone, and this many dictations were rebuilt from their audio. */
+  /** The database was damaged or gone, and this many dictations lost something and got the tag. */
   | { kind: 'library-rebuilt'; dictations: number; tag: string; unsentFiles: number }
   | { kind: 'failed'; error: AppError };
 

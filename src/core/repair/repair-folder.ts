@@ -1,6 +1,6 @@
-import { strFromU8, strToU8 } from 'fflate';
+import { strFromU8 } from 'fflate';
 import { fromUint8Array, toUint8Array } from 'js-base64';
-import { withReader, writeWhole } from '../file-access';
+import { withReader, writeText, writeWhole } from '../file-access';
 import type { SqlValue, Statement } from '../ports/database';
 import type { Files } from '../ports/files';
 import { parsedCell } from '../store/intact';
@@ -31,11 +31,9 @@ export class RepairFolder {
     return this.files.remove(`${FOLDER}/${DAMAGE_NOTE}`);
   }
 
-  async keepRows(statements: readonly Statement[]): Promise<void> {
+  keepRows(statements: readonly Statement[]): Promise<void> {
     const json = JSON.stringify(statements.map((statement) => statement.map(packed)));
-    const draft = `${FOLDER}/${RESCUED_ROWS}.part`;
-    await writeWhole(this.files, draft, (writer) => writer.append(strToU8(json)));
-    await this.files.move(draft, `${FOLDER}/${RESCUED_ROWS}`);
+    return writeText(this.files, `${FOLDER}/${RESCUED_ROWS}`, json);
   }
 
   /** None if this file is damaged too: the rebuild from the takes still brings back all the audio. */

@@ -1,9 +1,8 @@
-import { strToU8 } from 'fflate';
 import { loadMarks, placeMarks, type PlacedMark } from '../../editing/marks';
 import { AppError, nullIfNotFound } from '../../errors';
 import type { Exporter } from '../../export/exporter';
 import { EXPORT_FORMATS, FORMATS } from '../../export/formats';
-import { withReader, writeWhole } from '../../file-access';
+import { viaDraft, withReader, writeText } from '../../file-access';
 import type { LongWork } from '../../pace';
 import type { Parts } from '../../parts';
 import type { NamedFile } from '../../ports/shell';
@@ -103,7 +102,7 @@ export class Outbox {
     if (isMissing) {
       if (job.isOnlyCopy) throw new AppError('not-found', 'The audio has been deleted');
       const { dictationId, version, format, facts } = job;
-      await this.whole(path, (draft) =>
+      await viaDraft(files, path, (draft) =>
         this.exporter.render({ ...work, dictationId, version, format, facts, path: draft }),
       );
       const rendered = { size: (await this.sizeOf(path))!, md5: await files.digest(path, 'md5') };
@@ -117,18 +116,12 @@ export class Outbox {
     if (sheet && job.jobSheet !== 'none' && (isMissing || !(await this.sizeOf(sheet.path)))) {
       const marks = job.isOnlyCopy ? [] : await this.marksOf(job);
       const text = jobSheetText(job.facts, marks, this.sentBeforeAs(job), job.jobSheet);
-      await this.whole(sheet.path, (draft) => writeWhole(files, draft, (writer) => writer.append(strToU8(text))));
+      await writeText(files, sheet.path, text);
       await this.jobs.update(
         job.id,
         ({ checkpoints }) => !!checkpoints.sheet && { checkpoints: { audio: checkpoints.audio } },
       );
     }
-  }
-
-  /** So that a crash leaves no half file that passes for a whole one. */
-  private async whole(path: string, write: (draft: string) => Promise<void>): Promise<void> {
-    await write(`${path}.part`);
-    await this.parts.platform.files.move(`${path}.part`, path);
   }
 
   private sentBeforeAs({ id, dictationId, route }: Job): string[] {
